@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export function CalculatorScreen() {
+  return <Text role="heading">Calculator</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export function EditPoolScreen() {
+  return <Text role="heading">EditPool</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export function FirstAidScreen() {
+  return <Text role="heading">FirstAid</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export function PhotoScreen() {
+  return <Text role="heading">Photo</Text>;
+}

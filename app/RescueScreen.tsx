@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export function RescueScreen() {
+  return <Text role="heading">Rescue</Text>;
+}

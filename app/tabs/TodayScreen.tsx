@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export function TodayScreen() {
+  return <Text role="heading">Today</Text>;
+}
