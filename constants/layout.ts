@@ -27,6 +27,7 @@ export const SIZE = {
   /** A main button or a field. */
   control: 56,
   row: 64,
+  tabBar: 66,
   /** The outline of a field or button. */
   outline: 1.5,
   /** The widest that content gets on a tablet. */

@@ -4,16 +4,20 @@ import { THEMES, type Theme } from "@/constants/colors";
 
 export type Appearance = "system" | "light" | "dark";
 
-const ThemeContext = createContext<Theme>(THEMES.light);
+const ModeContext = createContext<Theme["mode"]>("light");
+
+/** True on an accent ground, where everything takes the light values in both modes. */
+export const OnHero = createContext(false);
+
+/** True inside a card or sheet, where a resting control is a well instead of a card of its own. */
+export const OnCard = createContext(false);
 
 export function ThemeProvider({ appearance, children }: PropsWithChildren<{ appearance: Appearance }>) {
   const phoneMode = useColorScheme() === "dark" ? "dark" : "light";
-  return <ThemeContext value={THEMES[appearance === "system" ? phoneMode : appearance]}>{children}</ThemeContext>;
+  return <ModeContext value={appearance === "system" ? phoneMode : appearance}>{children}</ModeContext>;
 }
 
-/** Gives whatever sits on an accent ground the light values, in both modes. */
-export function HeroTheme({ children }: PropsWithChildren) {
-  return <ThemeContext value={THEMES.hero}>{children}</ThemeContext>;
+export function useTheme(): Theme {
+  const mode = use(ModeContext);
+  return THEMES[use(OnHero) ? "hero" : mode];
 }
-
-export const useTheme = () => use(ThemeContext);

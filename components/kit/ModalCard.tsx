@@ -1,0 +1,71 @@
+import type { PropsWithChildren } from "react";
+import { Modal, Pressable, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS, SPACE } from "@/constants/layout";
+import { OnCard, OnHero } from "@/contexts/ThemeContext";
+import { themedStyles } from "@/hooks/themedStyles";
+import { useTabBarLift } from "@/hooks/useBottomClearance";
+import { COLUMN } from "./column";
+
+export interface ModalCardProps extends PropsWithChildren {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+/**
+ * A card at the foot of a dimmed screen, shared by sheets and dialogs.
+ * Only the modal's own animation is used, since layout animations inside a modal lose taps on Android.
+ */
+export function ModalCard({ visible, title, onClose, children }: ModalCardProps) {
+  const reducedMotion = useReducedMotion();
+  return (
+    <Modal
+      visible={visible}
+      aria-label={title}
+      onRequestClose={onClose}
+      animationType={reducedMotion ? "none" : "fade"}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <OnHero value={false}>
+        <OnCard value>
+          <CardOverScrim onClose={onClose}>{children}</CardOverScrim>
+        </OnCard>
+      </OnHero>
+    </Modal>
+  );
+}
+
+function CardOverScrim({ onClose, children }: Pick<ModalCardProps, "onClose" | "children">) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const lift = useTabBarLift();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View style={[styles.margins, { paddingTop: top + SPACE.xxl, paddingBottom: lift }]}>
+        <View style={styles.card} onAccessibilityEscape={onClose}>
+          {children}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: "flex-end", backgroundColor: colors.scrim },
+  margins: { ...COLUMN, flexShrink: 1, paddingHorizontal: SPACE.sm, pointerEvents: "box-none" },
+  card: {
+    flexShrink: 1,
+    gap: SPACE.md,
+    padding: SPACE.xl,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+}));

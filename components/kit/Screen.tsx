@@ -1,0 +1,81 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SIZE, SPACE } from "@/constants/layout";
+import { useTheme } from "@/contexts/ThemeContext";
+import { themedStyles } from "@/hooks/themedStyles";
+import { useBottomClearance } from "@/hooks/useBottomClearance";
+import { COLUMN } from "./column";
+import { Dock } from "./Dock";
+import { Glow } from "./Glow";
+
+interface BodyProps extends PropsWithChildren {
+  /** The main action, pinned above the home bar, the tab bar or the keyboard. */
+  dock?: ReactNode;
+}
+
+interface ScreenProps extends BodyProps {
+  /** Stays put while the rest scrolls. */
+  header?: ReactNode;
+  /** False for a screen with a list of its own, which pads its end by `useBottomClearance()`. */
+  scroll?: boolean;
+}
+
+/** Room under a focused field for its error. */
+const ERROR_ROOM = 48;
+
+export function Screen({ header, scroll = true, ...body }: ScreenProps) {
+  const styles = useStyles();
+  const { colors, glowOpacity } = useTheme();
+  const { top, left, right } = useSafeAreaInsets();
+  const safeArea = { paddingTop: Math.max(top + SPACE.xs, SPACE.lg), paddingLeft: left, paddingRight: right };
+  return (
+    <View role="main" style={[styles.page, safeArea]}>
+      <Glow color={colors.accent} opacity={glowOpacity} />
+      {header && <View style={[styles.column, styles.header]}>{header}</View>}
+      {scroll ? <ScrollingBody {...body} /> : <FixedBody {...body} />}
+    </View>
+  );
+}
+
+function ScrollingBody({ dock, children }: BodyProps) {
+  const styles = useStyles();
+  const clearance = useBottomClearance();
+  return (
+    <>
+      <KeyboardAwareScrollView
+        style={styles.fill}
+        bottomOffset={ERROR_ROOM + (dock ? SIZE.control + 2 * SPACE.md : 0)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.column, styles.scrolled, { paddingBottom: dock ? SPACE.xs : clearance }]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {dock && (
+        <KeyboardStickyView offset={{ opened: clearance - SPACE.md }}>
+          <Dock>{dock}</Dock>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+function FixedBody({ dock, children }: BodyProps) {
+  const styles = useStyles();
+  const clearance = useBottomClearance();
+  return (
+    <KeyboardAvoidingView style={styles.fill} behavior="padding" keyboardVerticalOffset={SPACE.md - clearance}>
+      <View style={[styles.column, styles.fill]}>{children}</View>
+      {dock && <Dock>{dock}</Dock>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: { ...COLUMN, paddingHorizontal: SPACE.lg, gap: SPACE.md },
+  header: { paddingBottom: SPACE.md },
+  scrolled: { flexGrow: 1 },
+}));

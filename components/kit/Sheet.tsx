@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { RADIUS, SPACE } from "@/constants/layout";
+import { themedStyles } from "@/hooks/themedStyles";
+import { ConfirmProvider } from "./ConfirmProvider";
+import { IconButton } from "./IconButton";
+import { Inline } from "./Inline";
+import { ModalCard, type ModalCardProps } from "./ModalCard";
+import { Stack } from "./Stack";
+import { Text } from "./Text";
+
+interface SheetProps extends ModalCardProps {
+  /** A sentence under the title. */
+  lead?: string;
+  /** Buttons that stay in view while the rest scrolls. Without them, the sheet shows a close button. */
+  footer?: ReactNode;
+}
+
+export function Sheet({ lead, footer, children, ...modal }: SheetProps) {
+  const styles = useStyles();
+  return (
+    <ModalCard {...modal}>
+      {/* iOS shows a dialog over a sheet only if it is rendered inside that sheet. */}
+      <ConfirmProvider>
+        <Grabber />
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
+          <Stack gap="xs">
+            <Inline spread>
+              <Text variant="title" role="heading">
+                {modal.title}
+              </Text>
+              {!footer && <IconButton icon="close" label="Close" variant="well" onPress={modal.onClose} />}
+            </Inline>
+            {!!lead && <Text>{lead}</Text>}
+          </Stack>
+          {children}
+        </ScrollView>
+        {footer && <Stack>{footer}</Stack>}
+      </ConfirmProvider>
+    </ModalCard>
+  );
+}
+
+function Grabber() {
+  return <View style={useStyles().grabber} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  grabber: {
+    alignSelf: "center",
+    width: 40,
+    height: 5,
+    marginTop: -10,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.line,
+  },
+  scroller: { flexGrow: 0, marginHorizontal: -SPACE.xl },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.xl },
+}));

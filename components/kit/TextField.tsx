@@ -1,0 +1,101 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+import { RADIUS, SIZE, SPACE } from "@/constants/layout";
+import { TYPE } from "@/constants/typography";
+import { useTheme } from "@/contexts/ThemeContext";
+import { themedStyles } from "@/hooks/themedStyles";
+import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+const KEYPADS = {
+  text: {},
+  decimal: { inputMode: "decimal", autoCorrect: false },
+  whole: { inputMode: "numeric", autoCorrect: false },
+  email: { inputMode: "email", autoCapitalize: "none", autoComplete: "email", autoCorrect: false },
+} satisfies Record<string, TextInputProps>;
+
+export interface TextFieldProps extends TextInputProps, FieldFrameProps {
+  unit?: string;
+  icon?: IconName;
+  keypad?: keyof typeof KEYPADS;
+  /** A control inside the field's right end. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField(props: TextFieldProps) {
+  const { label, hideLabel, hint, error, grow, unit, icon, keypad = "text", trailing, style, ...input } = props;
+  const styles = useStyles();
+  const { colors, mode } = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldFrame {...{ label, hideLabel, hint, error, grow }}>
+      <View
+        style={[
+          styles.box,
+          input.editable === false && styles.locked,
+          focused && styles.focus,
+          !!error && styles.error,
+        ]}
+      >
+        {icon && <Icon name={icon} tone="muted" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          accessibilityHint={error ?? unit}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.link}
+          keyboardAppearance={mode}
+          maxFontSizeMultiplier={2}
+          {...KEYPADS[keypad]}
+          {...input}
+          style={[styles.input, input.multiline && styles.paragraph, style]}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+        />
+        {!!unit && (
+          <Text variant="hint" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.field,
+    borderWidth: SIZE.outline,
+    borderColor: colors.edge,
+    backgroundColor: colors.card,
+  },
+  locked: { borderColor: colors.well, backgroundColor: colors.well },
+  focus: { borderColor: colors.link, boxShadow: `inset 0 0 0 1px ${colors.link}, 0 0 0 3px ${colors.wash}` },
+  error: { borderColor: colors.act, boxShadow: `inset 0 0 0 1px ${colors.act}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.control - 2 * SIZE.outline,
+    fontFamily: TYPE.chat.fontFamily,
+    fontSize: TYPE.button.fontSize,
+    color: colors.ink,
+    // The box shows the focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  paragraph: { minHeight: 2 * SIZE.control, paddingVertical: 14, textAlignVertical: "top" },
+  unit: { flexShrink: 0 },
+}));
