@@ -1,0 +1,50 @@
+import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import type { SqlConnection } from "./connection";
+import { migrate } from "./migrations";
+import { createQueue } from "./queue";
+
+/** What queries are built on. */
+export type Db = SqliteRemoteDatabase;
+
+export interface Database {
+  db: Db;
+  /** Every write goes through here. Transactions share the one connection, so they take turns. */
+  transaction<Result>(job: () => Promise<Result>): Promise<Result>;
+  /** Lets the transactions that are waiting finish first. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database behind a connection, and readies it for queries. */
+export async function prepareDatabase(connection: SqlConnection): Promise<Database> {
+  const db = drizzle(
+    async (sql, params, method) => {
+      const rows = await connection.query(sql, params);
+      return { rows: (method === "get" ? rows[0] : rows) as unknown[] };
+    },
+    undefined,
+    { casing: "snake_case" },
+  );
+
+  const inTurn = createQueue();
+  const transaction: Database["transaction"] = (job) =>
+    inTurn(async () => {
+      await connection.exec("BEGIN");
+      try {
+        const result = await job();
+        await connection.exec("COMMIT");
+        return result;
+      } catch (error) {
+        // After a full disk SQLite has rolled back already, and its complaint about that would hide the cause.
+        await connection.exec("ROLLBACK").catch(() => {});
+        throw error;
+      }
+    });
+
+  try {
+    await transaction(() => migrate(connection));
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return { db, transaction, close: () => inTurn(() => connection.close()) };
+}
