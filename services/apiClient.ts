@@ -1,0 +1,61 @@
+import { create, isAxiosError, type AxiosInstance, type CreateAxiosDefaults } from "axios";
+import type { ErrorCode, ErrorReply } from "@/records/api";
+
+const TIMEOUT_MS = 30_000;
+
+/** `offline` means that no reply came. */
+export type ApiErrorCode = ErrorCode | "offline";
+
+/** What every failed call rejects with. Its message is written for the owner, and it holds nothing of the request. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiErrorCode,
+    message: string,
+    readonly status: number | null = null,
+  ) {
+    super(message);
+    this.name = "ApiError";
+  }
+
+  /** The same request may well work later. */
+  get isTemporary(): boolean {
+    return ["offline", "rate_limited", "unavailable", "server_error"].includes(this.code);
+  }
+}
+
+export const isApiError = (error: unknown, code?: ApiErrorCode): error is ApiError =>
+  error instanceof ApiError && (code === undefined || error.code === code);
+
+/** For a reply without our JSON in it, such as a proxy's, or one to a request for bytes. */
+const CODE_OF_STATUS: Record<number, ErrorCode> = {
+  401: "unauthorized",
+  404: "not_found",
+  413: "too_large",
+  429: "rate_limited",
+};
+
+function toApiError(error: unknown): unknown {
+  if (!isAxiosError<Partial<ErrorReply> | null>(error)) return error;
+  if (!error.response) return new ApiError("offline", "Can't reach Halfjug. Check your connection and try again.");
+  const { status, data } = error.response;
+  const code = data?.error?.code ?? CODE_OF_STATUS[status] ?? "server_error";
+  return new ApiError(code, data?.error?.message ?? "Halfjug is having trouble. Try again in a moment.", status);
+}
+
+export type ApiClient = AxiosInstance;
+
+interface ApiOptions extends Pick<CreateAxiosDefaults, "signal"> {
+  sessionToken?: string;
+  onUnauthorized?(): void;
+}
+
+export function createApiClient(baseURL: string, { sessionToken, signal, onUnauthorized }: ApiOptions = {}): ApiClient {
+  const headers = sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {};
+  const client = create({ baseURL, headers, signal, timeout: TIMEOUT_MS });
+  client.interceptors.response.use(undefined, (cause: unknown) => {
+    const error = toApiError(cause);
+    if (isApiError(error) && error.status === 401) onUnauthorized?.();
+    throw error;
+  });
+  return client;
+}
