@@ -1,0 +1,88 @@
+import { RECORD_KINDS, type RecordKind, type RecordOfKind } from "@/records/kinds";
+import type { PoolHistory } from "@/records/situation";
+import { FIELDS, asObject, sqlName } from "./columns";
+import type { Sql } from "./connection";
+import { byKind, parentFieldOf, toRecordSet, type TaggedRecord } from "./recordSets";
+import type { AccountReader } from "./types";
+
+const SELECT = byKind(
+  (kind) => `
+    SELECT '${kind}' AS kind, revision, ${asObject(FIELDS[kind])} AS record
+    FROM ${sqlName(kind)} WHERE user_id = $1`,
+);
+
+const inEveryKind = (query: (kind: RecordKind) => string) => RECORD_KINDS.map(query).join(" UNION ALL ");
+
+// The indexes alone say where the page ends, so that only its own rows are read. One statement sees one snapshot.
+const SELECT_CHANGES = `
+  WITH page AS (
+    ${inEveryKind(
+      (kind) => `(SELECT revision FROM ${sqlName(kind)} WHERE user_id = $1 AND revision > $2 ORDER BY 1 LIMIT $3)`,
+    )}
+    ORDER BY revision LIMIT $3
+  )
+  ${inEveryKind((kind) => `${SELECT[kind]} AND revision > $2 AND revision <= (SELECT max(revision) FROM page)`)}
+  ORDER BY revision`;
+
+export function accountReader(sql: Sql, userId: string): AccountReader {
+  async function live<Kind extends RecordKind>(kind: Kind, clauses: string, ...values: unknown[]) {
+    const statement = `${SELECT[kind]} AND NOT deleted ${clauses}`;
+    return (await sql<{ record: RecordOfKind[Kind] }>(statement, [userId, ...values])).map((row) => row.record);
+  }
+
+  const newestEntries = (column: string, poolId: string, limit: number) =>
+    live("logEntries", `AND pool_id = $2 AND ${column} IS NOT NULL ORDER BY at DESC, id DESC LIMIT $3`, poolId, limit);
+
+  const history = (poolId: string): PoolHistory => ({
+    products: () => live("products", "AND pool_id = $2 ORDER BY id", poolId),
+    tests({ having, limit }) {
+      const hasReading = having ? `AND ${sqlName(having)} IS NOT NULL` : "";
+      return live("tests", `AND pool_id = $2 ${hasReading} ORDER BY taken_at DESC, id DESC LIMIT $3`, poolId, limit);
+    },
+    additions({ since, types }) {
+      const clauses = `
+        AND pool_id = $2 AND kind = 'chemical' AND at >= $3
+        AND ($4::text[] IS NULL OR product_type IS NULL OR product_type = ANY($4))
+        ORDER BY at DESC, id DESC`;
+      return live("logEntries", clauses, poolId, since, types);
+    },
+    drains: (limit) => newestEntries("drain_share", poolId, limit),
+    rescueEvents: (limit) => newestEntries("rescue_event", poolId, limit),
+  });
+
+  return {
+    history,
+    record: async (kind, id) => (await live(kind, "AND id = $2", id))[0] ?? null,
+    pools: () => live("pools", "ORDER BY id"),
+    coachMessages: (poolId, limit) =>
+      live("coachMessages", "AND pool_id = $2 ORDER BY revision DESC LIMIT $3", poolId, limit),
+    warnings: (poolId) => live("warnings", "AND pool_id = $2 ORDER BY id", poolId),
+    children: (kind, parentIds) => live(kind, `AND ${sqlName(parentFieldOf(kind))} = ANY($2)`, parentIds),
+    page: (kind, afterId, limit) =>
+      afterId === null
+        ? live(kind, "ORDER BY id LIMIT $2", limit)
+        : live(kind, "AND id > $3 ORDER BY id LIMIT $2", limit, afterId),
+
+    async photo(id) {
+      const [row] = await sql<{ bytes: Buffer }>("SELECT bytes FROM photos WHERE user_id = $1 AND id = $2", [
+        userId,
+        id,
+      ]);
+      return row?.bytes ?? null;
+    },
+
+    async versions(ids) {
+      const kinds = RECORD_KINDS.filter((kind) => ids[kind]?.length);
+      if (kinds.length === 0) return {};
+      const statement = kinds.map((kind, index) => `${SELECT[kind]} AND id = ANY($${index + 2})`).join(" UNION ALL ");
+      return toRecordSet(await sql<TaggedRecord>(statement, [userId, ...kinds.map((kind) => ids[kind])]));
+    },
+
+    async changes(afterRevision, limit) {
+      const rows = await sql<TaggedRecord & { revision: string }>(SELECT_CHANGES, [userId, afterRevision, limit + 1]);
+      const page = rows.slice(0, limit);
+      const revision = Number(page.at(-1)?.revision ?? afterRevision);
+      return { records: toRecordSet(page), revision, more: rows.length > limit };
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { userInfo } from "node:os";
+import { Pool, defaults, type ClientBase, type QueryResultRow } from "pg";
+
+/** Runs one statement and gives its rows. */
+export type Sql = <Row extends QueryResultRow>(text: string, values?: unknown[]) => Promise<Row[]>;
+
+const CONNECT_TIMEOUT_MS = 10_000;
+/** A process that freezes with an account locked holds up the others for no longer than this. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
+export function connectionSettings(databaseUrl: string) {
+  // An address without a user means the system's user, as in psql. By itself, pg looks only at $USER.
+  if (!new URL(databaseUrl).username) defaults.user ||= userInfo().username;
+  return { connectionString: databaseUrl, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
+}
+
+export function openPool(databaseUrl: string, onConnectionLost: (error: Error) => void): Pool {
+  const pool = new Pool({
+    ...connectionSettings(databaseUrl),
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    pipeline: true,
+  });
+  // The pool replaces a lost connection, but an "error" event without a listener would end the process.
+  pool.on("connect", (client) => client.on("error", onConnectionLost));
+  pool.on("error", () => {});
+  return pool;
+}
+
+const statementNames = new Map<string, string>();
+
+/** Statements are named, so that each connection parses and plans them once. */
+export const sqlOn =
+  (client: Pick<ClientBase, "query">): Sql =>
+  async (text, values = []) => {
+    if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
+    return (await client.query({ name: statementNames.get(text), text, values })).rows;
+  };
+
+export async function inTransaction<Result>(pool: Pool, work: (sql: Sql) => Promise<Result>): Promise<Result> {
+  const client = await pool.connect();
+  let broken = false;
+  try {
+    await client.query("BEGIN");
+    const result = await work(sqlOn(client));
+    await client.query("COMMIT");
+    return result;
+  } catch (error) {
+    await client.query("ROLLBACK").catch(() => (broken = true));
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}

@@ -1,0 +1,35 @@
+import { RECORD_KINDS, type RecordKind, type RecordOfKind, type RecordSet } from "@/records/kinds";
+
+export type AnyRecord = RecordOfKind[RecordKind];
+
+/** A record beside its kind, for code that treats all kinds alike. */
+export interface TaggedRecord {
+  kind: RecordKind;
+  record: AnyRecord;
+}
+
+export interface RecordKey {
+  kind: RecordKind;
+  id: string;
+}
+
+export const byKind = <Value>(valueOf: (kind: RecordKind) => Value) =>
+  Object.fromEntries(RECORD_KINDS.map((kind) => [kind, valueOf(kind)])) as Record<RecordKind, Value>;
+
+/** Parents come before their children. */
+export const toTagged = (records: RecordSet): TaggedRecord[] =>
+  RECORD_KINDS.flatMap((kind) => records[kind]?.map((record) => ({ kind, record })) ?? []);
+
+export function toRecordSet(tagged: Iterable<TaggedRecord>): RecordSet {
+  const records: Partial<Record<RecordKind, AnyRecord[]>> = {};
+  for (const { kind, record } of tagged) (records[kind] ??= []).push(record);
+  return records as RecordSet;
+}
+
+export const parentFieldOf = (kind: RecordKind) => (kind === "planSteps" ? "planId" : "poolId");
+
+/** A step is in a plan, and everything else but a pool is in a pool. */
+export function parentOf(record: AnyRecord): RecordKey | null {
+  if ("poolId" in record) return { kind: "pools", id: record.poolId };
+  return "planId" in record ? { kind: "plans", id: record.planId } : null;
+}
