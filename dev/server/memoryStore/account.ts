@@ -1,0 +1,111 @@
+import type { RecordKind, RecordOfKind } from "@/records/kinds";
+import type { LogEntry } from "@/records/schemas";
+import type { PoolHistory } from "@/records/situation";
+import { parentOf, toRecordSet, toTagged, type TaggedRecord } from "@/server/store/recordSets";
+import type { AccountReader, AccountWriter, StoredPhoto, StoredUser } from "@/server/store/types";
+
+export interface AccountRows {
+  user: StoredUser;
+  /** By kind and id, in the order of their revisions. */
+  records: Map<string, TaggedRecord & { revision: number }>;
+  photos: Map<string, StoredPhoto>;
+  claims: Set<string>;
+}
+
+/** `rowsOf` gives nothing once the account is deleted. */
+export function accountReader(rowsOf: () => AccountRows | undefined): AccountReader {
+  const all = () => [...(rowsOf()?.records.values() ?? [])];
+
+  const live = <Kind extends RecordKind>(kind: Kind) =>
+    all()
+      .filter((row) => row.kind === kind && !row.record.deleted)
+      .map((row) => row.record as RecordOfKind[Kind])
+      .sort((a, b) => (a.id < b.id ? -1 : 1));
+
+  const children = <Kind extends RecordKind>(kind: Kind, parentIds: string[]) =>
+    live(kind).filter((record) => parentIds.includes(parentOf(record)?.id ?? ""));
+
+  function history(poolId: string): PoolHistory {
+    const newestEntries = (matches: (entry: LogEntry) => boolean) =>
+      children("logEntries", [poolId])
+        .filter(matches)
+        .sort((a, b) => a.at.localeCompare(b.at))
+        .reverse();
+    return {
+      products: async () => children("products", [poolId]),
+      tests: async ({ having, limit }) =>
+        children("tests", [poolId])
+          .filter((test) => !having || test[having] !== null)
+          .sort((a, b) => a.takenAt.localeCompare(b.takenAt))
+          .reverse()
+          .slice(0, limit),
+      additions: async ({ since, types }) =>
+        newestEntries(
+          ({ kind, at, productType }) =>
+            kind === "chemical" && at >= since && (!types || !productType || types.includes(productType)),
+        ),
+      drains: async (limit) => newestEntries((entry) => entry.drainShare !== null).slice(0, limit),
+      rescueEvents: async (limit) => newestEntries((entry) => entry.rescueEvent !== null).slice(0, limit),
+    };
+  }
+
+  return {
+    history,
+    record: async (kind, id) => live(kind).find((record) => record.id === id) ?? null,
+    pools: async () => live("pools"),
+    warnings: async (poolId) => children("warnings", [poolId]),
+    photo: async (id) => rowsOf()?.photos.get(id)?.bytes ?? null,
+    children: async (kind, parentIds) => children(kind, parentIds),
+    page: async (kind, afterId, limit) =>
+      live(kind)
+        .filter(({ id }) => afterId === null || id > afterId)
+        .slice(0, limit),
+    versions: async (ids) => toRecordSet(all().filter(({ kind, record }) => ids[kind]?.includes(record.id))),
+
+    async coachMessages(poolId, limit) {
+      const newestFirst = toRecordSet(all().reverse()).coachMessages ?? [];
+      return newestFirst.filter((message) => message.poolId === poolId && !message.deleted).slice(0, limit);
+    },
+
+    async changes(afterRevision, limit) {
+      const rows = all().filter(({ revision }) => revision > afterRevision);
+      const page = rows.slice(0, limit);
+      return {
+        records: toRecordSet(page),
+        revision: page.at(-1)?.revision ?? afterRevision,
+        more: rows.length > limit,
+      };
+    },
+  };
+}
+
+export const accountWriter = (rows: AccountRows): AccountWriter => ({
+  ...accountReader(() => rows),
+  user: rows.user,
+
+  async updateUser(changes) {
+    const given = Object.entries(changes).filter(([, value]) => value !== undefined);
+    rows.user = { ...rows.user, ...Object.fromEntries(given) };
+    return rows.user;
+  },
+
+  async save(records) {
+    for (const { kind, record } of toTagged(records)) {
+      const key = `${kind} ${record.id}`;
+      rows.user = { ...rows.user, revision: rows.user.revision + 1 };
+      rows.records.delete(key);
+      rows.records.set(key, { kind, record, revision: rows.user.revision });
+    }
+  },
+
+  async savePhoto(photo) {
+    rows.photos.set(photo.id, photo);
+  },
+
+  async deletePhotos(ids) {
+    for (const id of ids) rows.photos.delete(id);
+  },
+
+  addClaims: async (claims) =>
+    claims.filter(({ id, updatedAt }) => !rows.claims.has(id + updatedAt) && rows.claims.add(id + updatedAt)),
+});

@@ -1,0 +1,89 @@
+import { MissingAccountError, type EmailChallenge, type Identity, type Store } from "@/server/store/types";
+import { accountReader, accountWriter, type AccountRows } from "./account";
+import { expiringStore } from "./expiring";
+
+const identityKey = ({ provider, subject }: Identity) => `${provider} ${subject}`;
+
+const copyOf = ({ user, records, photos, claims }: Pick<AccountRows, "user"> & Partial<AccountRows>): AccountRows => ({
+  user,
+  records: new Map(records),
+  photos: new Map(photos),
+  claims: new Set(claims),
+});
+
+function purgeUnusedPhotos({ records, photos }: AccountRows, savedBefore: Date) {
+  const live = [...records.values()].map(({ record }) => record).filter((record) => !record.deleted);
+  const named = new Set(live.map((record) => ("photoId" in record ? record.photoId : record.id)));
+  for (const { id, savedAt } of photos.values()) if (savedAt < savedBefore && !named.has(id)) photos.delete(id);
+}
+
+/** A store that needs no database, and forgets everything when the process ends. */
+export function createMemoryStore(): Store {
+  const accounts = new Map<string, AccountRows>();
+  const userIdByIdentity = new Map<string, string>();
+  const userIdBySession = new Map<string, string>();
+  const challenges = new Map<string, EmailChallenge>();
+  let lastTransaction: Promise<unknown> = Promise.resolve();
+
+  const userWithId = (id = "") => accounts.get(id)?.user ?? null;
+  const allUsers = () => [...accounts.values()].map(({ user }) => user);
+
+  return {
+    ...expiringStore(challenges),
+
+    users: {
+      async findOrAdd(user) {
+        const known = allUsers().find(({ email }) => email !== null && email === user.email);
+        if (!known) accounts.set(user.id, copyOf({ user }));
+        return known ?? user;
+      },
+      byIdentity: async (identity) => userWithId(userIdByIdentity.get(identityKey(identity))),
+      async addIdentity(identity, userId) {
+        const isFree = userWithId(userIdByIdentity.get(identityKey(identity))) === null;
+        if (isFree) userIdByIdentity.set(identityKey(identity), userId);
+        return isFree;
+      },
+      page: async (afterId, limit) =>
+        allUsers()
+          .sort((a, b) => a.id.localeCompare(b.id))
+          .filter(({ id }) => id > (afterId ?? ""))
+          .slice(0, limit),
+      async remove(userId) {
+        for (const [key, { email }] of challenges) if (email === userWithId(userId)?.email) challenges.delete(key);
+        accounts.delete(userId);
+      },
+    },
+
+    sessions: {
+      user: async (tokenHash) => userWithId(userIdBySession.get(tokenHash)),
+      async add(tokenHash, userId) {
+        userIdBySession.set(tokenHash, userId);
+      },
+      async remove(tokenHash) {
+        userIdBySession.delete(tokenHash);
+      },
+    },
+
+    account: (userId) => accountReader(() => accounts.get(userId)),
+
+    // Transactions take turns. Each works on a copy, which replaces the account when it succeeds.
+    transact(userId, work) {
+      const transaction = lastTransaction.then(async () => {
+        const rows = accounts.get(userId);
+        if (!rows) throw new MissingAccountError();
+        const draft = copyOf(rows);
+        const result = await work(accountWriter(draft));
+        if (accounts.has(userId)) accounts.set(userId, draft);
+        return result;
+      });
+      lastTransaction = transaction.catch(() => {});
+      return transaction;
+    },
+
+    async purgeUnusedPhotos(savedBefore) {
+      for (const rows of accounts.values()) purgeUnusedPhotos(rows, savedBefore);
+    },
+    async ping() {},
+    async close() {},
+  };
+}
