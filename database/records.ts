@@ -1,4 +1,4 @@
-import { and, asc, eq, getTableColumns, gt, inArray, sql, type SQL } from "drizzle-orm";
+import { and, asc, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { PUSHED_SCHEMAS, RECORD_KINDS, type RecordKind, type RecordOfKind } from "@/records/kinds";
 import type { Db } from "./database";
@@ -26,10 +26,10 @@ export async function findRecord<Kind extends RecordKind>(db: Db, kind: Kind, id
   return version?.deleted ? null : version;
 }
 
-export const livePools = (db: Db) => selectRecords(db, "pools", isLive(TABLES.pools));
+export const liveRecords = <Kind extends RecordKind>(db: Db, kind: Kind) =>
+  selectRecords(db, kind, isLive(TABLES[kind]));
 
-export const liveRecordsAfter = <Kind extends RecordKind>(db: Db, kind: Kind, afterId: string, limit: number) =>
-  selectRecords(db, kind, and(gt(TABLES[kind].id, afterId), isLive(TABLES[kind])), limit);
+export const livePools = (db: Db) => liveRecords(db, "pools");
 
 /**
  * Inserts or replaces records. A clean version, which is the server's, never replaces a dirty one.
