@@ -4,7 +4,7 @@ import { createQueue } from "@/database/queue";
 import type { SignInReply } from "@/records/api";
 import { createApiClient, isApiError } from "../apiClient";
 import { createObservable, type Observable } from "../observable";
-import type { DeviceServices } from "../ports";
+import type { DeviceServices, SecretStore } from "../ports";
 import { databaseName, openSession, type Credentials, type Session } from "./session";
 
 const CREDENTIALS_KEY = "session";
@@ -32,12 +32,12 @@ export interface Accounts {
   deleteAccount(): Promise<void>;
 }
 
+export const readCredentials = async (secrets: SecretStore) =>
+  JSON.parse((await secrets.get(CREDENTIALS_KEY)) ?? "null") as Credentials | null;
+
 export function createAccounts(device: DeviceServices): Accounts {
   const state = createObservable<AccountState>({ status: "loading" });
   const inTurn = createQueue();
-
-  const readCredentials = async () =>
-    JSON.parse((await device.secrets.get(CREDENTIALS_KEY)) ?? "null") as Credentials | null;
 
   function enter(session: Session | null) {
     if (!session) return state.set({ status: "signedOut", reason: null });
@@ -80,7 +80,7 @@ export function createAccounts(device: DeviceServices): Accounts {
       inTurn(async () => {
         try {
           if (!state.get().session && state.get().status !== "signedOut") {
-            const credentials = await readCredentials();
+            const credentials = await readCredentials(device.secrets);
             enter(credentials && (await openSession(device, credentials, { onUnauthorized })));
           }
         } catch (error) {
@@ -103,7 +103,7 @@ export function createAccounts(device: DeviceServices): Accounts {
 
     signOut: () =>
       withSession(async (session) => {
-        const api = createApiClient(device.apiUrl, { sessionToken: (await readCredentials())?.sessionToken });
+        const api = createApiClient(device.apiUrl, { sessionToken: (await readCredentials(device.secrets))?.sessionToken });
         await leave(session, null);
         // Offline the server cannot be told, but the only copy of the token is gone.
         await api.post("/auth/sign-out", undefined, { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => {});
