@@ -1,3 +1,4 @@
+import type { SqlConnection } from "@/database/connection";
 import type { Billing } from "./billing";
 import type { PhotoFiles, PhotoSource, PickedPhoto } from "./photos";
 import type { PlatformSignIn } from "./platformSignIn";
@@ -9,12 +10,6 @@ export * from "./photos";
 export * from "./platformSignIn";
 export * from "./push";
 export * from "./system";
-
-interface SqlConnection {
-  query(sql: string, params: unknown[]): Promise<unknown[][]>;
-  exec(sql: string): Promise<void>;
-  close(): Promise<void>;
-}
 
 /** Everything that the app asks of the device it runs on. An entry point builds it; `services/device` has the real ones. */
 export interface DeviceServices {

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from "./system";
 
-export type PushPermission = "granted" | "refused" | "unasked";
+/** `askable`: not granted, and the system would still show its prompt. */
+export type PushPermission = "granted" | "askable" | "refused";
 
 export interface PushReminder {
   id: string;
