@@ -1,0 +1,4 @@
+const { name, slug, scheme, orientation, userInterfaceStyle } = require("../app.json").expo;
+
+// Expo does not inherit app.json. This is the part of it that a browser and Expo Go use.
+module.exports = { name, slug, scheme, orientation, userInterfaceStyle, web: { favicon: "../assets/favicon.png" } };
