@@ -2,10 +2,10 @@ import type { Database } from "@/database/database";
 import { localValue, readLocal, storeLocal } from "@/database/localValues";
 import type { Units } from "@/engine";
 import type { User } from "@/records/tiers";
-import type { ApiClient } from "../apiClient";
+import { isApiError, type ApiClient } from "../apiClient";
 import { createObservable, type Observable } from "../observable";
 
-export const CACHED_USER = localValue<User | null>("account.user", null);
+const CACHED_USER = localValue<User | null>("account.user", null);
 const UNSENT_UNITS = localValue<Units | null>("account.unsentUnits", null);
 
 export interface Profile {
@@ -16,7 +16,19 @@ export interface Profile {
   exchange(api: ApiClient, timeZone: string): Promise<void>;
 }
 
-export function createProfile({ db, transaction }: Database, cached: User): Profile {
+/** A zone that is newer than the server's tables must not stop the sync. */
+function ignoreUnknownZone(error: unknown) {
+  if (!isApiError(error, "invalid_request")) throw error;
+}
+
+/** Starts from the user that sign-in just gave or else the one that the phone remembers. Null with neither. */
+export async function loadProfile({ db, transaction }: Database, signedIn?: User): Promise<Profile | null> {
+  if (signedIn) {
+    const units = (await readLocal(db, UNSENT_UNITS)) ?? signedIn.units;
+    await transaction(() => storeLocal(db, CACHED_USER, { ...signedIn, units }));
+  }
+  const cached = await readLocal(db, CACHED_USER);
+  if (!cached) return null;
   const user = createObservable(cached);
 
   async function keep(next: User) {
@@ -35,9 +47,9 @@ export function createProfile({ db, transaction }: Database, cached: User): Prof
 
     async exchange(api, timeZone) {
       const sentUnits = await readLocal(db, UNSENT_UNITS);
-      const { data } = await (sentUnits || timeZone !== user.get().timeZone
-        ? api.patch<User>("/account", { units: sentUnits ?? undefined, timeZone })
-        : api.get<User>("/account"));
+      if (sentUnits) await api.patch("/account", { units: sentUnits });
+      if (timeZone !== user.get().timeZone) await api.patch("/account", { timeZone }).catch(ignoreUnknownZone);
+      const { data } = await api.get<User>("/account");
       await transaction(async () => {
         const changedMeanwhile = (await readLocal(db, UNSENT_UNITS)) !== sentUnits;
         if (sentUnits && !changedMeanwhile) await storeLocal(db, UNSENT_UNITS, null);

@@ -1,5 +1,4 @@
 import { prepareDatabase } from "@/database/database";
-import { readLocal, storeLocal } from "@/database/localValues";
 import type { Units } from "@/engine";
 import type { User } from "@/records/tiers";
 import { createApiClient, type ApiClient } from "../apiClient";
@@ -7,7 +6,7 @@ import { createLogbook, type Change, type Logbook } from "../logbook";
 import { createEvents, type Events, type Observable } from "../observable";
 import type { DeviceServices } from "../ports";
 import { createSync, type Sync } from "../sync/sync";
-import { CACHED_USER, createProfile } from "./profile";
+import { loadProfile } from "./profile";
 
 /** One signed-in account on this phone. */
 export interface Session {
@@ -44,15 +43,13 @@ export async function openSession(
   { freshUser, onUnauthorized }: SessionOptions,
 ): Promise<Session | null> {
   const database = await prepareDatabase(await device.openDatabase(databaseName(userId)));
-  if (freshUser) await database.transaction(() => storeLocal(database.db, CACHED_USER, freshUser));
-  const user = await readLocal(database.db, CACHED_USER);
-  if (!user) {
+  const profile = await loadProfile(database, freshUser);
+  if (!profile) {
     await database.close();
     return null;
   }
 
   const changes = createEvents<Change>();
-  const profile = createProfile(database, user);
   profile.user.subscribe(() => changes.emit({ kinds: new Set(), needsSync: false }));
 
   const closing = new AbortController();
