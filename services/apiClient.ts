@@ -26,6 +26,10 @@ export class ApiError extends Error {
 export const isApiError = (error: unknown, code?: ApiErrorCode): error is ApiError =>
   error instanceof ApiError && (code === undefined || error.code === code);
 
+/** What to tell the owner: the API's own words, or `otherwise` for any other failure. */
+export const failureText = (error: unknown, otherwise = "Something went wrong. Try again.") =>
+  isApiError(error) ? error.message : otherwise;
+
 /** For a reply without our JSON in it, such as a proxy's, or one to a request for bytes. */
 const CODE_OF_STATUS: Record<number, ErrorCode> = {
   401: "unauthorized",
@@ -36,7 +40,7 @@ const CODE_OF_STATUS: Record<number, ErrorCode> = {
 
 function toApiError(error: unknown): unknown {
   if (!isAxiosError<Partial<ErrorReply> | null>(error)) return error;
-  if (!error.response) return new ApiError("offline", "Can't reach Halfjug. Check your connection and try again.");
+  if (!error.response) return new ApiError("offline", "Can’t reach Halfjug. Check your connection and try again.");
   const { status, data } = error.response;
   const code = data?.error?.code ?? CODE_OF_STATUS[status] ?? "server_error";
   return new ApiError(code, data?.error?.message ?? "Halfjug is having trouble. Try again in a moment.", status);
