@@ -1,0 +1,25 @@
+import { Row, RowGroup } from "@/components/kit";
+import { useExport } from "@/hooks/useAccountActions";
+
+const CHOICES = [
+  { format: "csv", icon: "grid-outline", title: "Export CSV", detail: "Opens in a spreadsheet" },
+  { format: "json", icon: "code-slash-outline", title: "Export JSON", detail: "Every detail, for other programs" },
+] as const;
+
+export function ExportChoices() {
+  const { mutate, isPending, variables } = useExport();
+  return (
+    <RowGroup>
+      {CHOICES.map(({ format, detail, ...row }) => (
+        <Row
+          key={format}
+          {...row}
+          tint="link"
+          detail={isPending && variables === format ? "Getting it ready…" : detail}
+          disabled={isPending}
+          onPress={() => mutate(format)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
