@@ -13,6 +13,8 @@ import { photoRoutes } from "./photos/routes";
 import { syncRoutes } from "./sync/routes";
 import { checkWarnings } from "./warnings/job";
 
+const PRIVATE_PATHS = ["/sync", "/account", "/export", "/coach", "/photos"];
+
 /** A photo can arrive long before the record that names it, if the phone then goes offline. */
 const UNUSED_PHOTO_DAYS = 30;
 
@@ -39,8 +41,7 @@ export function createApp(deps: Dependencies): Express {
   });
   app.use(authRoutes(deps));
 
-  // Everything from here on needs a session.
-  app.use(requireSession(deps.store.sessions), limitRate(deps, "account"));
+  app.use(PRIVATE_PATHS, requireSession(deps.store.sessions), limitRate(deps, "account"));
   app.use(syncRoutes(deps));
 
   const limitUploads = limitRate(deps, "photos");

@@ -1,7 +1,6 @@
-import { existsSync } from "node:fs";
+import { loadDotEnv } from "@/server/settings";
 
-// What the environment already sets wins over the file.
-if (existsSync(".env")) process.loadEnvFile(".env");
+loadDotEnv();
 
 export const DATABASE_URL = process.env.DATABASE_URL || "postgres://localhost:5432/halfjug";
 export const API_PORT = Number(process.env.PORT || 3000);

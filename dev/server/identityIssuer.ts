@@ -1,6 +1,6 @@
 import { SignJWT, createLocalJWKSet, exportJWK, generateKeyPair } from "jose";
 import type { IdentityProvider } from "@/records/api";
-import { PROVIDERS } from "@/server/auth/platformSignIn";
+import { PROVIDERS } from "@/server/auth/providers";
 import type { IdentityKeys } from "@/server/dependencies";
 
 const CLIENT_ID = "halfjug-dev";

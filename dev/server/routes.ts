@@ -1,8 +1,8 @@
 import { Router, json } from "express";
-import { array, boolean, number, string } from "yup";
+import { array, boolean, date, number, string } from "yup";
 import { DAY_MS } from "@/engine";
 import { IDENTITY_PROVIDERS } from "@/records/api";
-import { instant, oneOf } from "@/records/fields";
+import { oneOf } from "@/records/fields";
 import { TIERS, tierAt, type Tier } from "@/records/tiers";
 import { newUser, presentUser } from "@/server/account/users";
 import { requireSession, signedInUser } from "@/server/auth/bearer";
@@ -25,16 +25,16 @@ export interface DevDependencies extends Dependencies {
 
 const readLogin = bodyReader({ email: emailAddress(), tier: oneOf(TIERS), timeZone: string(), demo: boolean() });
 const readIdentity = bodyReader({ provider: oneOf(IDENTITY_PROVIDERS).required(), nonce: string().required() });
-const readSubscription = bodyReader({ activeUntil: instant().nullable().default(null) });
+const readSubscription = bodyReader({ activeUntil: date().nullable() });
 const readWeather = bodyReader({ rainMm: array(number().nullable()), maxTempC: array(number().nullable()) });
-const readClock = bodyReader({ now: instant().nullable() });
+const readClock = bodyReader({ now: date().nullable() });
 
 /** The free and the paid have had their trial, so that a lapse leaves the account free. */
 function entitlementOf(tier: Tier, now: Date): UserChanges {
   const inDays = (days: number) => new Date(now.getTime() + days * DAY_MS).toISOString();
   return {
     trialEndsAt: tier === "trial" ? newUser(null, now).trialEndsAt : new Date(0).toISOString(),
-    subscribedUntil: tier === "paid" ? inDays(365) : null,
+    subscribedUntil: tier === "paid" ? inDays(3650) : null,
   };
 }
 
@@ -63,7 +63,7 @@ export function devRoutes(deps: DevDependencies, caughtMail: CaughtMail[], issue
 
   router.post("/subscription", requireSession(store.sessions), async (request, response) => {
     const { activeUntil } = readSubscription(request.body);
-    const user = await changeUser(signedInUser(response).id, { subscribedUntil: activeUntil });
+    const user = await changeUser(signedInUser(response).id, { subscribedUntil: activeUntil?.toISOString() ?? null });
     await refreshWarnings(deps, user);
     response.json(presentUser(user, clock.now()));
   });
@@ -81,7 +81,7 @@ export function devRoutes(deps: DevDependencies, caughtMail: CaughtMail[], issue
 
   router.post("/clock", async (request, response) => {
     const { now } = readClock(request.body);
-    clock.moveTo(now ? new Date(now) : null);
+    clock.moveTo(now ?? null);
     await checkWarnings(deps);
     response.json({ now: clock.now() });
   });

@@ -4,33 +4,10 @@ import { newUser } from "@/server/account/users";
 import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/errors";
 import type { Identity, StoredUser } from "@/server/store/types";
+import { PROVIDERS } from "./providers";
 import { hashSecret } from "./secrets";
 
 const CLOCK_TOLERANCE_S = 30;
-
-interface Provider {
-  name: string;
-  issuers: string[];
-  keysUrl: string;
-  /** Whether the provider knows who owns a verified address today. */
-  vouchesFor(email: string, claims: JWTPayload): boolean;
-}
-
-export const PROVIDERS: Record<IdentityProvider, Provider> = {
-  apple: {
-    name: "Apple",
-    issuers: ["https://appleid.apple.com"],
-    keysUrl: "https://appleid.apple.com/auth/keys",
-    vouchesFor: () => true,
-  },
-  google: {
-    name: "Google",
-    issuers: ["https://accounts.google.com", "accounts.google.com"],
-    keysUrl: "https://www.googleapis.com/oauth2/v3/certs",
-    // An address that Google does not host was verified once, and may since have changed hands.
-    vouchesFor: (email, claims) => email.endsWith("@gmail.com") || Boolean(claims.hd),
-  },
-};
 
 /** Tells a key server that is down from a token that names no key of theirs. */
 const reportingOutage =

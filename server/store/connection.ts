@@ -1,5 +1,5 @@
 import { userInfo } from "node:os";
-import { Pool, defaults, type ClientBase, type QueryResultRow } from "pg";
+import { Client, Pool, defaults, type ClientBase, type QueryResultRow } from "pg";
 
 /** Runs one statement and gives its rows. */
 export type Sql = <Row extends QueryResultRow>(text: string, values?: unknown[]) => Promise<Row[]>;
@@ -25,6 +25,18 @@ export function openPool(databaseUrl: string, onConnectionLost: (error: Error) =
   pool.on("connect", (client) => client.on("error", onConnectionLost));
   pool.on("error", () => {});
   return pool;
+}
+
+/** Processes that do work of the same name take turns. The lock ends with its connection. */
+export async function inTurn(databaseUrl: string, name: string, work: () => Promise<void>): Promise<void> {
+  const client = new Client(connectionSettings(databaseUrl));
+  await client.connect();
+  try {
+    await client.query("SELECT pg_advisory_lock(hashtext($1))", [name]);
+    await work();
+  } finally {
+    await client.end();
+  }
 }
 
 const statementNames = new Map<string, string>();

@@ -131,8 +131,8 @@ export interface Store {
   transact<Result>(userId: string, work: (account: AccountWriter) => Promise<Result>): Promise<Result>;
   /** Drops expired challenges, cache entries and counters. */
   purgeExpired(now: Date): Promise<void>;
-  /** Drops photos saved before a time that no photo check or log entry names. */
-  purgeUnusedPhotos(savedBefore: Date): Promise<void>;
+  /** Drops photos that have been neither saved nor named by a photo check or a log entry since a time. */
+  purgeUnusedPhotos(since: Date): Promise<void>;
   ping(): Promise<void>;
   close(): Promise<void>;
 }

@@ -11,10 +11,12 @@ const copyOf = ({ user, records, photos, claims }: Pick<AccountRows, "user"> & P
   claims: new Set(claims),
 });
 
-function purgeUnusedPhotos({ records, photos }: AccountRows, savedBefore: Date) {
-  const live = [...records.values()].map(({ record }) => record).filter((record) => !record.deleted);
-  const named = new Set(live.map((record) => ("photoId" in record ? record.photoId : record.id)));
-  for (const { id, savedAt } of photos.values()) if (savedAt < savedBefore && !named.has(id)) photos.delete(id);
+function purgeUnusedPhotos({ records, photos }: AccountRows, since: Date) {
+  const used = [...records.values()]
+    .map(({ record }) => record)
+    .filter(({ deleted, updatedAt }) => !deleted || new Date(updatedAt) >= since);
+  const named = new Set(used.map((record) => ("photoId" in record ? record.photoId : record.id)));
+  for (const { id, savedAt } of photos.values()) if (savedAt < since && !named.has(id)) photos.delete(id);
 }
 
 /** A store that needs no database, and forgets everything when the process ends. */
@@ -80,8 +82,8 @@ export function createMemoryStore(): Store {
       return transaction;
     },
 
-    async purgeUnusedPhotos(savedBefore) {
-      for (const rows of accounts.values()) purgeUnusedPhotos(rows, savedBefore);
+    async purgeUnusedPhotos(since) {
+      for (const rows of accounts.values()) purgeUnusedPhotos(rows, since);
     },
     async ping() {},
     async close() {},
