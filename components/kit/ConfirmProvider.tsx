@@ -33,7 +33,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
       {question && (
         <ModalCard visible={open} title={question.title} onClose={() => answer(false)}>
           <Stack style={{ padding: SPACE.xs }}>
-            <Text variant="heading" role="heading">
+            <Text variant="heading" role="heading" aria-level={1}>
               {question.title}
             </Text>
             {!!question.message && <Text>{question.message}</Text>}

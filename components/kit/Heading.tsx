@@ -20,7 +20,7 @@ export function Heading({ kicker, title, action }: HeadingProps) {
             {kicker}
           </Text>
         )}
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" aria-level={1}>
           {title}
         </Text>
       </Stack>

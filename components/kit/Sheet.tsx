@@ -31,7 +31,7 @@ export function Sheet({ lead, footer, children, ...modal }: SheetProps) {
         >
           <Stack gap="xs">
             <Inline spread>
-              <Text variant="title" role="heading">
+              <Text variant="title" role="heading" aria-level={1}>
                 {modal.title}
               </Text>
               {!footer && <IconButton icon="close" label="Close" variant="well" onPress={modal.onClose} />}

@@ -23,6 +23,7 @@ export interface Drawing {
   specks?: [number, number, number][];
 }
 
+// prettier-ignore
 export const DRAWINGS: Record<Measure["vessel"], Drawing> = {
   jug: {
     width: 104,
@@ -34,11 +35,7 @@ export const DRAWINGS: Record<Measure["vessel"], Drawing> = {
     swell: 5,
     cap: "M27 5H51Q56 5 56 10V16Q56 21 51 21H27Q22 21 22 16V10Q22 5 27 5Z",
     marks: "M5 124h11M5 96h19M5 68h11",
-    specks: [
-      [74, 118, 4.5],
-      [62, 133, 3],
-      [80, 136, 2],
-    ],
+    specks: [[74, 118, 4.5], [62, 133, 3], [80, 136, 2]],
   },
   cup: {
     width: 60,
@@ -60,28 +57,19 @@ export const DRAWINGS: Record<Measure["vessel"], Drawing> = {
     full: 3,
     swell: 0,
     base: "M15 35H21L22.5 64Q22.5 69 18 69Q13.5 69 13.5 64Z",
-    specks: [
-      [22, 28, 1.6],
-      [15, 31, 1.1],
-    ],
+    specks: [[22, 28, 1.6], [15, 31, 1.1]],
   },
   bag: {
     width: 104,
     height: 136,
-    stroke: 4,
-    body: "M14 20H90C90 34 100 46 100 78C100 100 97 112 99 124Q100 131 92 131H12Q4 131 5 124C7 112 4 100 4 78C4 46 14 34 14 20Z",
-    empty: 131,
-    full: 31,
-    swell: 2,
-    cap: "M13 6H91Q96 6 96 11V16Q96 21 91 21H13Q8 21 8 16V11Q8 6 13 6Z",
-    marks: "M6 106h11M5 81h19M7 56h11",
-    specks: [
-      [72, 112, 2.5],
-      [60, 120, 2],
-      [82, 121, 2],
-      [80, 98, 2],
-      [64, 96, 1.5],
-    ],
+    stroke: 5,
+    body: "M36 34H68C86 48 98 72 98 100C98 111 96 118 100 128Q101 132 96 131Q52 135 8 131Q3 132 4 128C8 118 6 111 6 100C6 72 18 48 36 34Z",
+    empty: 133,
+    full: 46,
+    swell: 3,
+    base: "M39 30L27 9Q26 5 31 6L42 9L52 4L62 9L73 6Q78 5 77 9L65 30Z",
+    cap: "M36 27H68A5 5 0 0 1 68 37H36A5 5 0 0 1 36 27Z",
+    specks: [[72, 112, 2.5], [60, 121, 2], [82, 121, 2], [80, 100, 2]],
   },
   scale: {
     width: 96,
@@ -94,11 +82,7 @@ export const DRAWINGS: Record<Measure["vessel"], Drawing> = {
     base: "M5 32H91C88 44 78 50 66 50H30C18 50 8 44 5 32ZM26 57H70Q76 57 77 63L81 85Q82 92 75 92H21Q14 92 15 85L19 63Q20 57 26 57Z",
     cap: "M40 50H56V57H40Z",
     marks: "M34 82A14 14 0 0 1 62 82M48 82l6-8",
-    specks: [
-      [50, 18, 1.8],
-      [43, 25, 1.4],
-      [57, 26, 1.4],
-    ],
+    specks: [[50, 18, 1.8], [43, 25, 1.4], [57, 26, 1.4]],
   },
   tablet: {
     width: 64,
@@ -109,9 +93,6 @@ export const DRAWINGS: Record<Measure["vessel"], Drawing> = {
     full: 3,
     swell: 0,
     marks: "M11 32A21 21 0 1 0 53 32A21 21 0 1 0 11 32Z",
-    specks: [
-      [39, 40, 2.2],
-      [31, 45, 1.4],
-    ],
+    specks: [[39, 40, 2.2], [31, 45, 1.4]],
   },
 };
