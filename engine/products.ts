@@ -19,6 +19,13 @@ export const PRODUCT_TYPES = [
 ] as const;
 export type ProductType = (typeof PRODUCT_TYPES)[number];
 
+/** An amount of a product: litres of a liquid, kilograms of a solid. */
+export interface Portion {
+  type: ProductType;
+  strengthPct: number;
+  amount: number;
+}
+
 /**
  * The ppm that 1 mg of the active ingredient adds to a litre, right after mixing.
  * `oxidizer` is non-chlorine shock, counted as the chlorine that it equals.

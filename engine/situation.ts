@@ -1,5 +1,5 @@
 import type { PoolProfile } from "./pool";
-import type { ProductType } from "./products";
+import type { Portion, ProductType } from "./products";
 import type { ReadingKey } from "./readings";
 import type { Units } from "./units";
 
@@ -16,13 +16,6 @@ export interface ShelfProduct {
 }
 
 export type WaterTest = { takenAt: string } & Partial<Record<ReadingKey, number | null>>;
-
-/** An amount of a product: litres of a liquid, kilograms of a solid. */
-export interface Portion {
-  type: ProductType;
-  strengthPct: number;
-  amount: number;
-}
 
 export interface Addition extends Portion {
   at: string;
