@@ -76,3 +76,12 @@ export function formatWait(minutes: number): string {
 
 /** "just now", "3 days ago". */
 export const formatAge = (ms: number) => (ms < MINUTE_MS ? "just now" : `${formatSpan(ms)} ago`);
+
+/** A reading's name inside a sentence: "chlorine", "pH". */
+export const readingInWords = (reading: ReadingKey) =>
+  reading === "ph" ? "pH" : READINGS[reading].shortName.toLowerCase();
+
+const dayFormat = new Intl.DateTimeFormat("en-US", { month: "long", day: "numeric", timeZone: "UTC" });
+
+/** "June 20", for estimates that a time zone cannot make wrong. */
+export const formatRoughDate = (ms: number) => dayFormat.format(ms);

@@ -1,0 +1,129 @@
+import { READING_KEYS, type ReadingKey, type Readings } from "../readings";
+import { DAY_MS } from "../units";
+import { phOf, waterFrom } from "../water/equilibrium";
+import { addSettled, riseFrom, type Water } from "../water/water";
+import {
+  isTablet,
+  measurementsOf,
+  shareDissolved,
+  shareKept,
+  type Measurement,
+  type TimedAddition,
+  type Timeline,
+} from "./timeline";
+
+export interface KnownReading {
+  measured: number;
+  /** The measurement, adjusted for what was added or drained since. */
+  value: number;
+  at: number;
+  ageMs: number;
+  /** Young enough to dose from. */
+  fresh: boolean;
+}
+
+export type Known = Partial<Record<ReadingKey, KnownReading>>;
+
+/** With alkalinity unknown, doses are sized for this much, so that they can only fall short. */
+export const ASSUMED_TA = 40;
+const LEAST_CARBON = 5;
+
+const FAST_READINGS: ReadingKey[] = ["fc", "cc", "br", "ph", "tempC"];
+/** How long a reading may be dosed from. */
+export const freshForMs = (reading: ReadingKey) => (FAST_READINGS.includes(reading) ? DAY_MS : 60 * DAY_MS);
+
+const ABSENT_FROM_TAP_WATER: ReadingKey[] = ["cya", "salt", "borate"];
+/** Tap water brings its own, so these are unknown again once over a tenth of the water is replaced. */
+const SET_BY_TAP_WATER: ReadingKey[] = ["ph", "ta", "ch", "tempC"];
+const DAYS_TO_SHOW_ON_A_TEST = { cya: 7, salt: 1 };
+
+/** What was added from `from` on. Tablets count as they dissolve, and everything else at once. */
+function addedSince(timeline: Timeline, from: number, before = Infinity): TimedAddition[] {
+  const until = Math.min(before, timeline.now);
+  return timeline.additions.flatMap((addition) => {
+    const share = isTablet(addition.type)
+      ? shareDissolved(addition, until) - shareDissolved(addition, from)
+      : Number(addition.at >= from && addition.at < before);
+    const kept = share > 0 ? shareKept(timeline, Math.max(from, addition.at + 1), before) : 0;
+    return kept > 0 ? [{ ...addition, amount: addition.amount * share * kept }] : [];
+  });
+}
+
+const totalRise = (additions: TimedAddition[], reading: ReadingKey, volumeL: number) =>
+  additions.reduce((sum, addition) => sum + riseFrom(addition, reading, volumeL), 0);
+
+function carryForward(timeline: Timeline, reading: ReadingKey, { at, value }: Measurement, before = Infinity): number {
+  const kept = SET_BY_TAP_WATER.includes(reading) ? 1 : shareKept(timeline, at, before);
+  return Math.max(0, value * kept + totalRise(addedSince(timeline, at, before), reading, timeline.volumeL));
+}
+
+/** A test taken while stabilizer or salt is still dissolving reads low, and must not order it again. */
+function allowForUndissolved(timeline: Timeline, reading: "cya" | "salt", newest: Measurement): number {
+  const windowStart = newest.at - DAYS_TO_SHOW_ON_A_TEST[reading] * DAY_MS;
+  const recent = timeline.additions.filter(({ type, at }) => type === reading && at > windowStart && at < newest.at);
+  const firstAt = recent[0]?.at;
+  if (firstAt === undefined) return newest.value;
+  const earlier = measurementsOf(timeline, reading).findLast(({ at }) => at <= firstAt) ?? { at: firstAt, value: 0 };
+  const expected = carryForward(timeline, reading, earlier, newest.at);
+  return Math.min(Math.max(newest.value, expected), newest.value + totalRise(recent, reading, timeline.volumeL));
+}
+
+function currentValue(timeline: Timeline, reading: ReadingKey, newest: Measurement, fresh: boolean): number {
+  if (reading === "cya" || reading === "salt") {
+    return carryForward(timeline, reading, { ...newest, value: allowForUndissolved(timeline, reading, newest) });
+  }
+  if (!FAST_READINGS.includes(reading)) return carryForward(timeline, reading, newest);
+  if (!fresh || (reading !== "fc" && reading !== "br")) return newest.value;
+  // Tablets only make up for the day's loss, which is left out too.
+  const poured = addedSince(timeline, newest.at).filter(({ type }) => !isTablet(type));
+  return newest.value * shareKept(timeline, newest.at) + totalRise(poured, reading, timeline.volumeL);
+}
+
+function knownReading(timeline: Timeline, reading: ReadingKey): KnownReading | undefined {
+  const { filledAt, now } = timeline;
+  const fromTap = filledAt !== null && ABSENT_FROM_TAP_WATER.includes(reading) ? { at: filledAt, value: 0 } : undefined;
+  const newest = measurementsOf(timeline, reading).at(-1) ?? fromTap;
+  if (!newest || (SET_BY_TAP_WATER.includes(reading) && shareKept(timeline, newest.at) < 0.9)) return undefined;
+  const ageMs = Math.max(0, now - newest.at);
+  const fresh = ageMs < freshForMs(reading);
+  return { measured: newest.value, value: currentValue(timeline, reading, newest, fresh), at: newest.at, ageMs, fresh };
+}
+
+/** The water at the pH test, rebuilt from the newest readings, with everything added since mixed back in. */
+function currentWater(timeline: Timeline, known: Known, ph: KnownReading): Water {
+  const since = addedSince(timeline, ph.at);
+  const atTest: Readings = {};
+  for (const reading of ["ta", "ch", "cya", "salt", "borate"] as const) {
+    const level = reading === "ta" && !known.ta?.fresh ? undefined : known[reading];
+    if (level) atTest[reading] = Math.max(0, level.value - totalRise(since, reading, timeline.volumeL));
+  }
+  for (const reading of ["fc", "br", "tempC"] as const) {
+    if (known[reading]?.fresh) atTest[reading] = known[reading].measured;
+  }
+  return addSettled(waterOrAssumed({ ...atTest, ph: ph.measured }), since, timeline.volumeL);
+}
+
+/** Without a TA reading, a weakly buffered water that still fits the stabilizer and borate. */
+export function waterOrAssumed(readings: Readings & { ph: number }): Water {
+  let water = waterFrom({ ta: ASSUMED_TA, ...readings });
+  while (readings.ta === undefined && water.carbon < LEAST_CARBON)
+    water = waterFrom({ ...readings, ta: water.ta + 10 });
+  return water;
+}
+
+/** The newest value of each reading and, with a fresh pH, the water that they describe. */
+export function whatIsKnown(timeline: Timeline): { known: Known; water: Water | null } {
+  const known: Known = {};
+  for (const reading of READING_KEYS) {
+    const level = knownReading(timeline, reading);
+    if (level) known[reading] = level;
+  }
+  const { ph } = known;
+  if (!ph?.fresh) return { known, water: null };
+
+  const water = currentWater(timeline, known, ph);
+  // No kit shows less than 0.05, and a reading on the edge of its range should not tip over by less.
+  const adjusted = water.carbon > 0 && timeline.additions.length > 0 ? phOf(water) : ph.measured;
+  if (Math.abs(adjusted - ph.measured) >= 0.05) ph.value = adjusted;
+  return { known, water };
+}

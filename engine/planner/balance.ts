@@ -1,0 +1,94 @@
+import type { Survey } from "../knowledge/survey";
+import { isAcid, type Portion, type ProductType } from "../products";
+import type { Dosing, Move, Note } from "../reasons";
+import { phOf } from "../water/equilibrium";
+import { addSettled, riseFrom, type Water } from "../water/water";
+import { isStabilizerDissolving, raiseAlkalinity, stabilizerNeed, stageStabilizer } from "./balancers";
+import { portionsPoured } from "./dosing";
+import { correctPh, isOffScale } from "./ph";
+
+/** The steps that move pH, and so are solved together. */
+export interface Balance {
+  /** pH, then alkalinity. */
+  opening: Dosing[];
+  stabilizer: Dosing[];
+  closing: Move[];
+  notes: Note[];
+  /** The settled pH at the end, where it can be told. */
+  finalPh?: number;
+}
+
+const BARELY_MOVE_PH: ProductType[] = ["liquid_chlorine", "cal_hypo", "sodium_bromide"];
+
+/** Low pH with almost no alkalinity: the true pH may be far under what any kit shows. */
+export const isAcidCrash = ({ known: { ph, ta }, ranges, water }: Survey) =>
+  !!water && !!ph && !!ta?.fresh && ph.value < ranges.ph.min && (ta.value < 20 || (water.carbon <= 0 && ta.value < 40));
+
+function solveTogether(survey: Survey, water: Water, ph: number, quick: Portion[], wants: Wants): Balance {
+  const { pool, known, ranges, sanitizer, ceiling, situation } = survey;
+  const pour = (from: Water, doses: Dosing[]) => addSettled(from, portionsPoured(doses), pool.volumeL);
+  const offScale = isOffScale(ph);
+  const need = wants.stabilizer && !offScale ? stabilizerNeed(survey, quick) : null;
+
+  const sequel = { quick, stabilizer: need ? [need.portion] : [], feedsTablets: wants.tablets };
+  const wanted = correctPh(survey, water, ph, sequel);
+  const readFalselyHigh = !!sanitizer?.fresh && sanitizer.measured > ceiling;
+  const acidWithheld = readFalselyHigh && wanted.some(({ stock }) => isAcid(stock.type));
+  const phSteps = acidWithheld ? [] : wanted;
+
+  const beforeSoda = addSettled(pour(water, phSteps), quick, pool.volumeL);
+  const soda = offScale && ph > ranges.ph.max ? [] : raiseAlkalinity(survey, beforeSoda.ta, beforeSoda);
+  const beforeStabilizer = pour(beforeSoda, soda);
+  const stabilizer = need ? stageStabilizer(survey, need, beforeStabilizer) : [];
+  const final = pour(beforeStabilizer, stabilizer);
+  const finalPh = phOf(final);
+
+  const later = [...portionsPoured(soda), ...quick, ...portionsPoured(stabilizer)].map(({ type }) => type);
+  const products = [...new Set(later)].filter((type) => !BARELY_MOVE_PH.includes(type));
+  const allowance =
+    products.length > 0 && !offScale ? [{ kind: "allows_for" as const, products, settlesAt: finalPh }] : [];
+
+  const closing: Move[] = [];
+  if (offScale) closing.push({ kind: "test", cause: "ph_off_scale", readings: ["ph", "ta"] });
+  else if (known.ta?.fresh && final.ta > ranges.ta.max + 0.5 && !situation.rescueRunning) {
+    closing.push({ kind: "task", task: "aerate", ta: final.ta });
+  }
+  const notes: Note[] = [];
+  if (acidWithheld && ph > ranges.ph.max) notes.push({ kind: "ph_unreliable" });
+  if (need && stabilizer.length === 0) notes.push({ kind: "stabilizer_postponed" });
+
+  const opening = [...phSteps.map((dose) => ({ ...dose, caveats: [...dose.caveats, ...allowance] })), ...soda];
+  return { opening, stabilizer, closing, notes, finalPh };
+}
+
+function solveWithoutPh(survey: Survey, quick: Portion[], wants: Wants): Balance {
+  const { pool, known } = survey;
+  const ta = quick.reduce((level, portion) => level + riseFrom(portion, "ta", pool.volumeL), known.ta?.value ?? 0);
+  const need = wants.stabilizer ? stabilizerNeed(survey, quick) : null;
+  const stabilizer = need ? stageStabilizer(survey, need, null) : [];
+  return { opening: raiseAlkalinity(survey, Math.max(0, ta)), stabilizer, closing: [], notes: [] };
+}
+
+interface Wants {
+  stabilizer: boolean;
+  tablets: boolean;
+}
+
+/** pH, alkalinity and stabilizer, worked out around the `quick` additions that the plan already holds. */
+export function balanceWater(survey: Survey, quick: Portion[], wants: Wants): Balance {
+  const { water, known, pool } = survey;
+  if (water && water.carbon <= 0) {
+    const suspects = (["cya", "borate"] as const).filter((reading) => water[reading] > 0);
+    const readings = suspects.filter((reading) => reading !== "cya" || pool.sanitizer !== "bromine");
+    const retest: Move = { kind: "test", cause: "contradiction", readings: ["ph", "ta", ...readings] };
+    return { opening: [], stabilizer: [], closing: [retest], notes: [] };
+  }
+
+  const dissolving = isStabilizerDissolving(survey);
+  const allowed = { ...wants, stabilizer: wants.stabilizer && !dissolving };
+  const balance =
+    water && known.ph
+      ? solveTogether(survey, water, known.ph.value, quick, allowed)
+      : solveWithoutPh(survey, quick, allowed);
+  return dissolving ? { ...balance, notes: [...balance.notes, { kind: "stabilizer_dissolving" }] } : balance;
+}
