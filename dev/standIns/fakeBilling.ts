@@ -1,6 +1,6 @@
 import { addMonths } from "date-fns/addMonths";
 import type { User } from "@/records/tiers";
-import type { Credentials } from "@/services/account/session";
+import { readCredentials } from "@/services/account/accounts";
 import { createApiClient } from "@/services/apiClient";
 import type { Billing, BillingOffer, BillingStatus, SecretStore } from "@/services/ports";
 import { apiUrl } from "../devApi";
@@ -24,8 +24,7 @@ export function createFakeBilling(secrets: SecretStore): FakeBilling {
   const store = remembered("store", { canceledTerm: null as string | null });
 
   async function signedInApi() {
-    const { sessionToken }: Partial<Credentials> = JSON.parse((await secrets.get("session")) ?? "{}");
-    return createApiClient(apiUrl, { sessionToken });
+    return createApiClient(apiUrl, { sessionToken: (await readCredentials(secrets))?.sessionToken });
   }
 
   const statusOf = ({ tier, subscribedUntil }: User): BillingStatus => ({

@@ -1,0 +1,53 @@
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { remindersToDo } from "@/database/openReminders";
+import { findRecord } from "@/database/records";
+import type { Reminder } from "@/records/schemas";
+import type { Logbook } from "../logbook";
+
+// The tests and chores that an owner schedules.
+
+export type ReminderFields = Pick<Reminder, "poolId" | "kind" | "text" | "dueAt" | "repeatDays">;
+
+export const saveReminder = (logbook: Logbook, { id, ...fields }: ReminderFields & { id?: string }) =>
+  logbook.write((tx) => (id ? tx.update("reminders", id, fields) : tx.create("reminders", fields)));
+
+export const deleteReminder = (logbook: Logbook, id: string) => logbook.write((tx) => tx.remove("reminders", id));
+
+/** Counted from the day on which it was done, at its usual time of day. */
+const nextDueAt = (dueAt: string, repeatDays: number, doneAt: string) =>
+  addDays(dueAt, differenceInCalendarDays(doneAt, dueAt) + repeatDays).toISOString();
+
+export interface DoneChore {
+  /** As it was before. */
+  reminder: Reminder;
+  entryId: string;
+}
+
+/** Logs the chore, and moves its reminder on or closes it. Null when an earlier tap has done so already. */
+export const finishChore = (logbook: Logbook, shown: Reminder): Promise<DoneChore | null> =>
+  logbook.write(async (tx) => {
+    const reminder = await findRecord(tx.db, "reminders", shown.id);
+    if (!reminder || reminder.doneAt || reminder.dueAt !== shown.dueAt) return null;
+    const { id, poolId, text, dueAt, repeatDays } = reminder;
+    const at = tx.now().toISOString();
+    await tx.update("reminders", id, repeatDays ? { dueAt: nextDueAt(dueAt, repeatDays, at) } : { doneAt: at });
+    const entry = await tx.create("logEntries", { poolId, kind: "chore", at, text });
+    return { reminder, entryId: entry.id };
+  });
+
+export const undoChore = (logbook: Logbook, { reminder, entryId }: DoneChore) =>
+  logbook.write(async (tx) => {
+    await tx.update("reminders", reminder.id, { dueAt: reminder.dueAt, doneAt: null });
+    await tx.remove("logEntries", entryId);
+  });
+
+/** A test counts for each repeating test reminder. One entered late never brings a reminder forward. */
+export const rollTestReminders = (logbook: Logbook, poolId: string, takenAt: string) =>
+  logbook.write(async (tx) => {
+    for (const { id, kind, dueAt, repeatDays } of await remindersToDo(tx.db, poolId)) {
+      if (kind !== "retest" || !repeatDays) continue;
+      const next = nextDueAt(dueAt, repeatDays, takenAt);
+      if (next > dueAt) await tx.update("reminders", id, { dueAt: next });
+    }
+  });
