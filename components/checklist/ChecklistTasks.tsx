@@ -1,0 +1,38 @@
+import { Row, RowGroup, type IconName } from "@/components/kit";
+import { useCurrentPool } from "@/contexts/PoolsContext";
+import { useToggleTask } from "@/hooks/useChecklist";
+import type { Checklist } from "@/services/checklist";
+import type { ChecklistTask } from "@/services/checklistTasks";
+
+const ICONS: Record<ChecklistTask["id"], IconName> = {
+  clarity: "eye-outline",
+  skim: "leaf-outline",
+  baskets: "basket-outline",
+  pump: "sync-outline",
+  level: "water-outline",
+  sanitizer: "shield-checkmark-outline",
+  air: "cloud-outline",
+  heat: "thermometer-outline",
+  latch: "lock-closed-outline",
+};
+
+export function ChecklistTasks({ tasks }: Pick<Checklist, "tasks">) {
+  const { pool, editable } = useCurrentPool();
+  const toggle = useToggleTask(pool);
+  return (
+    <RowGroup>
+      {tasks.map(({ id, title, detail, ticked }) => (
+        <Row
+          key={id}
+          icon={ICONS[id]}
+          tint={ticked ? "good" : "neutral"}
+          title={title}
+          detail={detail}
+          checked={ticked}
+          disabled={!editable}
+          onPress={() => toggle.mutate(id)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,46 @@
+import { v5 as uuidFromName } from "uuid";
+import { localValue, readLocal } from "@/database/localValues";
+import { findRecord } from "@/database/records";
+import type { Pool } from "@/records/schemas";
+import { checklistTasks, type ChecklistTask } from "./checklistTasks";
+import { localDay } from "./dates";
+import type { Logbook } from "./logbook";
+
+export interface Checklist {
+  tasks: (ChecklistTask & { ticked: boolean })[];
+  /** When today's chore was logged. */
+  loggedAt: string | null;
+}
+
+const ticksOf = (pool: Pool) => localValue(`checklist.${pool.id}`, { day: "", ticked: [] as ChecklistTask["id"][] });
+
+/** The same on every phone, so that a day has one chore whoever finishes the list. */
+const choreId = (pool: Pool, day: string) => uuidFromName(`halfjug://checklist/${pool.id}/${day}`, uuidFromName.URL);
+
+export async function loadChecklist({ db, units, now }: Logbook, pool: Pool): Promise<Checklist> {
+  const today = localDay(now());
+  const [ticks, chore] = await Promise.all([
+    readLocal(db, ticksOf(pool)),
+    findRecord(db, "logEntries", choreId(pool, today)),
+  ]);
+  // A chore without ticks was finished on another phone.
+  const isTicked = ({ id }: ChecklistTask) => (ticks.day === today ? ticks.ticked.includes(id) : chore !== null);
+  return {
+    tasks: checklistTasks(pool, units).map((task) => ({ ...task, ticked: isTicked(task) })),
+    loggedAt: chore?.at ?? null,
+  };
+}
+
+/** Ticks or unticks a task for today. True when that finished the list and logged the day's chore. */
+export const toggleTask = (logbook: Logbook, pool: Pool, taskId: ChecklistTask["id"]) =>
+  logbook.write(async (tx) => {
+    const day = localDay(tx.now());
+    const { tasks, loggedAt } = await loadChecklist(tx, pool);
+    const ticked = tasks.filter((task) => task.ticked !== (task.id === taskId)).map(({ id }) => id);
+    await tx.setLocal(ticksOf(pool), { day, ticked });
+    if (loggedAt !== null || ticked.length < tasks.length) return false;
+
+    const chore = { id: choreId(pool, day), poolId: pool.id, at: tx.now().toISOString(), text: "Daily checklist" };
+    await tx.create("logEntries", { ...chore, kind: "chore" });
+    return true;
+  });
