@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { it } from "node:test";
+import { parse } from "papaparse";
 import { apiClient } from "../support/apiClient";
 import { describeOnBothStores } from "../support/server";
-import { aPool, oneOfEachKind } from "../support/wireRecords";
+import { aPool, aTest, oneOfEachKind } from "../support/wireRecords";
 
 const PRIVATE_ROUTES = [
   "GET /account",
@@ -57,6 +58,25 @@ describeOnBothStores("The account", (server) => {
       assert.equal((await phone.request("PATCH", "/account", changes)).status, 400);
     }
     assert.deepEqual((await phone.get("/account")).body, phone.user);
+  });
+
+  it("is exported whole, without what was deleted or is another's", async () => {
+    const [phone, neighbor] = [await server.signIn(), await server.signIn()];
+    const pool = aPool({ name: "Piscine d'été" });
+    const tests = Array.from({ length: 900 }, () => aTest(pool));
+    await phone.push({ pools: [pool, aPool()], tests: [...tests, aTest(pool, { deleted: true })] });
+    await neighbor.push(oneOfEachKind(pool));
+
+    const { user, records } = (await phone.get("/export?format=json")).body;
+    assert.deepEqual(user, phone.user);
+    assert.deepEqual(records.tests.map(({ id }) => id).sort(), tests.map(({ id }) => id).sort());
+
+    const csv = await phone.get("/export?format=csv");
+    assert.equal(csv.headers.get("Content-Type"), "text/csv; charset=utf-8");
+    assert.match(csv.headers.get("Content-Disposition"), /^attachment; filename="?halfjug-[\d-]+\.csv/);
+    const rows = parse(csv.body, { header: true }).data.filter((row) => row.Pool === pool.name);
+    assert.equal(rows.length, 1 + tests.length);
+    assert.equal((await phone.get("/export?format=pdf")).body.error.message, "format must be csv or json");
   });
 
   it("is deleted with its sessions and records, and leaves other accounts alone", async () => {

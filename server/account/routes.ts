@@ -5,6 +5,7 @@ import { oneOf } from "@/records/fields";
 import { signedInUser } from "@/server/auth/bearer";
 import type { Dependencies } from "@/server/dependencies";
 import { bodyReader } from "@/server/http/body";
+import { sendExport } from "./exportRoute";
 import { isTimeZone, presentUser } from "./users";
 
 const readPreferences = bodyReader({
@@ -15,7 +16,8 @@ const readPreferences = bodyReader({
   }),
 });
 
-export function accountRoutes({ store, clock }: Dependencies): Router {
+export function accountRoutes(deps: Dependencies): Router {
+  const { store, clock } = deps;
   const router = Router();
 
   router.get("/account", (_request, response) => {
@@ -32,6 +34,8 @@ export function accountRoutes({ store, clock }: Dependencies): Router {
     await store.users.remove(signedInUser(response).id);
     response.status(204).end();
   });
+
+  router.get("/export", sendExport(deps));
 
   return router;
 }

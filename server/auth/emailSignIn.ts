@@ -1,4 +1,3 @@
-import { string } from "yup";
 import { MINUTE_MS } from "@/engine";
 import { newUser } from "@/server/account/users";
 import type { Dependencies } from "@/server/dependencies";
@@ -8,11 +7,6 @@ import { hashSecret, newCode, newToken } from "./secrets";
 import { CHALLENGE_MINUTES, signInMail } from "./signInMail";
 
 export const MAX_CODE_TRIES = 5;
-
-const BAD_ADDRESS = "Enter a valid email address.";
-
-export const emailAddress = () =>
-  string().typeError(BAD_ADDRESS).trim().lowercase().max(254, BAD_ADDRESS).email(BAD_ADDRESS).required(BAD_ADDRESS);
 
 export async function sendSignInMail({ store, mailer, links, clock, logger }: Dependencies, email: string) {
   const token = newToken();
@@ -45,12 +39,12 @@ export const userOfLink = (deps: Dependencies, token: string): Promise<StoredUse
   spendChallenge(deps, hashSecret(token), "link");
 
 /** Mail can be slow, so the code of any unexpired mail works. Each try counts against them all. */
-export async function userOfCode(deps: Dependencies, email: string, typedCode: string): Promise<StoredUser> {
+export async function userOfCode(deps: Dependencies, email: string, code: string): Promise<StoredUser> {
   const challenges = await deps.store.emailChallenges.countTry(email);
   const open = challenges.filter(({ codeTries }) => codeTries <= MAX_CODE_TRIES);
   if (open.length === 0) throw new ApiError("invalid_sign_in", "That code no longer works. Ask for a new email.");
 
-  const typedHash = hashSecret(`${email} ${typedCode.replace(/[\s-]/g, "")}`);
+  const typedHash = hashSecret(`${email} ${code}`);
   const match = open.find(({ codeHash }) => codeHash === typedHash);
   if (!match) throw new ApiError("invalid_sign_in", "That code isn't right. Check it and try again.");
   return spendChallenge(deps, match.tokenHash, "code");

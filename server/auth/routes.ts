@@ -2,12 +2,13 @@ import { Router, json, type Request } from "express";
 import { string } from "yup";
 import { IDENTITY_PROVIDERS } from "@/records/api";
 import { oneOf } from "@/records/fields";
+import { emailAddress, signInCode } from "@/records/signIn";
 import type { Dependencies } from "@/server/dependencies";
 import { bodyReader } from "@/server/http/body";
 import { ApiError } from "@/server/http/errors";
 import { limitRate, perNetworkAddress } from "@/server/http/rateLimits";
 import { bearerTokenHash } from "./bearer";
-import { emailAddress, sendSignInMail, userOfCode, userOfLink } from "./emailSignIn";
+import { sendSignInMail, userOfCode, userOfLink } from "./emailSignIn";
 import { userOfPlatformProof } from "./platformSignIn";
 import { hashSecret } from "./secrets";
 import { startSession } from "./sessions";
@@ -18,7 +19,7 @@ const readAddress = bodyReader({ email: emailAddress() });
 const readProof = bodyReader({
   token: string().trim(),
   email: emailAddress().optional(),
-  code: string(),
+  code: signInCode().optional(),
   provider: oneOf(IDENTITY_PROVIDERS),
   idToken: string(),
   nonce: string(),
