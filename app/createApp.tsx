@@ -6,19 +6,32 @@ import { AccountProvider } from "@/contexts/AccountContext";
 import { DeviceProvider, type Device } from "@/contexts/DeviceContext";
 import { PoolsProvider } from "@/contexts/PoolsContext";
 import { createAccounts } from "@/services/account/accounts";
+import { startNotifier } from "@/services/reminders/notifier";
 import { Navigation } from "./navigation/Navigation";
 import { Presentation } from "./Presentation";
+
+const isInFront = () => AppState.currentState === "active";
 
 /** Builds the app's root component on the device that an entry point hands in. */
 export function createApp(device: Device) {
   void SplashScreen.preventAutoHideAsync();
   const accounts = createAccounts(device);
+  const renewNotifications = startNotifier(accounts, device, isInFront);
+
+  device.runInBackground(async () => {
+    const session = await accounts.restore();
+    await session?.sync.everything().finally(renewNotifications);
+  });
 
   // Screens read the phone's own database, so nothing pauses for want of a connection.
   const queryClient = new QueryClient({
     defaultOptions: { queries: { networkMode: "always" }, mutations: { networkMode: "always" } },
   });
-  AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+  AppState.addEventListener("change", () => {
+    focusManager.setFocused(isInFront());
+    // The permission or the time zone may have changed meanwhile.
+    if (isInFront()) void renewNotifications();
+  });
 
   function onCrash(error: unknown) {
     SplashScreen.hide();

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { TabBar } from "@/components/kit";
+import { useNotificationTaps } from "@/hooks/useNotificationTaps";
 import { CoachScreen } from "../tabs/CoachScreen";
 import { HistoryScreen } from "../tabs/HistoryScreen";
 import { PoolsScreen } from "../tabs/PoolsScreen";
@@ -18,6 +19,7 @@ const ICONS = {
 } as const;
 
 export function Tabs() {
+  useNotificationTaps();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} icons={ICONS} />}>
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -1,5 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { endOfDay } from "date-fns/endOfDay";
 import { remindersToDo } from "@/database/openReminders";
 import { findRecord } from "@/database/records";
 import type { Reminder } from "@/records/schemas";
@@ -8,6 +9,10 @@ import type { Logbook } from "../logbook";
 // The tests and chores that an owner schedules.
 
 export type ReminderFields = Pick<Reminder, "poolId" | "kind" | "text" | "dueAt" | "repeatDays">;
+
+/** Whatever is due by tonight, and any single retest, however far off. */
+export const belongsOnToday = ({ kind, dueAt, repeatDays }: Reminder, now: Date) =>
+  new Date(dueAt) <= endOfDay(now) || (kind === "retest" && repeatDays === null);
 
 export const saveReminder = (logbook: Logbook, { id, ...fields }: ReminderFields & { id?: string }) =>
   logbook.write((tx) => (id ? tx.update("reminders", id, fields) : tx.create("reminders", fields)));
