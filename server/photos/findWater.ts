@@ -1,0 +1,93 @@
+import { above, below, either } from "./belief";
+import { GRID, chromaOf, hueOf, medianColor, quantile, type Color, type Patch } from "./patches";
+import { attentionOn, depthOf, grainOf, nearPart, regionsOf, type Region } from "./regions";
+
+export interface Water {
+  region: Region;
+  /** That it is pool water at all, from 0 to 1. */
+  belief: number;
+}
+
+/** One way that water can look, and how to tell it from other things of that color. */
+interface Look {
+  hasColor(patch: Patch): boolean;
+  isWater(region: Region): number;
+  /** The share of the frame's attention that it needs. Few things but a pool are turquoise; many are green or gray. */
+  leastProminence: number;
+}
+
+const hasTint = (color: Color, fromHue: number, toHue: number, leastChroma: number) =>
+  chromaOf(color) >= leastChroma && hueOf(color) >= fromHue && hueOf(color) <= toHue;
+
+const touchesTop = (region: Region) => below(depthOf(region, 0), 0.12, 0.015);
+
+/** Sky is high in the frame, and lacks the green that water adds to blue. */
+function isSky(region: Region): number {
+  const color = medianColor(region);
+  const staysHigh = below(depthOf(region, 0.5), 0.3, 0.03);
+  const blankAboveGround = below(grainOf(region, 0.5), 0.3, 0.05) * below(depthOf(region, 1), 0.94, 0.01);
+  const paleAmongClouds = below(depthOf(region, 0.9), 0.5, 0.02) * below(chromaOf(color), 35, 3);
+  return (
+    above(hueOf(color), 238, 3) * either(touchesTop(region) * either(staysHigh, blankAboveGround), paleAmongClouds)
+  );
+}
+
+/** Leaf green throughout, with no sky mirrored in it, and reaching the photographer's feet. */
+function liesLikeLawn(region: Region): number {
+  const underfoot = region.filter(({ row }) => row === GRID - 1).length / GRID;
+  return below(quantile(nearPart(region), 0.9, hueOf), 141, 2) * above(underfoot, 0.45, 0.06);
+}
+
+const BLUE: Look = {
+  // Skylight alone gives gray things in the shade a faint blue, so that hue has to be stronger.
+  hasColor: (patch) => hasTint(patch, 165, 245, 12) || hasTint(patch, 245, 300, 19),
+  isWater(region) {
+    // Water absorbs red, so even a navy liner shows through it as azure or as a vivid blue. A cover stays navy.
+    const color = medianColor(region);
+    return (1 - isSky(region)) * either(below(hueOf(color), 278, 3), above(chromaOf(color), 45, 3));
+  },
+  leastProminence: 0.055,
+};
+
+const GREEN: Look = {
+  hasColor: (patch) => hasTint(patch, 100, 195, 7),
+  isWater(region) {
+    // Plants are grainy all over, while water is smooth between its reflections. A far lawn has only a little grain.
+    const grain = grainOf(nearPart(region), 0.25);
+    return below(grain, 1.9, 0.25) * (1 - liesLikeLawn(region) * above(grain, 0.55, 0.08));
+  },
+  leastProminence: 0.17,
+};
+
+const BLACK: Look = {
+  hasColor: (patch) => patch.lightness < 50 && chromaOf(patch) < 19 && patch.grain < 2.5,
+  isWater(region) {
+    // Unlike slate or a shadow, a swamp mirrors more of the blue sky the farther off it is.
+    const middleRow = quantile(region, 0.5, ({ row }) => row);
+    const far = medianColor(region.filter(({ row }) => row <= middleRow));
+    const near = medianColor(region.filter(({ row }) => row >= middleRow));
+    return (1 - touchesTop(region)) * above(near.b - far.b, 4, 1);
+  },
+  leastProminence: 0.25,
+};
+
+const MILKY: Look = {
+  hasColor: (patch) => hasTint(patch, 150, 255, 4) && patch.lightness > 55,
+  // It keeps a trace of turquoise, and has no texture. Shaded concrete is bluer and rougher.
+  isWater: (region) => (1 - isSky(region)) * below(grainOf(region, 0.5), 0.9, 0.15),
+  leastProminence: 0.35,
+};
+
+/** The region most likely to be the pool, or null when nothing has water's colors. */
+export function findWater(patches: Patch[]): Water | null {
+  const wholeFrame = attentionOn(patches);
+  const candidates = [BLUE, GREEN, BLACK, MILKY].flatMap(({ hasColor, isWater, leastProminence }) =>
+    regionsOf(patches, hasColor).map((region) => {
+      const prominence = attentionOn(region) / wholeFrame;
+      const belief = isWater(region) * above(prominence, leastProminence, leastProminence / 5);
+      // A small, sure pool outranks a large, doubtful lawn.
+      return { region, belief, rank: (belief ** 3 * prominence) / Math.sqrt(leastProminence) };
+    }),
+  );
+  return candidates.sort((one, other) => other.rank - one.rank)[0] ?? null;
+}
