@@ -1,9 +1,9 @@
-import { v5 as uuidFromName } from "uuid";
 import { localValue, readLocal } from "@/database/localValues";
 import { findRecord } from "@/database/records";
 import type { Pool } from "@/records/schemas";
 import { checklistTasks, type ChecklistTask } from "./checklistTasks";
 import { localDay } from "./dates";
+import { derivedId } from "./derivedRecords";
 import type { Logbook } from "./logbook";
 
 export interface Checklist {
@@ -15,7 +15,7 @@ export interface Checklist {
 const ticksOf = (pool: Pool) => localValue(`checklist.${pool.id}`, { day: "", ticked: [] as ChecklistTask["id"][] });
 
 /** The same on every phone, so that a day has one chore whoever finishes the list. */
-const choreId = (pool: Pool, day: string) => uuidFromName(`halfjug://checklist/${pool.id}/${day}`, uuidFromName.URL);
+const choreId = (pool: Pool, day: string) => derivedId(pool.id, `checklist ${day}`);
 
 export async function loadChecklist({ db, units, now }: Logbook, pool: Pool): Promise<Checklist> {
   const today = localDay(now());

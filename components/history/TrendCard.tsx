@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { TrendChart } from "@/components/chart/TrendChart";
+import { Button, ChoiceGroup, ErrorState, Panel, Sheet } from "@/components/kit";
+import { READINGS, readingLabel, readingsFor, sanitizerReading, type ReadingKey } from "@/engine";
+import { useTrend } from "@/hooks/useHistory";
+import { useToday } from "@/hooks/useToday";
+import type { HistorySetting } from "@/services/history/wording";
+
+const PERIODS = [
+  { value: 7, label: "7 days" },
+  { value: 30, label: "30 days" },
+  { value: 90, label: "90 days" },
+  { value: null, label: "All" },
+];
+
+export function TrendCard({ pool, newest }: Pick<HistorySetting, "pool" | "newest">) {
+  const [days, setDays] = useState<number | null>(30);
+  const [chosen, setChosen] = useState<ReadingKey>();
+  const [choosing, setChoosing] = useState(false);
+  const readings = readingsFor(pool);
+  const reading = chosen && readings.includes(chosen) ? chosen : sanitizerReading(pool);
+  const trend = useTrend(pool, { reading, days, today: useToday(), newest });
+
+  const picker = (
+    <Button
+      small
+      variant="well"
+      label={READINGS[reading].name}
+      iconAfter="chevron-down"
+      accessibilityHint="Charts another reading"
+      onPress={() => setChoosing(true)}
+    />
+  );
+  return (
+    <Panel>
+      {trend.isError ? <ErrorState onRetry={trend.refetch} /> : <TrendChart trend={trend.data} action={picker} />}
+      <ChoiceGroup label="Period" hideLabel options={PERIODS} value={days} onChange={setDays} />
+      <Sheet visible={choosing} title="Chart a reading" onClose={() => setChoosing(false)}>
+        <ChoiceGroup
+          label="Reading"
+          hideLabel
+          options={readings.map((value) => ({ value, label: readingLabel(value) }))}
+          value={reading}
+          onChange={(value) => {
+            setChosen(value);
+            setChoosing(false);
+          }}
+        />
+      </Sheet>
+    </Panel>
+  );
+}

@@ -1,0 +1,48 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useInfiniteQuery, type QueryKey } from "@tanstack/react-query";
+import { useAccount } from "@/contexts/AccountContext";
+import { logbookQuery } from "@/contexts/logbookQueries";
+import type { ReadingKey } from "@/engine";
+import type { Pool } from "@/records/schemas";
+import { linesByDay, loadHistoryPage, type HistoryFilter, type HistoryPage } from "@/services/history/pages";
+import type { NewestChlorine } from "@/services/judgeSample";
+import { lastDays, loadTrend } from "@/services/trend";
+import { useLogbookQuery } from "./useLogbook";
+
+// These read only while their screen is in view, so that a save elsewhere never waits for a long list.
+
+/** Keeps what is shown while another view of the same pool is read, so that nothing jumps. */
+const keepFor =
+  (pool: Pool) =>
+  <Data>(shown: Data | undefined, query?: { queryKey: QueryKey }) =>
+    query?.queryKey.includes(pool.id) ? shown : undefined;
+
+const selectLines = ({ pages }: { pages: HistoryPage[] }) => linesByDay(pages);
+
+export function useHistory(pool: Pool, filter: HistoryFilter) {
+  const { logbook, user } = useAccount();
+  return useInfiniteQuery({
+    ...logbookQuery(user.id, ["history", pool.id, filter]),
+    initialPageParam: null as HistoryPage["next"],
+    queryFn: ({ pageParam }) => loadHistoryPage(logbook, pool.id, filter, pageParam),
+    getNextPageParam: (page) => page.next,
+    select: selectLines,
+    placeholderData: keepFor(pool),
+    enabled: useIsFocused(),
+  });
+}
+
+export interface TrendView {
+  reading: ReadingKey;
+  /** Null for all time. */
+  days: number | null;
+  today: number;
+  newest: NewestChlorine;
+}
+
+export const useTrend = (pool: Pool, view: TrendView) =>
+  useLogbookQuery(
+    ["trend", pool.id, pool.updatedAt, view],
+    (logbook) => loadTrend(logbook, pool, view.reading, lastDays(view.days, view.today), view.newest),
+    { placeholderData: keepFor(pool), enabled: useIsFocused() },
+  );
