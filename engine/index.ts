@@ -3,6 +3,7 @@ export * from "./calculators";
 export * from "./entry";
 export { freshForMs } from "./knowledge/known";
 export { TYPICAL_DAILY_LOSS } from "./knowledge/outlook";
+export * from "./labels";
 export * from "./plan";
 export * from "./pool";
 export * from "./products";
