@@ -1,0 +1,107 @@
+import { boolean, object, string, type InferType } from "yup";
+import {
+  LABEL_VARIANTS,
+  PRODUCTS,
+  PRODUCT_TYPES,
+  strengthFromLabel,
+  strongestLabel,
+  type ContainerUnit,
+  type ProductType,
+  type Units,
+} from "@/engine";
+import { oneOf } from "@/records/fields";
+import type { Product } from "@/records/schemas";
+import { containerPresets, tabletPresets, usualStrength } from "./presets";
+import { amountIn, quantityOf, quantityText, sizeOf, typedQuantity, type Quantity, type Unit } from "./quantity";
+
+/** A product as it will be stored. One that is not on the shelf yet has no id. */
+export type ProductDraft = Omit<Product, "id" | "poolId" | "updatedAt" | "deleted"> & { id?: string };
+
+const NO_WEIGHT: Quantity = { amount: null, unit: "g" };
+
+/** A container is stored in gallons, litres, pounds or kilograms. */
+const STORED_UNITS: Partial<Record<Unit, ContainerUnit>> = { gal: "gal", "fl oz": "gal", L: "L", lb: "lb", oz: "lb" };
+
+const variantOf = (type: ProductType, variant: boolean) => (variant ? LABEL_VARIANTS[type] : undefined);
+
+const strengthUpTo = (max: number) =>
+  typedQuantity({ name: "Strength", limits: { min: 1, max }, missing: "Enter the percent on the label" });
+
+/** A product as its label words it. */
+export const productForm = object({
+  productId: string(),
+  type: oneOf(PRODUCT_TYPES).required(),
+  label: string().defined(),
+  /** Whether the label is of the product's second kind, such as laundry bleach. */
+  variant: boolean().required(),
+  strength: strengthUpTo(100).when(["type", "variant"], ([type, variant]) =>
+    strengthUpTo(strongestLabel(type, variantOf(type, variant))),
+  ),
+  container: typedQuantity({ name: "Size", limits: { min: 0.05, max: 250 }, missing: "Enter the size on the label" }),
+  tablet: typedQuantity({ name: "A tablet", limits: { min: 0.001, max: 1 } }),
+});
+
+export type ProductEntry = InferType<typeof productForm>;
+
+/** The product as shops most often sell it. */
+export const usualEntry = (type: ProductType, units: Units): ProductEntry => ({
+  type,
+  label: "",
+  variant: false,
+  strength: usualStrength(type, false),
+  container: containerPresets(type, units)[0] ?? NO_WEIGHT,
+  tablet: tabletPresets(type, units)[0] ?? NO_WEIGHT,
+});
+
+export function entryOf(product: ProductDraft, units: Units): ProductEntry {
+  const { id, type, label, strengthPct, tabletGrams } = product;
+  const variant = variantOf(type, label === LABEL_VARIANTS[type]?.name);
+  const tablets = tabletPresets(type, units);
+  return {
+    productId: id,
+    type,
+    label: variant ? "" : label,
+    variant: variant !== undefined,
+    strength: { amount: variant?.toLabel(strengthPct) ?? strengthPct, unit: "%" },
+    container: { amount: product.containerSize, unit: product.containerUnit },
+    tablet: tabletGrams ? quantityOf(tabletGrams / 1000, (tablets[0] ?? NO_WEIGHT).unit, tablets) : NO_WEIGHT,
+  };
+}
+
+/** Takes an entry that `productForm` has read. */
+export function productOf({
+  productId,
+  type,
+  label,
+  strength,
+  container,
+  tablet,
+  ...entry
+}: ProductEntry): ProductDraft {
+  const variant = variantOf(type, entry.variant);
+  const containerUnit = STORED_UNITS[container.unit] ?? "kg";
+  return {
+    id: productId,
+    type,
+    label: variant?.name ?? label,
+    strengthPct: strengthFromLabel(type, sizeOf(strength), variant),
+    containerSize: amountIn(containerUnit, sizeOf(container), 5),
+    containerUnit,
+    tabletGrams: amountIn("g", sizeOf(tablet), 3) || null,
+  };
+}
+
+/** "Laundry bleach · 6% · 121 fl oz". */
+export function describeEntry({ type, variant, strength, container }: ProductEntry): string {
+  const amounts = [strength, container].filter(({ amount }) => amount).map(quantityText);
+  return [variantOf(type, variant)?.name, ...amounts].filter(Boolean).join(" · ");
+}
+
+/** Says so when plans will show another percent than the label does. */
+export function strengthNote(typed: ProductEntry): string | undefined {
+  if (!productForm.isValidSync(typed)) return undefined;
+  const entry = productForm.cast(typed);
+  const { strengthPct } = productOf(entry);
+  if (strengthPct === entry.strength.amount) return undefined;
+  return `Plans count this as ${strengthPct}% ${PRODUCTS[entry.type].effects.fc ? "available chlorine" : "active ingredient"}.`;
+}
