@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { PoolPart } from "@/services/pools/poolForm";
 
 export type TabRoutes = {
   Today: undefined;
@@ -15,7 +16,7 @@ export type StackRoutes = {
   FirstSync: undefined;
   Setup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  EditPool: { poolId: string };
+  EditPool: { poolId: string; part?: PoolPart };
   EnterNumbers: { testId?: string } | undefined;
   Plan: undefined;
   Rescue: undefined;

@@ -28,6 +28,8 @@ export interface RowProps {
   disabled?: boolean;
   /** Makes the row a checkbox. */
   checked?: boolean;
+  /** For a ticked row that is one choice out of several. */
+  role?: "radio";
   /** A shorter row with a bare icon, for settings. */
   compact?: boolean;
   danger?: boolean;
@@ -36,7 +38,7 @@ export interface RowProps {
 export function Row(props: RowProps) {
   const { trailing, onPress, disabled, checked, compact } = props;
   const style = [styles.row, compact && styles.compact];
-  const role = checked === undefined ? "button" : "checkbox";
+  const role = props.role ?? (checked === undefined ? "button" : "checkbox");
   return (
     <Inline>
       {onPress ? (

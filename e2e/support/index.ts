@@ -3,3 +3,4 @@ export { test } from "./fixtures";
 export * from "./owners";
 export * from "./phone";
 export * from "./pools";
+export * from "./setup";
