@@ -4,6 +4,7 @@ import type { User } from "@/records/tiers";
 import { createApiClient, type ApiClient } from "../apiClient";
 import { createLogbook, type Change, type Logbook } from "../logbook";
 import { createEvents, type Events, type Observable } from "../observable";
+import { reconcilePlans } from "../plan/replan";
 import type { DeviceServices } from "../ports";
 import { createSync, type Sync } from "../sync/sync";
 import { loadProfile } from "./profile";
@@ -75,6 +76,7 @@ export async function openSession(
     async setUnits(units) {
       await profile.setUnits(units);
       changes.emit({ kinds: new Set(), needsSync: true });
+      await reconcilePlans(logbook);
     },
     isClosed: () => closing.signal.aborted,
     close() {

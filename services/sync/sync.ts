@@ -5,6 +5,7 @@ import type { Profile } from "../account/profile";
 import { isApiError, type ApiClient } from "../apiClient";
 import type { Change, Logbook } from "../logbook";
 import { createObservable, type Observable } from "../observable";
+import { reconcilePlans } from "../plan/replan";
 import type { DeviceServices } from "../ports";
 import { oneAtATime } from "./oneAtATime";
 import { pullRecords } from "./pull";
@@ -28,7 +29,7 @@ export interface SyncStatus extends LastSync {
 
 export interface Sync {
   status: Observable<SyncStatus>;
-  /** Pushes, pulls and refreshes the user. Once it resolves, the server has seen all that was written before. */
+  /** Pushes, refreshes the user and pulls. Once it resolves, the server has seen all that was written before. */
   records(): Promise<void>;
   /** The records, and then the photos that are waiting. */
   everything(): Promise<void>;
@@ -48,7 +49,7 @@ function problemOf(error: unknown): SyncStatus["problem"] {
   return error.code === "offline" ? "offline" : "server";
 }
 
-export async function createSync({ device, database, api, profile, onChange }: SyncParts): Promise<Sync> {
+export async function createSync({ device, database, logbook, api, profile, onChange }: SyncParts): Promise<Sync> {
   const lastSync = await readLocal(database.db, LAST_SYNC);
   const status = createObservable<SyncStatus>({ ...lastSync, running: false, received: 0, problem: null });
   const report = (news: Partial<SyncStatus>) => status.set({ ...status.get(), ...news });
@@ -69,8 +70,10 @@ export async function createSync({ device, database, api, profile, onChange }: S
     report({ running: true });
     try {
       const refusals = await pushRecords(database, api);
-      await pull();
       await profile.exchange(api, device.locale.timeZone());
+      await pull();
+      // The records are safe by now, so a plan that cannot be worked out must not fail the sync.
+      await reconcilePlans(logbook).catch(device.reportError);
       const finished = { syncedAt: device.clock.now().toISOString(), refusals };
       await database.transaction(() => storeLocal(database.db, LAST_SYNC, finished));
       report({ ...finished, running: false, problem: null });
