@@ -13,3 +13,16 @@ export async function openSqlite(bytes?: Uint8Array) {
     destroy: () => sqlite.close(),
   };
 }
+
+/** The lines of SQLite's plan for each statement that `work` runs on the connection. */
+export async function queryPlans(connection, work) {
+  const { query } = connection;
+  const lines = [];
+  connection.query = async (sql, params) => {
+    for (const row of await query(`EXPLAIN QUERY PLAN ${sql}`, params)) lines.push(row.at(-1));
+    return query(sql, params);
+  };
+  await work();
+  connection.query = query;
+  return lines;
+}
