@@ -1,6 +1,30 @@
+import path from "node:path";
 import { Router } from "express";
+import { object } from "yup";
+import { MAX_QUESTION_LENGTH } from "@/records/api";
+import { id, text } from "@/records/fields";
+import { signedInUser } from "@/server/auth/bearer";
 import type { Dependencies } from "@/server/dependencies";
+import { askCoach } from "./conversation";
+import { createLibrary, type Library } from "./knowledge/library";
+import { readNotes } from "./knowledge/notes";
 
-export function coachRoutes(_deps: Dependencies): Router {
-  return Router();
+const requestSchema = object({
+  id: id().required(),
+  poolId: id().required(),
+  text: text(MAX_QUESTION_LENGTH).trim().required("Type a question first"),
+});
+
+export const NOTES_FOLDER = path.join(__dirname, "notes");
+
+export function coachRoutes(deps: Dependencies): Router {
+  // A faulty note stops the server at its start. Indexing can wait for the first question.
+  const notes = readNotes(NOTES_FOLDER);
+  let library: Library | undefined;
+
+  return Router().post("/coach", async (request, response) => {
+    const question = await requestSchema.validate(request.body, { stripUnknown: true });
+    library ??= createLibrary(notes);
+    response.json(await askCoach({ ...deps, library }, signedInUser(response), question));
+  });
 }

@@ -1,0 +1,2 @@
+/** Offered in an empty thread, and when the coach has nothing nearer to suggest. */
+export const STARTER_QUESTIONS = ["Can I swim?", "What should I add?", "Why did my chlorine drop?"];

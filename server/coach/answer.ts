@@ -1,0 +1,100 @@
+import { listInWords, readingInWords, whyText } from "@/engine";
+import type { CoachReply } from "@/records/api";
+import { STARTER_QUESTIONS } from "@/records/starterQuestions";
+import { FIRST_AID, firstAidText } from "@/records/firstAid";
+import { encodeSubject, followOn, lastSubject, type Subject } from "./followUp";
+import { inquire, joined, sentences, type Inquiry, type Passage, type PoolContext } from "./inquiry";
+import type { Library } from "./knowledge/library";
+import type { Section } from "./knowledge/notes";
+import { FigureError } from "./language/figures";
+import { matches } from "./language/patterns";
+import { readQuestion } from "./question";
+import { answerWith } from "./skills";
+import { emergenciesIn, understand } from "./understand";
+import { SIGNS_OF_HARM } from "./vocabulary/emergencies";
+
+export type Answer = CoachReply["reply"];
+
+const MOST_SUGGESTIONS = 3;
+
+function toAnswer({ text, steps = [], suggestions = [] }: Passage, subject: string | null = null): Answer {
+  const doses = steps.flatMap((step) => {
+    const { dose, amountText } = step;
+    return dose ? { product: dose.product, amount: dose.amount, amountText, whyText: whyText(step), detail: step } : [];
+  });
+  return { kind: "answer", text, doses, suggestions: suggestions.slice(0, MOST_SUGGESTIONS), subject };
+}
+
+function unsure(nearest: Section[], words: string[] = []): Answer {
+  const offered = nearest
+    .filter(({ topic }, at) => nearest.findIndex((other) => other.topic === topic) === at)
+    .slice(0, MOST_SUGGESTIONS);
+  const text = sentences(
+    "I’m not sure about that one, and I’d rather not guess. I only know pool and hot tub care.",
+    matches(words, SIGNS_OF_HARM) && "If anyone is hurt, open First aid or call your emergency number now.",
+    offered.length > 0
+      ? `My nearest topics are ${listInWords(offered.map(({ topic }) => `“${topic}”`))}.`
+      : "Try one of these.",
+  );
+  const suggestions = offered.length > 0 ? offered.map(({ question }) => question) : STARTER_QUESTIONS;
+  return { ...toAnswer({ text, suggestions }), kind: "unsure" };
+}
+
+/** First aid, if the text reports an emergency. It needs nothing about the pool, so nothing can hold it up. */
+export function firstAidFor(text: string, library: Library): Answer | null {
+  const emergencies = emergenciesIn(library.spell(text));
+  const advice = emergencies.map((emergency) => `${FIRST_AID[emergency].title}:\n${firstAidText(emergency)}`);
+  return advice.length > 0 ? toAnswer({ text: advice.join("\n\n") }) : null;
+}
+
+/** "Why?" after a dose is its working. After a reading it is the likely cause, and after a verdict the readings. */
+async function answerWhy(last: Subject | null, context: PoolContext, library: Library): Promise<Answer> {
+  const reply = context.lastReply?.reply;
+  if (!last || !reply) return unsure([]);
+  if (reply.doses.length > 0)
+    return toAnswer(joined(reply.doses.map((dose) => ({ text: dose.whyText }))), reply.subject);
+
+  const inquiry = inquire(context, last.question);
+  const ask = async (question: string) => ({
+    ...(await answerQuestion(question, context, library)),
+    subject: reply.subject,
+  });
+  if (last.intent === "swim") return ask("how is my water");
+  if (last.intent === "weather") return ask("does rain affect pool chemistry");
+  const [reading] = inquiry.readings;
+  if (last.intent && reading) return ask(`why is ${readingInWords(reading)} ${levelInWords(reading, inquiry)}`);
+
+  const { note } = understand(
+    readQuestion(["why", "causes", ...last.question.words], context.situation.units),
+    library,
+    context.situation.pool,
+  );
+  const reason = note ?? understand(last.question, library, context.situation.pool).note;
+  return reason ? toAnswer({ text: reason.answer }, reply.subject) : ask("how is my water");
+}
+
+const levelInWords = (reading: Inquiry["readings"][number], { water }: Inquiry) =>
+  ({ low: "low", high: "high", ok: "important" })[water.readings[reading]?.level ?? "ok"];
+
+/** Everything but first aid. */
+export async function answerQuestion(text: string, context: PoolContext, library: Library): Promise<Answer> {
+  try {
+    const question = readQuestion(library.spell(text), context.situation.units);
+    const { intent, note, nearest } = understand(question, library, context.situation.pool);
+    const last = lastSubject(context);
+    if (intent === "why") return await answerWhy(last, context, library);
+
+    const followed = followOn({ intent, question }, last);
+    const subject = followed ?? { intent, question };
+    const passage = await answerWith(
+      subject.intent,
+      followed ? null : note,
+      inquire(context, subject.question),
+      library,
+    );
+    return passage ? toAnswer(passage, encodeSubject(subject)) : unsure(nearest, question.words);
+  } catch (error) {
+    if (!(error instanceof FigureError)) throw error;
+    return toAnswer({ text: `${error.message}. Check that number and ask me again.` });
+  }
+}

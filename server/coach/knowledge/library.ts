@@ -1,0 +1,31 @@
+import { createSpeller } from "../language/spelling";
+import { wordsOf } from "../language/words";
+import { EMERGENCY_CUES } from "../vocabulary/emergencies";
+import { AMOUNT_UNITS, FIGURE_CUES } from "../vocabulary/figures";
+import { WORD_GROUPS } from "../vocabulary/groups";
+import { INTENT_RULES } from "../vocabulary/intents";
+import { SYNONYMS } from "../vocabulary/synonyms";
+import { ELSEWHERE, FILLER, NAMES, OTHER_FIELDS } from "../vocabulary/words";
+import type { Section } from "./notes";
+import { createNoteSearch, type NoteSearch } from "./search";
+
+export interface Library extends NoteSearch {
+  sections: Section[];
+  /** A text's words, with typos mended toward the notes and the vocabulary. */
+  spell(text: string): string[];
+}
+
+export function createLibrary(sections: Section[]): Library {
+  const cues = [...Object.values(EMERGENCY_CUES).flat(), ...INTENT_RULES.flatMap((rule) => rule.cues)];
+  const vocabulary = [
+    ELSEWHERE,
+    FILLER,
+    NAMES,
+    OTHER_FIELDS,
+    ...[SYNONYMS, WORD_GROUPS, AMOUNT_UNITS, FIGURE_CUES].flatMap((lists) => Object.values(lists)),
+    ...cues.flatMap(({ all, unless = "" }) => [...all, unless]),
+  ].map((list) => list.replace(/{\w+}/g, ""));
+  const notes = sections.flatMap(({ phrasings, answer }) => [...phrasings, answer]);
+  const mend = createSpeller([...vocabulary, ...notes].flatMap(wordsOf));
+  return { ...createNoteSearch(sections), sections, spell: (text) => wordsOf(text).flatMap(mend) };
+}

@@ -1,0 +1,60 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+import { FILTERS, POOL_KINDS, READING_KEYS, SANITIZERS, SURFACES, type ReadingKey } from "@/engine";
+import { EMERGENCIES, firstAidText } from "@/records/firstAid";
+
+const POOL_TRAITS = [...POOL_KINDS, ...SANITIZERS, ...SURFACES, ...FILTERS];
+export type PoolTrait = (typeof POOL_TRAITS)[number];
+
+const OWN_FACTS = ["forecast", "filter", "pump", "volume", "verdict", "shock", "saturation", "cell", "soak"] as const;
+export type OwnFact = (typeof OWN_FACTS)[number];
+
+/** One question of a note, with its answer. */
+export interface Section {
+  topic: string;
+  /** The heading, which no other section shares. */
+  question: string;
+  /** The heading, and the other ways of asking it. */
+  phrasings: string[];
+  answer: string;
+  /** The owner's readings and facts that follow the answer. */
+  readings: ReadingKey[];
+  facts: OwnFact[];
+  /** The pools that it is written for; empty for all. */
+  traits: PoolTrait[];
+}
+
+/** The values on a "Label: a, b" line. */
+function listed<Value extends string>(text: string, label: string, allowed: readonly Value[]): Value[] {
+  const line = text.split("\n").find((candidate) => candidate.startsWith(`${label}:`));
+  return (line?.slice(label.length + 1).split(",") ?? []).map((typed) => {
+    const value = allowed.find((candidate) => candidate === typed.trim());
+    if (value === undefined) throw new Error(`“${line}” may list only ${allowed.join(", ")}`);
+    return value;
+  });
+}
+
+export function parseNote(text: string): Section[] {
+  const [head = "", ...parts] = text.split(/^## /m);
+  const topic = /^# (.+)/.exec(head)?.[1]?.trim();
+  if (!topic || parts.length === 0) throw new Error(`A note needs a “# Title” and a “## Question”: ${head}`);
+  const readings = listed(head, "Readings", READING_KEYS);
+  const facts = listed(head, "Also", OWN_FACTS);
+  const traits = listed(head, "For", POOL_TRAITS);
+
+  return parts.map((part) => {
+    const [question = "", ...lines] = part.split("\n").map((line) => line.trim());
+    const asked = lines.filter((line) => line.startsWith("- ")).map((line) => line.slice(2));
+    const [emergency] = listed(part, "First aid", EMERGENCIES);
+    const answer = emergency
+      ? firstAidText(emergency)
+      : lines.filter((line) => line && !line.startsWith("- ")).join(" ");
+    if (!answer) throw new Error(`“${question}” has no answer`);
+    return { topic, question, phrasings: [question, ...asked], answer, readings, facts, traits };
+  });
+}
+
+export const readNotes = (folder: string) =>
+  readdirSync(folder)
+    .filter((file) => file.endsWith(".md"))
+    .flatMap((file) => parseNote(readFileSync(path.join(folder, file), "utf8")));

@@ -1,0 +1,54 @@
+import { stemmer } from "stemmer";
+import { SYNONYMS } from "../vocabulary/synonyms";
+import { FILLER, NAMES, ODD_STEMS, UNSTEMMED } from "../vocabulary/words";
+import { entriesOf, isNumber, wordsOf } from "./words";
+
+/** A word's stem, or the name of the synonyms that a phrase is among. */
+export interface Term {
+  name: string;
+  /** As it was written. */
+  text: string;
+  /** False for numbers and filler. */
+  topical: boolean;
+}
+
+const ownStems = new Map([...entriesOf(UNSTEMMED).map((word) => [word, word] as const), ...Object.entries(ODD_STEMS)]);
+export const stemOf = (word: string) => ownStems.get(word) ?? stemmer(word);
+
+const filler = new Set([FILLER, NAMES].flatMap(entriesOf).map(stemOf));
+const synonyms = new Map(
+  Object.entries(SYNONYMS).flatMap(([name, phrases]) =>
+    entriesOf(phrases).map((phrase) => [wordsOf(phrase).map(stemOf).join(" "), name] as const),
+  ),
+);
+const LONGEST_PHRASE = Math.max(...[...synonyms.keys()].map((phrase) => phrase.split(" ").length));
+
+/** The "down" of "bring my calcium down" means "lower". */
+function splitVerbAt(stems: string[], at: number): string | undefined {
+  if (!stems.slice(Math.max(0, at - 5), at).some((stem) => stem === "bring" || stem === "get")) return undefined;
+  if (stems[at] === "down") return "lower";
+  return stems[at] === "up" ? "raise" : undefined;
+}
+
+/** Reads words from left to right, taking the longest known phrase each time. */
+export function termsOf(words: string[]): Term[] {
+  const stems = words.map(stemOf);
+  const terms: Term[] = [];
+  for (let at = 0; at < words.length;) {
+    const phrase = (length: number) => stems.slice(at, at + length).join(" ");
+    let length = Math.min(LONGEST_PHRASE, words.length - at);
+    while (length > 1 && !synonyms.has(phrase(length))) length--;
+    const stem = phrase(length);
+    const synonym = synonyms.get(stem) ?? splitVerbAt(stems, at);
+    terms.push({
+      name: synonym ?? stem,
+      text: words.slice(at, at + length).join(" "),
+      topical: synonym !== undefined || !(filler.has(stem) || isNumber(stem) || stem.length < 2),
+    });
+    at += length;
+  }
+  return terms;
+}
+
+/** The names of a text's topical terms. */
+export const topicsOf = (text: string) => termsOf(wordsOf(text)).flatMap(({ name, topical }) => (topical ? name : []));

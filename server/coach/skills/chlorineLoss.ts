@@ -1,0 +1,52 @@
+import { formatReadingWithUnit, formatSpan, sanitizerReading, type ChlorineOutlook } from "@/engine";
+import { sentences, type Inquiry, type Passage } from "../inquiry";
+import { ADDED_FOR } from "../question";
+import { describeTrend } from "./history";
+import { describePastWeather } from "./weather";
+import { dayOf } from "./wording";
+
+/** The most that sun and swimmers usually take in a day. */
+const NORMAL_DAILY_LOSS = 4;
+
+const ppm = (value: number) => formatReadingWithUnit("fc", value);
+
+function describePace({ lossPerDay, learned }: ChlorineOutlook): string | false {
+  const verdict =
+    lossPerDay > NORMAL_DAILY_LOSS
+      ? "That is more than sun explains, so run an overnight loss test for algae."
+      : "That is normal: sunlight, heat and swimmers use it up every day.";
+  return learned && `It drops about ${ppm(lossPerDay)} a day. ${verdict}`;
+}
+
+function describeOutlook({ minimum, underMinimumAt }: ChlorineOutlook, now: string): string {
+  if (underMinimumAt === null) return "It is holding steady now.";
+  const leftMs = Date.parse(underMinimumAt) - Date.parse(now);
+  if (leftMs <= 0) return `It is under your minimum of ${ppm(minimum)} now, so top it up.`;
+  return `It will reach your minimum of ${ppm(minimum)} in about ${formatSpan(leftMs)}.`;
+}
+
+/** "Why did my chlorine drop?", "When will it run out?" */
+export async function answerChlorineLoss(inquiry: Inquiry): Promise<Passage> {
+  const { situation, water } = inquiry;
+  const { outlook, readings } = water;
+  const sanitizer = sanitizerReading(situation.pool);
+  const doses = situation.additions.filter(({ type }) => ADDED_FOR[type] === "fc" || ADDED_FOR[type] === sanitizer);
+  const lastDoseAt = doses
+    .map(({ at }) => at)
+    .sort()
+    .at(-1);
+  const supply = lastDoseAt
+    ? `You last added some ${dayOf(lastDoseAt, inquiry)}.`
+    : "You have logged none added lately.";
+
+  const causes = sentences(
+    await describeTrend(sanitizer, inquiry),
+    (outlook && describePace(outlook)) || "Sunlight, heat, swimmers and debris use it up every day.",
+    situation.pool.sanitizer === "salt" ? "When it falls, the cell is making less than that." : supply,
+    readings.cya?.level === "low" && "Your stabilizer is low, which lets the sun burn it off faster.",
+    readings.cc?.level === "high" && "Your combined chlorine is high, so it is also busy with waste in the water.",
+    outlook && describeOutlook(outlook, situation.now),
+  );
+  const weather = await describePastWeather(inquiry);
+  return { text: weather ? `${causes}\n\n${weather}` : causes, suggestions: ["How much should I add?"] };
+}

@@ -1,0 +1,121 @@
+import {
+  DAY_MS,
+  describePortion,
+  formatReading,
+  formatReadingWithUnit,
+  isAcid,
+  listInWords,
+  plural,
+  sanitizerReading,
+  type Addition,
+  type ReadingKey,
+} from "@/engine";
+import { additionOf } from "@/records/situation";
+import { sentences, type Inquiry, type Passage } from "../inquiry";
+import { sum } from "../knowledge/weights";
+import { matches } from "../language/patterns";
+import { topicsOf } from "../language/terms";
+import { ADDED_FOR } from "../question";
+import { CHORES, PERIODS } from "../vocabulary/intents";
+import { describeReading, nextQuestions } from "./readings";
+import { dayOf, nameOf, productOf } from "./wording";
+
+const USUAL_DAYS = 30;
+const LONGEST_DAYS = 365;
+const MOST_TESTS = 400;
+const LISTED = 5;
+
+/** How far back the question looks: "this week", "the last 10 days". */
+function daysAsked({ question: { words } }: Inquiry): number | undefined {
+  const period = PERIODS.find(({ phrases }) => matches(words, phrases));
+  const count = words.find((word, at) => period && matches([word, words[at + 1] ?? ""], `# ${period.unit}`));
+  return period && Math.min(LONGEST_DAYS, period.days * (Number.parseInt(count ?? "1") || 1));
+}
+
+const startOf = (days: number, { situation }: Inquiry) =>
+  new Date(Date.parse(situation.now) - days * DAY_MS).toISOString();
+
+/** "Your pH has been rising: 7.5 (6 days ago), 7.7 (3 days ago) and 8.0 (today)." */
+export async function describeTrend(reading: ReadingKey, inquiry: Inquiry): Promise<string> {
+  const tests = await inquiry.history.tests({ having: reading, limit: MOST_TESTS });
+  const since = startOf((daysAsked(inquiry) ?? USUAL_DAYS) + 1, inquiry);
+  const points = tests
+    .filter(({ takenAt }, newer) => takenAt >= since || newer < 2)
+    .map((test) => ({ at: test.takenAt, value: test[reading] ?? 0 }))
+    .reverse();
+  const [first, last] = [points[0], points.at(-1)];
+  if (!first || !last || first === last)
+    return sentences(describeReading(reading, inquiry), "A trend takes two tests.");
+
+  const { units } = inquiry.situation;
+  const show = (value: number) => formatReading(reading, value, units);
+  const dated = ({ at, value }: typeof first) =>
+    `${formatReadingWithUnit(reading, value, units)} (${dayOf(at, inquiry)})`;
+  const way =
+    show(first.value) === show(last.value)
+      ? "is where it started"
+      : last.value > first.value
+        ? "has been rising"
+        : "has been falling";
+  const lead = `Your ${nameOf(reading)} ${way}`;
+  if (points.length <= LISTED) return `${lead}: from ${points.map(dated).join(" to ")}.`;
+  const values = points.map(({ value }) => value);
+  return sentences(
+    `${lead}: from ${dated(first)} to ${dated(last)}.`,
+    `Over ${points.length} tests the lowest was ${show(Math.min(...values))}, the highest ${show(Math.max(...values))} and the average ${show(sum(values) / values.length)}.`,
+    `The latest were ${listInWords(points.slice(-3).map(dated))}.`,
+  );
+}
+
+export async function answerTrend(inquiry: Inquiry): Promise<Passage> {
+  const readings: ReadingKey[] =
+    inquiry.readings.length > 0 ? inquiry.readings : [sanitizerReading(inquiry.situation.pool), "ph"];
+  const trends = await Promise.all(readings.map((reading) => describeTrend(reading, inquiry)));
+  return { text: trends.join("\n"), suggestions: nextQuestions(readings, inquiry) };
+}
+
+export async function answerAdded(inquiry: Inquiry): Promise<Passage> {
+  const { question, situation, history } = inquiry;
+  const days = daysAsked(inquiry);
+  const isAsked = ({ type }: Addition) =>
+    question.products.length > 0
+      ? question.products.includes(type)
+      : question.readings.length === 0 ||
+        (question.readings.includes(ADDED_FOR[type]) && (ADDED_FOR[type] !== "ph" || isAcid(type)));
+  const [entries, products] = await Promise.all([
+    history.additions({ since: startOf(days ?? LONGEST_DAYS, inquiry) }),
+    history.products(),
+  ]);
+  const added = entries.flatMap((entry) => additionOf(entry, products) ?? []).filter(isAsked);
+  const span = days === undefined ? "in the last year" : `in the last ${plural(days, "day")}`;
+  if (added.length === 0) {
+    return {
+      text: `You have logged no ${question.readings.length > 0 ? "such addition" : "additions"} ${span}. Plan steps are logged when you mark them done.`,
+    };
+  }
+
+  const portionOf = (portion: Addition) =>
+    `${describePortion(portion, situation.products, situation.units).amountText} of ${productOf(portion.type)}`;
+  const latest = added.slice(0, 3).map((addition) => `${portionOf(addition)} ${dayOf(addition.at, inquiry)}`);
+  const totals = [...new Map(added.map((addition) => [addition.type, addition])).values()].map((addition) =>
+    portionOf({
+      ...addition,
+      amount: sum(added.flatMap(({ type, amount }) => (type === addition.type ? amount : []))),
+    }),
+  );
+  const total = days !== undefined && added.length > 1 && `You added ${listInWords(totals)} ${span}.`;
+  return { text: sentences(total, `You last added ${listInWords(latest)}.`) };
+}
+
+export async function answerChores(inquiry: Inquiry): Promise<Passage> {
+  const chores = new Set(topicsOf(CHORES));
+  const asked = inquiry.question.terms.flatMap(({ name }) => (chores.has(name) ? name : []));
+  const isWaterChange = matches(inquiry.question.words, "drain, drained, refill, refilled, change|changed .. water");
+  const [last] = (await inquiry.chores())
+    .filter(({ text, drainShare }) =>
+      isWaterChange ? drainShare : asked.every((name) => topicsOf(text).includes(name)),
+    )
+    .sort((a, b) => b.at.localeCompare(a.at));
+  if (!last) return { text: "I can’t find that chore in your history. Log it as a chore, and I’ll know next time." };
+  return { text: `You last logged that ${dayOf(last.at, inquiry)}.` };
+}

@@ -1,0 +1,38 @@
+import type { ProductType, ReadingKey } from "@/engine";
+
+/** What owners call each reading. */
+export const READING_NAMES: Record<ReadingKey, string> = {
+  fc: "chlorine, free chlorine, free available chlorine, fc, fac, cl, chlor",
+  cc: "combined chlorine, cc, chloramine",
+  br: "bromine, br",
+  ph: "ph, p h, acidity",
+  ta: "alkalinity, total alkalinity, ta, alk",
+  ch: "calcium, calcium hardness, hardness, total hardness, ch",
+  cya: "stabilizer, cya, cyanuric acid, cyanuric, isocyanuric acid, conditioner, chlorine stabilizer",
+  salt: "salt, salinity",
+  borate: "borate, boric acid, boron",
+  tempC: "temperature, temp",
+};
+
+/** What owners call each product. Stabilizer and salt go by their readings' names. */
+export const PRODUCT_NAMES: Record<Exclude<ProductType, ReadingKey>, string> = {
+  liquid_chlorine: `liquid chlorine, bleach, chlorine bleach, clorox, sodium hypochlorite, liquid shock,
+    chlorinating liquid, lc`,
+  trichlor_tab: "tablet, tab, puck, trichlor, tri chlor, chlorine tablet, chlorine tab, chlorine puck, chlorine stick",
+  cal_hypo: "cal hypo, calhypo, calcium hypochlorite",
+  dichlor: "dichlor, di chlor, chlorine granule, granular chlorine, chlorine powder, powdered chlorine",
+  muriatic_acid: "muriatic acid, muriatic, hydrochloric acid, hydrochloric, hcl",
+  dry_acid: "dry acid, sodium bisulfate, bisulfate, ph minus, ph decreaser, ph reducer",
+  baking_soda: `baking soda, sodium bicarbonate, bicarbonate, bicarb, bicarb soda, alkalinity increaser,
+    alkalinity booster`,
+  soda_ash: "soda ash, washing soda, sodium carbonate, ph plus, ph increaser",
+  borax: "borax",
+  calcium_chloride: "calcium chloride, calcium increaser, hardness increaser, calcium hardness increaser",
+  bromine_tab: "bromine tablet, bromine tab, bromine puck, bcdmh",
+  sodium_bromide: "sodium bromide, bromide, bromine booster",
+  mps: "non chlorine shock, chlorine free shock, mps, monopersulfate, potassium monopersulfate, oxidizer, oxone",
+};
+
+/** Whether a term names a reading or a product. */
+export const isChemistry = (name: string) =>
+  name === "acid" || Object.hasOwn(READING_NAMES, name) || Object.hasOwn(PRODUCT_NAMES, name);
