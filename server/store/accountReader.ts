@@ -2,8 +2,8 @@ import { RECORD_KINDS, type RecordKind, type RecordOfKind } from "@/records/kind
 import type { PoolHistory } from "@/records/situation";
 import { FIELDS, asObject, sqlName } from "./columns";
 import type { Sql } from "./connection";
-import { byKind, parentFieldOf, toRecordSet, type TaggedRecord } from "./recordSets";
-import type { AccountReader } from "./types";
+import { byKind, parentKindOf, toRecordSet, type TaggedRecord } from "./recordSets";
+import type { AccountReader, Claim } from "./types";
 
 const SELECT = byKind(
   (kind) => `
@@ -23,6 +23,8 @@ const SELECT_CHANGES = `
   )
   ${inEveryKind((kind) => `${SELECT[kind]} AND revision > $2 AND revision <= (SELECT max(revision) FROM page)`)}
   ORDER BY revision`;
+
+const SELECT_CLAIMS = `SELECT ${asObject(["id", "updatedAt"])} AS claim FROM claims WHERE user_id = $1 AND id = ANY($2)`;
 
 export function accountReader(sql: Sql, userId: string): AccountReader {
   async function live<Kind extends RecordKind>(kind: Kind, clauses: string, ...values: unknown[]) {
@@ -57,7 +59,8 @@ export function accountReader(sql: Sql, userId: string): AccountReader {
     coachMessages: (poolId, limit) =>
       live("coachMessages", "AND pool_id = $2 ORDER BY revision DESC LIMIT $3", poolId, limit),
     warnings: (poolId) => live("warnings", "AND pool_id = $2 ORDER BY id", poolId),
-    children: (kind, parentIds) => live(kind, `AND ${sqlName(parentFieldOf(kind))} = ANY($2)`, parentIds),
+    children: (kind, parentIds) =>
+      live(kind, `AND ${parentKindOf(kind) === "plans" ? "plan_id" : "pool_id"} = ANY($2)`, parentIds),
     page: (kind, afterId, limit) =>
       afterId === null
         ? live(kind, "ORDER BY id LIMIT $2", limit)
@@ -71,11 +74,15 @@ export function accountReader(sql: Sql, userId: string): AccountReader {
       return row?.bytes ?? null;
     },
 
-    async versions(ids) {
-      const kinds = RECORD_KINDS.filter((kind) => ids[kind]?.length);
-      if (kinds.length === 0) return {};
-      const statement = kinds.map((kind, index) => `${SELECT[kind]} AND id = ANY($${index + 2})`).join(" UNION ALL ");
-      return toRecordSet(await sql<TaggedRecord>(statement, [userId, ...kinds.map((kind) => ids[kind])]));
+    async versionsAndWarnings(ids) {
+      const kinds = RECORD_KINDS.filter((kind) => ids[kind]);
+      const versions = kinds.map((kind, index) => `${SELECT[kind]} AND id = ANY($${index + 2})`);
+      const statement = [...versions, `${SELECT.warnings} AND NOT deleted`].join(" UNION ALL ");
+      return toRecordSet(await sql<TaggedRecord>(statement, [userId, ...kinds.map((kind) => [...(ids[kind] ?? [])])]));
+    },
+
+    async claims(ids) {
+      return (await sql<{ claim: Claim }>(SELECT_CLAIMS, [userId, ids])).map(({ claim }) => claim);
     },
 
     async changes(afterRevision, limit) {

@@ -1,4 +1,5 @@
 import { userInfo } from "node:os";
+import DataLoader from "dataloader";
 import { Client, Pool, defaults, type ClientBase, type QueryResultRow } from "pg";
 
 /** Runs one statement and gives its rows. */
@@ -48,6 +49,12 @@ export const sqlOn =
     if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
     return (await client.query({ name: statementNames.get(text), text, values })).rows;
   };
+
+/** Joins the calls made in one turn of the event loop into one, for what every request asks of the database. */
+export function batched<Question, Answer>(answerAll: (questions: readonly Question[]) => Promise<Answer[]>) {
+  const loader = new DataLoader(answerAll, { cache: false, batchScheduleFn: setImmediate });
+  return (question: Question) => loader.load(question);
+}
 
 export async function inTransaction<Result>(pool: Pool, work: (sql: Sql) => Promise<Result>): Promise<Result> {
   const client = await pool.connect();

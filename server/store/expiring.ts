@@ -1,5 +1,5 @@
 import { asObject, toJson } from "./columns";
-import type { Sql } from "./connection";
+import { batched, type Sql } from "./connection";
 import type { Cache, Count, Counters, EmailChallenge, EmailChallenges } from "./types";
 
 const CHALLENGE = `${asObject(["email", "tokenHash", "codeHash", "codeTries", "expiresAt"])} AS challenge`;
@@ -42,19 +42,30 @@ export const cache = (sql: Sql): Cache => ({
   },
 });
 
-const ADD_HIT = `
-  INSERT INTO counters AS counter (key, hits, expires_at) VALUES ($1, 1, $3)
+// Rows are locked in the order of their keys, so that two batches never deadlock.
+const ADD_HITS = `
+  INSERT INTO counters AS counter (key, hits, expires_at)
+  SELECT key, count(*), min("expiresAt") FROM json_to_recordset($1) AS hit (key text, "expiresAt" timestamptz)
+  GROUP BY key ORDER BY key
   ON CONFLICT (key) DO UPDATE SET
-    hits = CASE WHEN counter.expires_at > $2 THEN counter.hits + 1 ELSE 1 END,
+    hits = excluded.hits + CASE WHEN counter.expires_at > $2 THEN counter.hits ELSE 0 END,
     expires_at = CASE WHEN counter.expires_at > $2 THEN counter.expires_at ELSE excluded.expires_at END
-  RETURNING ${asObject(["hits", "expiresAt"])} AS count`;
+  RETURNING key, ${asObject(["hits", "expiresAt"])} AS count`;
 
-export const counters = (sql: Sql): Counters => ({
-  async hit(key, now, expiresAt) {
-    const [row] = await sql<{ count: Count }>(ADD_HIT, [key, now, expiresAt]);
-    return row!.count;
-  },
-});
+export function counters(sql: Sql): Counters {
+  const addHit = batched(async (hits: readonly { key: string; now: Date; expiresAt: Date }[]) => {
+    const added = toJson(hits.map(({ key, expiresAt }) => ({ key, expiresAt })));
+    const rows = await sql<{ key: string; count: Count }>(ADD_HITS, [added, hits[0]?.now]);
+    const totals = new Map(rows.map(({ key, count }) => [key, count]));
+    // The last hit on a key gets its total, the one before it one less, and so on.
+    const countDown = (total: Count) => ({ ...total, hits: total.hits-- });
+    return hits
+      .toReversed()
+      .map(({ key }) => countDown(totals.get(key)!))
+      .reverse();
+  });
+  return { hit: (key, now, expiresAt) => addHit({ key, now, expiresAt }) };
+}
 
 export async function purgeExpired(sql: Sql, now: Date): Promise<void> {
   for (const table of ["email_challenges", "cache", "counters"]) {

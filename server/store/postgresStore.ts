@@ -1,6 +1,5 @@
 import type { Logger } from "pino";
-import { accountReader } from "./accountReader";
-import { accountWriter } from "./accountWriter";
+import { account, accountWriter } from "./accountWriter";
 import { inTransaction, openPool, sqlOn } from "./connection";
 import { cache, counters, emailChallenges, purgeExpired } from "./expiring";
 import type { Store } from "./types";
@@ -25,7 +24,7 @@ export function createPostgresStore(databaseUrl: string, logger: Logger): Store 
     emailChallenges: emailChallenges(sql),
     cache: cache(sql),
     counters: counters(sql),
-    account: (userId) => accountReader(sql, userId),
+    account: (userId) => account(sql, userId),
     transact: (userId, work) => inTransaction(pool, async (locked) => work(await accountWriter(locked, userId))),
     purgeExpired: (now) => purgeExpired(sql, now),
     async purgeUnusedPhotos(since) {

@@ -17,8 +17,11 @@ export const byKind = <Value>(valueOf: (kind: RecordKind) => Value) =>
   Object.fromEntries(RECORD_KINDS.map((kind) => [kind, valueOf(kind)])) as Record<RecordKind, Value>;
 
 /** Parents come before their children. */
-export const toTagged = (records: RecordSet): TaggedRecord[] =>
-  RECORD_KINDS.flatMap((kind) => records[kind]?.map((record) => ({ kind, record })) ?? []);
+export function toTagged(records: RecordSet): TaggedRecord[] {
+  const tagged: TaggedRecord[] = [];
+  for (const kind of RECORD_KINDS) for (const record of records[kind] ?? []) tagged.push({ kind, record });
+  return tagged;
+}
 
 export function toRecordSet(tagged: Iterable<TaggedRecord>): RecordSet {
   const records: Partial<Record<RecordKind, AnyRecord[]>> = {};
@@ -26,9 +29,12 @@ export function toRecordSet(tagged: Iterable<TaggedRecord>): RecordSet {
   return records as RecordSet;
 }
 
-export const parentFieldOf = (kind: RecordKind) => (kind === "planSteps" ? "planId" : "poolId");
-
 /** A step is in a plan, and everything else but a pool is in a pool. */
+export function parentKindOf(kind: RecordKind) {
+  if (kind === "pools") return null;
+  return kind === "planSteps" ? "plans" : "pools";
+}
+
 export function parentOf(record: AnyRecord): RecordKey | null {
   if ("poolId" in record) return { kind: "pools", id: record.poolId };
   return "planId" in record ? { kind: "plans", id: record.planId } : null;

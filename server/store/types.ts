@@ -10,7 +10,7 @@ export interface StoredUser extends Omit<User, "tier"> {
 }
 export type UserChanges = Partial<Omit<StoredUser, "id" | "email" | "createdAt" | "revision">>;
 
-export type RecordIds = Partial<Record<RecordKind, string[]>>;
+export type RecordIds = Partial<Record<RecordKind, Set<string>>>;
 
 export interface ChangePage {
   records: RecordSet;
@@ -42,22 +42,31 @@ export interface AccountReader {
   children<Kind extends RecordKind>(kind: Kind, parentIds: string[]): Promise<RecordOfKind[Kind][]>;
   /** Records in the order of their ids. */
   page<Kind extends RecordKind>(kind: Kind, afterId: string | null, limit: number): Promise<RecordOfKind[Kind][]>;
-  /** Deleted records too. */
-  versions(ids: RecordIds): Promise<RecordSet>;
+  /** All that a push must know, in one trip: the records with these ids, deleted or not, and the warnings. */
+  versionsAndWarnings(ids: RecordIds): Promise<RecordSet>;
+  claims(ids: string[]): Promise<Claim[]>;
   /** What was saved after a revision, deleted records too. */
   changes(afterRevision: number, limit: number): Promise<ChangePage>;
 }
 
-export interface AccountWriter extends AccountReader {
+export interface PushWrites {
+  records: RecordSet;
+  claims: Claim[];
+  deletedPhotoIds: string[];
+}
+
+export interface Account extends AccountReader {
+  /** Makes all of the writes if the account is still at that revision, else none, and says which. */
+  saveIfAt(revision: number, writes: PushWrites): Promise<boolean>;
+}
+
+export interface AccountWriter extends Account {
   /** As it stood when the lock was taken. */
   user: StoredUser;
   updateUser(changes: UserChanges): Promise<StoredUser>;
   /** Inserts or replaces each record under the account's next revision, so that every phone pulls it. */
   save(records: RecordSet): Promise<void>;
   savePhoto(photo: StoredPhoto): Promise<void>;
-  deletePhotos(ids: string[]): Promise<void>;
-  /** Remembers the claims, and gives those that it had not seen before. */
-  addClaims(claims: Claim[]): Promise<Claim[]>;
 }
 
 export interface Identity {
@@ -123,7 +132,7 @@ export interface Store {
   emailChallenges: EmailChallenges;
   cache: Cache;
   counters: Counters;
-  account(userId: string): AccountReader;
+  account(userId: string): Account;
   /**
    * Runs `work` under the account's lock, and keeps all of its writes or, if it throws, none.
    * Inside it, read through the writer that it is handed: a second connection may never come free.

@@ -1,6 +1,6 @@
 import { NIL } from "uuid";
 import { asObject, sqlName, toJson } from "./columns";
-import type { Sql } from "./connection";
+import { batched, type Sql } from "./connection";
 import { MissingAccountError, type Sessions, type StoredUser, type UserChanges, type Users } from "./types";
 
 const CHANGEABLE: (keyof UserChanges)[] = [
@@ -72,10 +72,15 @@ export const users = (sql: Sql): Users => ({
   },
 });
 
-const SELECT_BY_SESSION = `SELECT ${USER} FROM users WHERE id = (SELECT user_id FROM sessions WHERE token_hash = $1)`;
+const SELECT_BY_SESSION = `
+  SELECT (SELECT ${USER} FROM users WHERE id = (SELECT user_id FROM sessions WHERE token_hash = asked.hash))
+  FROM unnest($1::text[]) WITH ORDINALITY AS asked (hash, place) ORDER BY place`;
 
 export const sessions = (sql: Sql): Sessions => ({
-  user: (tokenHash) => firstUser(sql, SELECT_BY_SESSION, [tokenHash]),
+  user: batched(async (tokenHashes) => {
+    const rows = await sql<{ user: StoredUser | null }>(SELECT_BY_SESSION, [tokenHashes]);
+    return rows.map(({ user }) => user);
+  }),
 
   async add(tokenHash, userId, createdAt) {
     await sql("INSERT INTO sessions (token_hash, user_id, created_at) VALUES ($1, $2, $3)", [

@@ -1,73 +1,45 @@
-import { isDeepStrictEqual } from "node:util";
-import { settle } from "@/records/conflict";
-import type { Pool } from "@/records/schemas";
-import { parentOf, toTagged, type AnyRecord, type TaggedRecord } from "@/server/store/recordSets";
-import type { AccountWriter, Claim, RecordIds } from "@/server/store/types";
-import { asDeleted } from "./deletion";
+import { RECORD_KINDS } from "@/records/kinds";
+import { parentKindOf, parentOf, toTagged, type TaggedRecord } from "@/server/store/recordSets";
+import type { AccountReader, Claim, PushWrites, RecordIds } from "@/server/store/types";
+import { Draft } from "./draft";
 
 export interface Merge {
-  toSave: TaggedRecord[];
+  writes: PushWrites;
   /** Records whose pool or plan the account does not have. */
   orphans: TaggedRecord[];
+  hasWarnings: boolean;
 }
 
-const isPool = (record: AnyRecord): record is Pool => parentOf(record) === null;
+const claimKey = ({ id, updatedAt }: Claim) => id + updatedAt;
 
-/** The stored versions of the pushed records and of their parents, by kind and id. */
-async function loadStored(account: AccountWriter, pushed: TaggedRecord[]): Promise<Map<string, AnyRecord>> {
+function idsWithParents(pushed: TaggedRecord[]): RecordIds {
   const ids: RecordIds = {};
   for (const { kind, record } of pushed) {
     const parent = parentOf(record);
-    (ids[kind] ??= []).push(record.id);
-    if (parent) (ids[parent.kind] ??= []).push(parent.id);
+    (ids[kind] ??= new Set()).add(record.id);
+    if (parent) (ids[parent.kind] ??= new Set()).add(parent.id);
   }
-  return new Map(toTagged(await account.versions(ids)).map(({ kind, record }) => [kind + record.id, record]));
+  return ids;
 }
 
-/**
- * An edit dated in the future is stored with its time capped. Sent again after a lost reply,
- * it would beat whatever was edited meanwhile, so such edits are remembered.
- */
-async function findReplays(account: AccountWriter, pushed: TaggedRecord[], now: Date): Promise<Set<AnyRecord>> {
-  const early = pushed.map(({ record }) => record).filter(({ updatedAt }) => new Date(updatedAt) > now);
-  if (early.length === 0) return new Set();
-  const keyOf = ({ id, updatedAt }: Claim) => id + updatedAt;
-  const unseen = new Set((await account.addClaims(early)).map(keyOf));
-  return new Set(early.filter((record) => !unseen.has(keyOf(record))));
-}
-
-/** The free tier keeps the first-created pool, so one sent without `createdAt` keeps the time of its first version. */
-function withCreationTime(record: AnyRecord, stored: AnyRecord | undefined): AnyRecord {
-  if (!isPool(record) || record.createdAt) return record;
-  return { ...record, createdAt: stored && isPool(stored) ? stored.createdAt : record.updatedAt };
-}
-
-/** Takes parents before their children. A record that beats a push is saved again, so that the loser pulls it. */
-export async function mergePush(account: AccountWriter, pushed: TaggedRecord[], now: Date): Promise<Merge> {
-  const [current, replays] = await Promise.all([loadStored(account, pushed), findReplays(account, pushed, now)]);
-  const toSave = new Map<string, TaggedRecord>();
+/** Works out what a push changes, and writes nothing. */
+export async function mergePush(account: AccountReader, pushed: TaggedRecord[], now: Date): Promise<Merge> {
+  const stored = await account.versionsAndWarnings(idsWithParents(pushed));
+  const draft = new Draft(toTagged(stored));
+  const knownIds = pushed.filter(({ kind, record }) => draft.get(kind, record.id)).map(({ record }) => record.id);
+  const seenClaims = new Set(knownIds.length > 0 ? (await account.claims(knownIds)).map(claimKey) : []);
   const orphans: TaggedRecord[] = [];
 
-  function currentParent(record: AnyRecord) {
-    const parent = parentOf(record);
-    return parent && current.get(parent.kind + parent.id);
-  }
-
-  for (const tagged of pushed) {
-    if (!isPool(tagged.record) && !currentParent(tagged.record)) {
-      orphans.push(tagged);
-      continue;
+  // Parents come first, so each kind meets its parents as the push leaves them.
+  for (const kind of RECORD_KINDS) {
+    const deletedParentIds = draft.newlyDeletedIds(parentKindOf(kind));
+    if (deletedParentIds.length > 0) {
+      for (const child of await account.children(kind, deletedParentIds)) draft.put(kind, child);
     }
-
-    const key = tagged.kind + tagged.record.id;
-    const stored = current.get(key);
-    const offered = withCreationTime(tagged.record, stored);
-    if (isDeepStrictEqual(offered, stored)) continue;
-
-    const winner = stored && replays.has(tagged.record) ? stored : settle(offered, stored, now);
-    const record = currentParent(winner)?.deleted ? asDeleted(winner) : winner;
-    current.set(key, record);
-    toSave.set(key, { kind: tagged.kind, record });
+    for (const tagged of pushed.filter((it) => it.kind === kind)) {
+      if (kind !== "pools" && !draft.parent(tagged.record)) orphans.push(tagged);
+      else draft.offer(tagged, seenClaims.has(claimKey(tagged.record)), now);
+    }
   }
-  return { toSave: [...toSave.values()], orphans };
+  return { writes: draft.writes(), orphans, hasWarnings: stored.warnings !== undefined };
 }

@@ -1,6 +1,6 @@
-import { ValidationError } from "yup";
+import { ValidationError, type AnyObject, type AnyObjectSchema } from "yup";
 import { MAX_PUSH_RECORDS, type PushReply } from "@/records/api";
-import { PUSHED_SCHEMAS, RECORD_KINDS, type PushedKind } from "@/records/kinds";
+import { PUSHED_KINDS, PUSHED_SCHEMAS } from "@/records/kinds";
 import { ApiError } from "@/server/http/errors";
 import type { AnyRecord, TaggedRecord } from "@/server/store/recordSets";
 
@@ -12,15 +12,33 @@ const isObject = (value: unknown): value is Record<string, unknown> => typeof va
 const isDeeperThan = (value: unknown, depth: number): boolean =>
   isObject(value) && (depth === 0 || Object.values(value).some((inner) => isDeeperThan(inner, depth - 1)));
 
-const isPushedKind = (kind: string): kind is PushedKind => Object.hasOwn(PUSHED_SCHEMAS, kind);
+/** yup is slow, and most fields are empty or as in the record before, so each remembers the last value that passed. */
+function recordReader(schema: AnyObjectSchema) {
+  const fields = Object.keys(schema.fields).map((name) => ({ name, sent: NaN as unknown, read: null as unknown }));
+  return (sent: Record<string, unknown>) => {
+    const record: AnyObject = {};
+    for (const field of fields) {
+      if (sent[field.name] !== field.sent) {
+        field.read = schema.validateSyncAt(field.name, sent, { stripUnknown: true });
+        field.sent = sent[field.name];
+      }
+      record[field.name] = field.read;
+    }
+    return record as AnyRecord;
+  };
+}
+
+const READERS = new Map(
+  PUSHED_KINDS.map((kind) => [kind as string, { kind, read: recordReader(PUSHED_SCHEMAS[kind]) }]),
+);
 
 /** Gives the reason when the record is refused. */
 function readRecord(kind: string, sent: unknown): TaggedRecord | string {
-  if (!isPushedKind(kind)) return "A phone can't write this kind of record";
+  const reader = READERS.get(kind);
+  if (!reader) return "A phone can't write this kind of record";
   if (!isObject(sent) || isDeeperThan(sent, MAX_DEPTH)) return "This is not a record";
   try {
-    const record: AnyRecord = PUSHED_SCHEMAS[kind].validateSync(sent, { stripUnknown: true });
-    return { kind, record };
+    return { kind: reader.kind, record: reader.read(sent) };
   } catch (error) {
     return error instanceof ValidationError ? error.message : "This record could not be read";
   }
@@ -34,8 +52,7 @@ function listsOf(records: unknown): [string, unknown[]][] {
   });
 }
 
-const parentsThenOldestFirst = (a: TaggedRecord, b: TaggedRecord) =>
-  RECORD_KINDS.indexOf(a.kind) - RECORD_KINDS.indexOf(b.kind) ||
+const oldestFirst = (a: TaggedRecord, b: TaggedRecord) =>
   Date.parse(a.record.updatedAt) - Date.parse(b.record.updatedAt);
 
 /** Checks each record by itself, so that a bad one never blocks the others. */
@@ -54,5 +71,5 @@ export function readPush(records: unknown): PushReply & { valid: TaggedRecord[] 
       else rejected.push({ id: isObject(sent) && typeof sent.id === "string" ? sent.id : "", kind, reason: result });
     }
   }
-  return { valid: valid.sort(parentsThenOldestFirst), rejected };
+  return { valid: valid.sort(oldestFirst), rejected };
 }

@@ -9,7 +9,7 @@ export function syncRoutes(deps: Dependencies): Router {
   const router = Router();
 
   router.post("/sync/push", json({ limit: MAX_PUSH_BYTES }), async (request, response) => {
-    response.json(await applyPush(deps, signedInUser(response).id, request.body?.records));
+    response.json(await applyPush(deps, signedInUser(response), request.body?.records));
   });
 
   router.get("/sync/pull", async (request, response) => {

@@ -1,15 +1,15 @@
-import type { RecordKind, RecordOfKind } from "@/records/kinds";
+import type { RecordKind, RecordOfKind, RecordSet } from "@/records/kinds";
 import type { LogEntry } from "@/records/schemas";
 import type { PoolHistory } from "@/records/situation";
 import { parentOf, toRecordSet, toTagged, type TaggedRecord } from "@/server/store/recordSets";
-import type { AccountReader, AccountWriter, StoredPhoto, StoredUser } from "@/server/store/types";
+import type { AccountReader, AccountWriter, Claim, StoredPhoto, StoredUser } from "@/server/store/types";
 
 export interface AccountRows {
   user: StoredUser;
   /** By kind and id, in the order of their revisions. */
   records: Map<string, TaggedRecord & { revision: number }>;
   photos: Map<string, StoredPhoto>;
-  claims: Set<string>;
+  claims: Claim[];
 }
 
 /** `rowsOf` gives nothing once the account is deleted. */
@@ -60,7 +60,11 @@ export function accountReader(rowsOf: () => AccountRows | undefined): AccountRea
       live(kind)
         .filter(({ id }) => afterId === null || id > afterId)
         .slice(0, limit),
-    versions: async (ids) => toRecordSet(all().filter(({ kind, record }) => ids[kind]?.includes(record.id))),
+    versionsAndWarnings: async (ids) =>
+      toRecordSet(
+        all().filter(({ kind, record }) => (kind === "warnings" ? !record.deleted : ids[kind]?.has(record.id))),
+      ),
+    claims: async (ids) => rowsOf()?.claims.filter(({ id }) => ids.includes(id)) ?? [],
 
     async coachMessages(poolId, limit) {
       const newestFirst = toRecordSet(all().reverse()).coachMessages ?? [];
@@ -79,6 +83,15 @@ export function accountReader(rowsOf: () => AccountRows | undefined): AccountRea
   };
 }
 
+function save(rows: AccountRows, records: RecordSet) {
+  for (const { kind, record } of toTagged(records)) {
+    const key = `${kind} ${record.id}`;
+    rows.user = { ...rows.user, revision: rows.user.revision + 1 };
+    rows.records.delete(key);
+    rows.records.set(key, { kind, record, revision: rows.user.revision });
+  }
+}
+
 export const accountWriter = (rows: AccountRows): AccountWriter => ({
   ...accountReader(() => rows),
   user: rows.user,
@@ -89,23 +102,17 @@ export const accountWriter = (rows: AccountRows): AccountWriter => ({
     return rows.user;
   },
 
-  async save(records) {
-    for (const { kind, record } of toTagged(records)) {
-      const key = `${kind} ${record.id}`;
-      rows.user = { ...rows.user, revision: rows.user.revision + 1 };
-      rows.records.delete(key);
-      rows.records.set(key, { kind, record, revision: rows.user.revision });
-    }
+  save: async (records) => save(rows, records),
+
+  async saveIfAt(revision, { records, claims, deletedPhotoIds }) {
+    if (rows.user.revision !== revision) return false;
+    save(rows, records);
+    rows.claims.push(...claims);
+    for (const id of deletedPhotoIds) rows.photos.delete(id);
+    return true;
   },
 
   async savePhoto(photo) {
     rows.photos.set(photo.id, photo);
   },
-
-  async deletePhotos(ids) {
-    for (const id of ids) rows.photos.delete(id);
-  },
-
-  addClaims: async (claims) =>
-    claims.filter(({ id, updatedAt }) => !rows.claims.has(id + updatedAt) && rows.claims.add(id + updatedAt)),
 });

@@ -8,7 +8,7 @@ const copyOf = ({ user, records, photos, claims }: Pick<AccountRows, "user"> & P
   user,
   records: new Map(records),
   photos: new Map(photos),
-  claims: new Set(claims),
+  claims: [...(claims ?? [])],
 });
 
 function purgeUnusedPhotos({ records, photos }: AccountRows, since: Date) {
@@ -30,8 +30,23 @@ export function createMemoryStore(): Store {
   const userWithId = (id = "") => accounts.get(id)?.user ?? null;
   const allUsers = () => [...accounts.values()].map(({ user }) => user);
 
+  // Transactions take turns. Each works on a copy, which replaces the account when it succeeds.
+  const transact: Store["transact"] = (userId, work) => {
+    const transaction = lastTransaction.then(async () => {
+      const rows = accounts.get(userId);
+      if (!rows) throw new MissingAccountError();
+      const draft = copyOf(rows);
+      const result = await work(accountWriter(draft));
+      if (accounts.has(userId)) accounts.set(userId, draft);
+      return result;
+    });
+    lastTransaction = transaction.catch(() => {});
+    return transaction;
+  };
+
   return {
     ...expiringStore(challenges),
+    transact,
 
     users: {
       async findOrAdd(user) {
@@ -66,21 +81,10 @@ export function createMemoryStore(): Store {
       },
     },
 
-    account: (userId) => accountReader(() => accounts.get(userId)),
-
-    // Transactions take turns. Each works on a copy, which replaces the account when it succeeds.
-    transact(userId, work) {
-      const transaction = lastTransaction.then(async () => {
-        const rows = accounts.get(userId);
-        if (!rows) throw new MissingAccountError();
-        const draft = copyOf(rows);
-        const result = await work(accountWriter(draft));
-        if (accounts.has(userId)) accounts.set(userId, draft);
-        return result;
-      });
-      lastTransaction = transaction.catch(() => {});
-      return transaction;
-    },
+    account: (userId) => ({
+      ...accountReader(() => accounts.get(userId)),
+      saveIfAt: (revision, writes) => transact(userId, (account) => account.saveIfAt(revision, writes)),
+    }),
 
     async purgeUnusedPhotos(since) {
       for (const rows of accounts.values()) purgeUnusedPhotos(rows, since);
