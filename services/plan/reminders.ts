@@ -13,8 +13,7 @@ import type { Reminder } from "@/records/schemas";
 import { amend, derivedId } from "../derivedRecords";
 import type { Transaction } from "../logbook";
 import type { CurrentPlan } from "./current";
-import { isPending, productOf } from "./steps";
-import { stepInWords } from "./wording";
+import { isPending, productOf, stepInWords } from "./steps";
 
 type Wanted = Pick<Reminder, "id" | "kind" | "dueAt" | "text">;
 

@@ -1,4 +1,12 @@
-import { PRODUCTS, describePortion, type Dose, type Situation, type Step, type StepAction } from "@/engine";
+import {
+  PRODUCTS,
+  describePortion,
+  everydayName,
+  type Dose,
+  type Situation,
+  type Step,
+  type StepAction,
+} from "@/engine";
 import type { PlanStep } from "@/records/schemas";
 import { derivedId } from "../derivedRecords";
 
@@ -10,6 +18,12 @@ export type DetailedStep = PlanStep & { detail: Step };
 export const isPending = (step: PlanStep) => step.doneAt === null && !step.skipped;
 
 export const productOf = (step: DetailedStep | undefined) => step?.detail.dose?.product ?? null;
+
+/** "½ jug of chlorine", "2 tablets", or else the step's title. */
+export function stepInWords({ action, title, amountText, dose }: Step): string {
+  if (!dose) return title;
+  return action === "feed" ? amountText : `${amountText} of ${everydayName(dose.product)}`;
+}
 
 /** A step logs one entry, however often and on however many phones it is marked done. */
 export const entryIdOf = (stepId: string) => derivedId(stepId, "entry");

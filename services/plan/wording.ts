@@ -1,7 +1,48 @@
-import { everydayName, type Step } from "@/engine";
+import { isSameDay } from "date-fns/isSameDay";
+import { MINUTE_MS, everydayName, formatSpan, isLiquid, type Step } from "@/engine";
+import { formatClock, formatMoment } from "../dates";
+import type { TimedRetest } from "./reminders";
+import type { DetailedStep } from "./steps";
+import type { PlanView } from "./view";
 
-/** "½ jug of chlorine", "2 tablets", or else the step's title. */
-export function stepInWords({ action, title, amountText, dose }: Step): string {
-  if (!dose) return title;
-  return action === "feed" ? amountText : `${amountText} of ${everydayName(dose.product)}`;
+/** "9:02 AM" today, and else "tomorrow, 9:02 AM", to sit inside a sentence. */
+export const formatWhen = (at: string, now: string) =>
+  isSameDay(at, now)
+    ? formatClock(at)
+    : formatMoment(at, now).replace(/^(Yesterday|Tomorrow)/, (day) => day.toLowerCase());
+
+/** "18:42", "3:05:00". */
+export const formatCountdown = (ms: number) =>
+  new Date(Math.ceil(ms / 1000) * 1000)
+    .toISOString()
+    .slice(11, 19)
+    .replace(/^(00:)?0?/, "");
+
+export function callToAction({ action, dose }: Step): string {
+  if (action === "add") return dose && isLiquid(dose.product) ? "pour now" : "add now";
+  return { feed: "slow feed", drain: "fresh water", test: "test", task: "to do" }[action];
+}
+
+export const progressOf = ({ settled, steps }: PlanView) => `${settled.length} of ${steps.length} done`;
+
+/** The headline of a plan with no step left. */
+export function outcomeOf({ expired, steps }: PlanView): string {
+  if (expired) return "Time for a new test";
+  if (steps.length === 0) return "Nothing to add";
+  return steps.some(({ skipped }) => skipped) ? "No steps left" : "All done";
+}
+
+/** When a later step's turn comes. */
+export function stepTiming({ pending, wait, situation }: PlanView, step: DetailedStep): string {
+  const { dose, amountText } = step.detail;
+  const before = pending[pending.indexOf(step) - 1];
+  const turn = before?.waitMin ? "After the wait" : "Next";
+  const when = !before && wait ? `Ready at ${formatWhen(wait.until, situation.now)}` : turn;
+  return [when, dose?.mustBuy && "must be bought", !dose && amountText].filter(Boolean).join(" · ");
+}
+
+export function retestTiming({ afterMin, product, dueAt }: TimedRetest, now: string): string {
+  if (dueAt) return dueAt <= now ? "Due now" : `Due ${formatWhen(dueAt, now)}. We’ll remind you.`;
+  const after = product ? `the ${everydayName(product)}` : "the last step";
+  return `${formatSpan(afterMin * MINUTE_MS)} after ${after}. We’ll remind you.`;
 }

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { useCurrentPool } from "@/contexts/PoolsContext";
+import { formatClock } from "@/services/dates";
+import { numberOf, type PlanView } from "@/services/plan/view";
+import { callToAction } from "@/services/plan/wording";
+import { StepActions } from "./StepActions";
+import { StepCard } from "./StepCard";
+import { UpcomingSteps } from "./UpcomingSteps";
+import { WaitCard } from "./WaitCard";
+import { WhyButton } from "./WhyButton";
+
+interface OpenStepsProps {
+  plan: PlanView;
+  /** In place of "Step 2 · pour now". */
+  kicker?: string;
+}
+
+/** The current step, or the wait that holds it back, and then all that lies ahead. */
+export function OpenSteps({ plan, kicker }: OpenStepsProps) {
+  const { wait, pending, retests } = plan;
+  const { editable } = useCurrentPool();
+  // Going on early holds for one step and one wait.
+  const [waived, setWaived] = useState<string | null>(null);
+  const [step] = pending;
+  const hold = `${step?.id} ${wait?.until}`;
+
+  if (!step || (wait && waived !== hold)) {
+    return (
+      <>
+        {wait && <WaitCard wait={wait} onGoOnEarly={step && editable ? () => setWaived(hold) : undefined} />}
+        <UpcomingSteps plan={plan} steps={pending} retests={retests} />
+      </>
+    );
+  }
+  const timing = wait ? `safe from ${formatClock(wait.until)}` : callToAction(step.detail);
+  return (
+    <>
+      <StepCard key={step.id} step={step.detail} kicker={kicker ?? `Step ${numberOf(plan, step)} · ${timing}`}>
+        {editable ? <StepActions plan={plan} step={step} /> : <WhyButton step={step.detail} />}
+      </StepCard>
+      <UpcomingSteps plan={plan} steps={pending.slice(1)} retests={retests} />
+    </>
+  );
+}

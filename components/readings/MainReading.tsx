@@ -1,0 +1,46 @@
+import { StyleSheet, TextInput, View } from "react-native";
+import { Button, Panel, Stack, Text } from "@/components/kit";
+import { RADIUS, SPACE } from "@/constants/layout";
+import { TYPE } from "@/constants/typography";
+import { READINGS } from "@/engine";
+import { useIsCramped } from "@/hooks/useIsCramped";
+import { FieldCaption } from "./FieldCaption";
+import { FieldName } from "./FieldName";
+import { RangeBar } from "./RangeBar";
+import { useReadingField, type ReadingFieldProps } from "./useReadingField";
+
+/** The sanitizer or pH, which nearly every test has. */
+export function MainReading({ autoFocus, ...props }: ReadingFieldProps & { autoFocus: boolean }) {
+  const { facts } = props;
+  const cramped = useIsCramped();
+  const { input, box, unit, error, keep } = useReadingField(props, TYPE[cramped ? "heading" : "title"].fontSize + 4);
+  return (
+    <Panel style={styles.card}>
+      <Stack gap="none">
+        <FieldName {...READINGS[facts.reading]} {...(cramped && { name: READINGS[facts.reading].shortName })} />
+        {facts.earlier && (
+          <Text variant="hint" numberOfLines={1}>
+            {cramped ? "" : "Was "}
+            {facts.earlier.shown}, {facts.earlier.age}
+          </Text>
+        )}
+      </Stack>
+      <View style={[box, styles.box]}>
+        <TextInput {...input} autoFocus={autoFocus} style={[input.style, styles.input]} />
+        <View style={[styles.end, !keep && styles.untouchable]}>
+          {keep ? <Button label="Same" variant="link" onPress={keep} /> : <Text variant="hint">{unit}</Text>}
+        </View>
+      </View>
+      <RangeBar {...facts} />
+      <FieldCaption facts={facts} error={error} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: SPACE.sm, padding: SPACE.md, paddingVertical: 14 },
+  box: { borderRadius: RADIUS.field },
+  input: { height: 61, paddingHorizontal: SPACE.md },
+  end: { position: "absolute", right: 6, minWidth: 34 },
+  untouchable: { pointerEvents: "none" },
+});
