@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { Router, json } from "express";
 import { array, boolean, date, number, string } from "yup";
 import { DAY_MS } from "@/engine";
@@ -23,6 +24,9 @@ export interface DevDependencies extends Dependencies {
   weather: ScriptedWeather;
 }
 
+/** With thousands of accounts, the reply goes out while the warnings job carries on. */
+const LONGEST_JOB_WAIT_MS = 5000;
+
 const readLogin = bodyReader({ email: emailAddress(), tier: oneOf(TIERS), timeZone: string(), demo: boolean() });
 const readIdentity = bodyReader({ provider: oneOf(IDENTITY_PROVIDERS).required(), nonce: string().required() });
 const readSubscription = bodyReader({ activeUntil: date().nullable() });
@@ -43,6 +47,7 @@ export function devRoutes(deps: DevDependencies, caughtMail: CaughtMail[], issue
   const { store, clock, weather } = deps;
   const router = Router().use(json());
   const changeUser = (id: string, changes: UserChanges) => store.transact(id, (account) => account.updateUser(changes));
+  const runWarningsJob = () => Promise.race([checkWarnings(deps), sleep(LONGEST_JOB_WAIT_MS, null, { ref: false })]);
 
   router.post("/login", async (request, response) => {
     const { email, tier, timeZone, demo } = readLogin(request.body);
@@ -75,14 +80,14 @@ export function devRoutes(deps: DevDependencies, caughtMail: CaughtMail[], issue
   router.post("/weather", async (request, response) => {
     const script = readWeather(request.body);
     weather.set(script, clock.now());
-    await checkWarnings(deps);
+    await runWarningsJob();
     response.json(script);
   });
 
   router.post("/clock", async (request, response) => {
     const { now } = readClock(request.body);
     clock.moveTo(now ?? null);
-    await checkWarnings(deps);
+    await runWarningsJob();
     response.json({ now: clock.now() });
   });
 

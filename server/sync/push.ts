@@ -30,10 +30,10 @@ async function mergeAndSave({ store, clock }: Dependencies, user: StoredUser, pu
 export async function applyPush(deps: Dependencies, user: StoredUser, records: unknown): Promise<PushReply> {
   const { valid, rejected } = readPush(records);
   if (valid.length === 0) return { rejected };
-  const { orphans, hasWarnings } = await mergeAndSave(deps, user, valid);
+  const { writes, orphans, hasWarnings } = await mergeAndSave(deps, user, valid);
 
-  // A new test can end a warning. The records are safe by now, so a failure here must not fail the push.
-  if (hasWarnings) {
+  // A new test can end a warning, and a new place can bring one. A failure here must not fail a push that is saved.
+  if (hasWarnings || writes.records.pools?.some(({ lat, postcode }) => lat !== null || postcode)) {
     await refreshWarnings(deps, user).catch((err) => deps.logger.error({ err }, "Warnings were not updated"));
   }
   return { rejected: [...rejected, ...orphans.map(asOrphan)] };
