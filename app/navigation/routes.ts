@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { CalculatorKind } from "@/components/calculators/catalog";
+import type { EntryKind, EntryStart } from "@/services/entries/entryForm";
 import type { PoolPart } from "@/services/pools/poolForm";
 
 export type TabRoutes = {
@@ -20,10 +22,11 @@ export type StackRoutes = {
   EnterNumbers: { testId?: string } | undefined;
   Plan: undefined;
   Rescue: undefined;
-  Entry: { entryId?: string; kind?: "note" | "chore" | "chemical" | "drain" } | undefined;
+  /** `start` fills in a new entry. */
+  Entry: { entryId?: string; kind?: EntryKind; start?: EntryStart } | undefined;
   Checklist: undefined;
   Calculators: undefined;
-  Calculator: { kind: "volume" | "dose" | "effects" | "drain" | "cell" | "saturation" };
+  Calculator: { kind: CalculatorKind };
   Photo: undefined;
   WeeklyReport: undefined;
   FirstAid: undefined;

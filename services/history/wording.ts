@@ -3,10 +3,13 @@ import {
   READING_KEYS,
   READINGS,
   describePortion,
+  formatExact,
   formatNumber,
   formatReading,
   formatReadingWithUnit,
+  type Portion,
   type Severity,
+  type ShelfProduct,
   type Units,
 } from "@/engine";
 import type { LogEntry, Pool, Product } from "@/records/schemas";
@@ -14,10 +17,13 @@ import { additionOf } from "@/records/situation";
 import { judgeSample, type NewestChlorine } from "../judgeSample";
 import type { HistoryRecord, HistoryTest } from "./pages";
 
-export interface HistorySetting {
-  pool: Pool;
+export interface EntrySetting {
   products: Product[];
   units: Units;
+}
+
+export interface HistorySetting extends EntrySetting {
+  pool: Pool;
   newest: NewestChlorine;
 }
 
@@ -41,6 +47,13 @@ function excerpt(text: string): string {
   return characters.length > EXCERPT_LENGTH ? `${start.replace(/ \S*$/, "")}…` : start;
 }
 
+/** "½ jug liquid chlorine", "2 chlorine tablets". */
+export function additionInWords(portion: Portion, products: ShelfProduct[], units: Units): string {
+  const { amountText, measure } = describePortion(portion, products, units);
+  const name = PRODUCTS[portion.type].name.toLowerCase();
+  return measure.vessel === "tablet" ? amountText.replace("tablet", name.replace(/s$/, "")) : `${amountText} ${name}`;
+}
+
 function describeTest(test: HistoryTest, { pool, units, newest }: HistorySetting): RecordWords {
   const readings = READING_KEYS.flatMap((reading) => {
     const value = test[reading];
@@ -59,7 +72,7 @@ function describeTest(test: HistoryTest, { pool, units, newest }: HistorySetting
   return { topic: "test", title: joined("Test", VERDICTS[severity]), detail, severity };
 }
 
-function describeEntry(entry: LogEntry, { products, units }: HistorySetting): RecordWords {
+export function describeEntry(entry: LogEntry, { products, units }: EntrySetting): RecordWords {
   const { kind, drainShare, stepId, photoId } = entry;
   const text = excerpt(entry.text);
   // A step's own text only repeats the amount.
@@ -67,12 +80,8 @@ function describeEntry(entry: LogEntry, { products, units }: HistorySetting): Re
 
   const addition = kind === "chemical" && additionOf(entry, products);
   if (addition) {
-    const { amountText, exactText } = describePortion(addition, products, units);
-    const name = PRODUCTS[addition.type].name.toLowerCase();
-    // "2 chlorine tablets", not "2 tablets chlorine tablets".
-    const counted = amountText.replace("tablet", name.replace(/s$/, ""));
-    const title = counted === amountText ? `${amountText} ${name}` : counted;
-    return { topic: "chemical", title, detail: joined(exactText, remark) };
+    const exact = formatExact(addition.type, addition.amount, units);
+    return { topic: "chemical", title: additionInWords(addition, products, units), detail: joined(exact, remark) };
   }
   if (drainShare !== null) {
     const [title, share] =
