@@ -2,26 +2,32 @@ import { useDevice } from "@/contexts/DeviceContext";
 import { useToast } from "@/contexts/FeedbackContext";
 import { readLocal } from "@/database/localValues";
 import { remindersToDo } from "@/database/openReminders";
+import { findVersion } from "@/database/records";
 import { NOTIFICATIONS_ON } from "@/services/reminders/preferences";
-import { deleteReminder, finishChore, saveReminder, undoChore } from "@/services/reminders/routines";
+import { deleteReminder, tickReminder, saveReminder, untickReminder } from "@/services/reminders/routines";
 import { useLogbookMutation, useLogbookQuery } from "./useLogbook";
 
 export const useReminders = (poolId: string) =>
   useLogbookQuery(["reminders", poolId], ({ db }) => remindersToDo(db, poolId));
 
+/** A deleted one too, so that its form stays put while the screen closes. */
+export const useReminder = (id: string | undefined) =>
+  useLogbookQuery(["reminder", id], async ({ db }) => (id ? findVersion(db, "reminders", id) : null));
+
 export const useSaveReminder = () => useLogbookMutation(saveReminder);
 
 export const useDeleteReminder = () => useLogbookMutation(deleteReminder);
 
-export function useFinishChore() {
+export function useTickReminder() {
   const { haptics } = useDevice();
   const toast = useToast();
-  const undo = useLogbookMutation(undoChore);
-  return useLogbookMutation(finishChore, {
+  const undo = useLogbookMutation(untickReminder);
+  return useLogbookMutation(tickReminder, {
     onSuccess(done) {
       if (!done) return;
       haptics.success();
-      toast({ message: "Chore logged", action: { label: "Undo", onPress: () => undo.mutate(done) } });
+      const message = done.entryId ? "Chore logged" : "Reminder dismissed";
+      toast({ message, action: { label: "Undo", onPress: () => undo.mutate(done) } });
     },
   });
 }

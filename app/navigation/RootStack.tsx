@@ -4,6 +4,7 @@ import { CalculatorsScreen } from "../CalculatorsScreen";
 import { ChecklistScreen } from "../ChecklistScreen";
 import { DeleteAccountScreen } from "../DeleteAccountScreen";
 import { EditPoolScreen } from "../EditPoolScreen";
+import { EditReminderScreen } from "../EditReminderScreen";
 import { EnterNumbersScreen } from "../EnterNumbersScreen";
 import { EntryScreen } from "../EntryScreen";
 import { FirstAidScreen } from "../FirstAidScreen";
@@ -48,6 +49,7 @@ const SCREENS = {
       <Stack.Screen name="Setup" component={SetupScreen} />
       <Stack.Screen name="EditPool" component={EditPoolScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
+      <Stack.Screen name="EditReminder" component={EditReminderScreen} />
       <Stack.Screen name="Upgrade" component={UpgradeScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -32,6 +32,7 @@ export type StackRoutes = {
   FirstAid: undefined;
   Upgrade: undefined;
   Reminders: undefined;
+  EditReminder: { reminderId: string } | undefined;
   Privacy: undefined;
   DeleteAccount: undefined;
 };

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Notice, RowGroup } from "@/components/kit";
 import { MINUTE_MS } from "@/engine";
 import { useNow } from "@/hooks/useNow";
-import { useFinishChore, useReminders } from "@/hooks/useReminders";
+import { useTickReminder, useReminders } from "@/hooks/useReminders";
 import type { Pool, Reminder } from "@/records/schemas";
 import { belongsOnToday } from "@/services/reminders/routines";
 import { ReminderRow } from "./ReminderRow";
@@ -11,11 +11,11 @@ export function DueReminders({ pool, editable }: { pool: Pool; editable: boolean
   const navigation = useNavigation();
   const now = useNow(MINUTE_MS);
   const { data = [], isError, refetch } = useReminders(pool.id);
-  const finishChore = useFinishChore();
+  const tickReminder = useTickReminder();
 
   function controlFor(reminder: Reminder) {
     if (reminder.kind === "retest") return { onPress: () => navigation.navigate("EnterNumbers") };
-    return { checked: false, onPress: () => finishChore.mutate(reminder) };
+    return { checked: false, onPress: () => tickReminder.mutate(reminder) };
   }
 
   if (isError) return <Notice tint="attention" title="Reminders didn’t load" detail="Try again" onPress={refetch} />;

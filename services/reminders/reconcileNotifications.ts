@@ -29,8 +29,9 @@ async function isAllowed({ logbook, push, mayAsk }: Reconciliation, hasNews: boo
   const permission = await push.permission();
   if (permission !== "askable") return permission === "granted";
   if (!mayAsk || !hasNews || (await readLocal(logbook.db, HAS_ASKED))) return false;
+  const answer = await push.requestPermission();
   await logbook.write((tx) => tx.setLocal(HAS_ASKED, true));
-  return (await push.requestPermission()) === "granted";
+  return answer === "granted";
 }
 
 function rememberWarnings(logbook: Logbook, known: Record<string, string>, fresh: PushReminder[]) {

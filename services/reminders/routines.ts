@@ -23,28 +23,29 @@ export const deleteReminder = (logbook: Logbook, id: string) => logbook.write((t
 const nextDueAt = (dueAt: string, repeatDays: number, doneAt: string) =>
   addDays(dueAt, differenceInCalendarDays(doneAt, dueAt) + repeatDays).toISOString();
 
-export interface DoneChore {
+export interface Ticked {
   /** As it was before. */
   reminder: Reminder;
-  entryId: string;
+  /** The chore that was logged. */
+  entryId?: string;
 }
 
-/** Logs the chore, and moves its reminder on or closes it. Null when an earlier tap has done so already. */
-export const finishChore = (logbook: Logbook, shown: Reminder): Promise<DoneChore | null> =>
+/** Moves a reminder on or closes it, and logs a chore. Null when an earlier tap has done so already. */
+export const tickReminder = (logbook: Logbook, shown: Reminder): Promise<Ticked | null> =>
   logbook.write(async (tx) => {
     const reminder = await findRecord(tx.db, "reminders", shown.id);
     if (!reminder || reminder.doneAt || reminder.dueAt !== shown.dueAt) return null;
-    const { id, poolId, text, dueAt, repeatDays } = reminder;
+    const { id, poolId, kind, text, dueAt, repeatDays } = reminder;
     const at = tx.now().toISOString();
     await tx.update("reminders", id, repeatDays ? { dueAt: nextDueAt(dueAt, repeatDays, at) } : { doneAt: at });
-    const entry = await tx.create("logEntries", { poolId, kind: "chore", at, text });
-    return { reminder, entryId: entry.id };
+    const entry = kind === "chore" ? await tx.create("logEntries", { poolId, kind, at, text }) : null;
+    return { reminder, entryId: entry?.id };
   });
 
-export const undoChore = (logbook: Logbook, { reminder, entryId }: DoneChore) =>
+export const untickReminder = (logbook: Logbook, { reminder, entryId }: Ticked) =>
   logbook.write(async (tx) => {
     await tx.update("reminders", reminder.id, { dueAt: reminder.dueAt, doneAt: null });
-    await tx.remove("logEntries", entryId);
+    if (entryId) await tx.remove("logEntries", entryId);
   });
 
 /** A test counts for each repeating test reminder. One entered late never brings a reminder forward. */

@@ -1,0 +1,28 @@
+import { useState } from "react";
+import { ChoiceGroup, Row, Sheet } from "@/components/kit";
+import { useAppearance } from "@/hooks/useAppearance";
+
+const APPEARANCES = [
+  { value: "system", label: "Match phone" },
+  { value: "light", label: "Light" },
+  { value: "dark", label: "Dark" },
+] as const;
+
+export function AppearanceRow() {
+  const [appearance, setAppearance] = useAppearance();
+  const [isOpen, setOpen] = useState(false);
+  const chosen = APPEARANCES.find(({ value }) => value === appearance);
+  return (
+    <>
+      <Row compact icon="contrast-outline" title="Appearance" value={chosen?.label} onPress={() => setOpen(true)} />
+      <Sheet
+        visible={isOpen}
+        onClose={() => setOpen(false)}
+        title="Appearance"
+        lead="Light is easiest to read in the sun."
+      >
+        <ChoiceGroup label="Appearance" hideLabel options={APPEARANCES} value={appearance} onChange={setAppearance} />
+      </Sheet>
+    </>
+  );
+}
