@@ -4,9 +4,10 @@ import { createApp } from "@/app/createApp";
 import { PhoneDateTimeField } from "@/components/shell/PhoneDateTimeField";
 import { portableServices } from "@/services/device/portableServices";
 import { apiUrl } from "./devApi";
+import { createDevPanel } from "./panel/DevPanel";
 import { browserServices } from "./standIns/browserServices";
 import { createFakeBilling } from "./standIns/fakeBilling";
-import { movableClock, switches } from "./standIns/switches";
+import { movableClock, refusable } from "./standIns/switches";
 import { TestLogins } from "./TestLogins";
 
 function servicesOnPhone() {
@@ -16,15 +17,16 @@ function servicesOnPhone() {
 }
 
 const services = { ...portableServices(apiUrl), ...(Platform.OS === "web" ? browserServices() : servicesOnPhone()) };
+const billing = createFakeBilling(services.secrets);
 
 registerRootComponent(
   createApp({
     ...services,
+    ...refusable(services),
     clock: movableClock,
-    billing: createFakeBilling(services.secrets),
-    pickPhoto: async (source) =>
-      source === "camera" && switches.get().refuseCamera ? { outcome: "refused" } : services.pickPhoto(source),
+    billing,
     reportError: console.error,
     WelcomeExtra: TestLogins,
+    SettingsExtra: createDevPanel(billing),
   }),
 );

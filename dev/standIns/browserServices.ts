@@ -4,9 +4,13 @@ import { devApi } from "../devApi";
 import { BrowserDateTimeField } from "./BrowserDateTimeField";
 import { browserPhotoFiles } from "./browserPhotoFiles";
 import { createFakePush } from "./fakePush";
+import { switches } from "./switches";
 
 /** Stand-ins for what only a phone has. */
 export function browserServices() {
+  // The time and permissions change while an app is away, so a switch counts as coming back.
+  switches.subscribe(() => document.dispatchEvent(new Event("visibilitychange", { bubbles: true })));
+
   return {
     secrets: {
       get: async (key) => localStorage.getItem(key),

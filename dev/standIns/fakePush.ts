@@ -1,7 +1,7 @@
 import { createEvents } from "@/services/observable";
 import type { Push, PushReminder } from "@/services/ports";
 import { remembered } from "./remembered";
-import { movableClock, switches } from "./switches";
+import { movableClock } from "./switches";
 
 const SHOWN_KEPT = 20;
 
@@ -16,31 +16,22 @@ export const notificationTaps = createEvents<PushReminder>();
 
 const scheduledBut = (id: string) => notifications.get().scheduled.filter((reminder) => reminder.id !== id);
 
-export function fireNotification(reminder: PushReminder) {
-  const shown = [reminder, ...notifications.get().shown].slice(0, SHOWN_KEPT);
-  notifications.update({ scheduled: scheduledBut(reminder.id), shown });
-}
-
 function fireDue() {
   const now = movableClock.now().toISOString();
-  const due = notifications.get().scheduled.filter(({ at }) => at <= now);
-  due.forEach(fireNotification);
+  for (const due of notifications.get().scheduled.filter(({ at }) => at <= now)) {
+    const shown = [due, ...notifications.get().shown].slice(0, SHOWN_KEPT);
+    notifications.update({ scheduled: scheduledBut(due.id), shown });
+  }
 }
 
 /** Records what is scheduled, and fires it when its time comes. The dev panel lists both. */
 export function createFakePush(): Push {
   setInterval(fireDue, 1000);
-
-  const permission: Push["permission"] = async () => {
-    if (switches.get().refuseNotifications) return "refused";
-    return notifications.get().asked ? "granted" : "askable";
-  };
-
   return {
-    permission,
-    requestPermission() {
+    permission: async () => (notifications.get().asked ? "granted" : "askable"),
+    async requestPermission() {
       notifications.update({ asked: true });
-      return permission();
+      return "granted";
     },
     async schedule(reminder) {
       notifications.update({ scheduled: [...scheduledBut(reminder.id), reminder] });

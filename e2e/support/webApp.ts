@@ -9,13 +9,9 @@ const BUNDLE = path.join(DEV_PROJECT, "dist");
 
 /** Bundles the dev entry for the browser. */
 export function exportWebApp() {
-  execFileSync(
-    process.execPath,
-    [require.resolve("expo/bin/cli"), "export", "-p", "web", "--output-dir", "dist", DEV_PROJECT],
-    {
-      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
-    },
-  );
+  const command = [require.resolve("expo/bin/cli"), "export", "-p", "web", "--output-dir", "dist", DEV_PROJECT];
+  const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
+  execFileSync(process.execPath, command, { env, stdio: "pipe" });
 }
 
 /** Serves that bundle on a free port, with a page that points it at the given API. */
