@@ -17,6 +17,7 @@ const addition = product
   .pick(["type", "strengthPct"])
   .shape({ at: instant().required(), amount: between(0, MAX_AMOUNT).required() });
 
+const NOT_AN_OBJECT = "A request must be a JSON object";
 const requestSchema = object({
   now: instant().required(),
   units: oneOf(UNIT_SYSTEMS).default("us"),
@@ -26,7 +27,9 @@ const requestSchema = object({
   tests: array(testSchema.omit(["id", "poolId", "updatedAt", "deleted", "source"])).default([]),
   additions: array(addition).default([]),
   drains: array(object({ at: instant().required(), share: between(0, 1).required() })).default([]),
-}).typeError("A request must be a JSON object");
+})
+  .typeError(NOT_AN_OBJECT)
+  .required(NOT_AN_OBJECT);
 
 const stepReply = (step: Step) => ({
   action: step.action,

@@ -1,5 +1,5 @@
 import { relevantReadings, surveyOf, type Survey } from "./knowledge/survey";
-import { timelineOf } from "./knowledge/timeline";
+import { isTablet, timelineOf } from "./knowledge/timeline";
 import { longestWait, type Wait } from "./planner/waits";
 import { sanitizerReading } from "./pool";
 import type { ProductType } from "./products";
@@ -9,20 +9,14 @@ import type { Finding } from "./reasons";
 import type { Assessment, JudgedReading, RunningWait } from "./results";
 import type { Situation } from "./situation";
 import { DAY_MS, HOUR_MS } from "./units";
-import { riseFrom } from "./water/water";
+import { phOf, waterOrAssumed } from "./water/equilibrium";
+import { addSettled, riseFrom, totalRise } from "./water/water";
 import { describeFinding } from "./wording/verdict";
 import { describeRunningWait } from "./wording/waits";
 
 const TRUSTED_FOR_MS = 3 * DAY_MS;
 /** A forecast does not overrule a test this young. */
 const FORECAST_AFTER_MS = 6 * HOUR_MS;
-
-/** Chlorine is judged against the stabilizer that was in the water when it was tested. */
-function stabilizerAtChlorineTest({ known: { cya, fc }, timeline }: Survey): number | undefined {
-  if (!cya || !fc) return cya?.value;
-  const later = timeline.additions.filter(({ type, at }) => type === "cya" && at >= Math.max(fc.at, cya.at));
-  return later.reduce((level, addition) => Math.max(0, level - riseFrom(addition, "cya", timeline.volumeL)), cya.value);
-}
 
 function unsafeNow({ known }: Survey, judged: JudgedReading[]): Finding | undefined {
   const trusted = (reading: ReadingKey) =>
@@ -34,11 +28,24 @@ function unsafeNow({ known }: Survey, judged: JudgedReading[]): Finding | undefi
 /** True once something has gone in that moves an unsafe reading the right way. */
 function wasTreated(survey: Survey, { reading, measured }: JudgedReading): boolean {
   const { pool, known, timeline } = survey;
-  const { severity, level } = judgeReading(pool, reading, measured, stabilizerAtChlorineTest(survey));
+  const { severity, level } = judgeReading(pool, reading, measured, survey.stabilizerAtTest);
   const direction = level === "low" ? 1 : -1;
   const since = timeline.additions.filter(({ at }) => at >= (known[reading]?.at ?? Infinity));
   const moved = reading === "ph" ? "ta" : reading;
   return severity === "act_now" && since.some((addition) => direction * riseFrom(addition, moved, pool.volumeL) > 1e-6);
+}
+
+/** An older pH or bromine reading is not adjusted for what went in since, yet enough of that makes it unsafe. */
+function pushedOutSinceAnOlderTest({ pool, known, timeline, ceiling }: Survey): ReadingKey | undefined {
+  const { ph, br, ta, cya, borate } = known;
+  const pouredSince = (time: number) => timeline.additions.filter(({ type, at }) => at >= time && !isTablet(type));
+  if (ph && !ph.fresh) {
+    const water = waterOrAssumed({ ph: ph.measured, ta: ta?.measured, cya: cya?.measured, borate: borate?.measured });
+    const estimate = water.carbon > 0 ? phOf(addSettled(water, pouredSince(ph.at), pool.volumeL)) : ph.measured;
+    if (judgeReading(pool, "ph", Math.round(estimate * 10) / 10).severity === "act_now") return "ph";
+  }
+  if (pool.sanitizer !== "bromine" || !br || br.fresh) return undefined;
+  return br.measured + totalRise(pouredSince(timeline.now - DAY_MS), "br", pool.volumeL) > ceiling ? "br" : undefined;
 }
 
 function needsATest(survey: Survey, judged: JudgedReading[]): Finding | undefined {
@@ -48,11 +55,13 @@ function needsATest(survey: Survey, judged: JudgedReading[]): Finding | undefine
     if (!level) return { kind: "untested", reading };
     if (level.ageMs > TRUSTED_FOR_MS) return { kind: "old", reading, ageMs: level.ageMs };
   }
-  const cya = stabilizerAtChlorineTest(survey);
+  const cya = survey.stabilizerAtTest;
   const treated = judged.find(
     ({ reading, measured }) => reading !== "tempC" && judgeReading(pool, reading, measured, cya).severity === "act_now",
   );
   if (treated) return { kind: "treated", reading: treated.reading };
+  const pushed = pushedOutSinceAnOlderTest(survey);
+  if (pushed) return { kind: "treated", reading: pushed };
 
   const { fc } = known;
   if (!fc || !outlook) return undefined;
@@ -84,7 +93,7 @@ function decisiveFinding(survey: Survey, judged: JudgedReading[], wait: Wait | n
 
 export function assess(survey: Survey): Assessment {
   const { pool, timeline, outlook } = survey;
-  const cya = stabilizerAtChlorineTest(survey);
+  const cya = survey.stabilizerAtTest;
   const judged = relevantReadings(survey).map(({ reading, measured, value, at }): JudgedReading => {
     return {
       reading,
@@ -98,6 +107,7 @@ export function assess(survey: Survey): Assessment {
   return {
     ...describeFinding(decisiveFinding(survey, judged, wait), pool),
     readings: Object.fromEntries(judged.map((reading) => [reading.reading, reading])),
+    stabilizerAtTest: cya ?? null,
     lastTestAt: timeline.tests.at(-1)?.takenAt ?? null,
     wait: wait && describeRunningWait(wait),
     outlook,

@@ -1,4 +1,3 @@
-import { waterOrAssumed } from "./knowledge/known";
 import { surveyOf, type Survey } from "./knowledge/survey";
 import { dosesToLevel } from "./planner/dosing";
 import { drainRounds } from "./planner/drains";
@@ -14,7 +13,7 @@ import type { Step } from "./results";
 import { chooseSanitizer, soakDose } from "./sanitizers/quickDose";
 import { settingFor } from "./sanitizers/salt";
 import type { ShelfProduct, Situation } from "./situation";
-import { amountForPh, phOf, saturationOf, waterFrom } from "./water/equilibrium";
+import { amountForPh, phOf, saturationOf, waterFrom, waterOrAssumed } from "./water/equilibrium";
 import { addMixed, addSettled, riseFrom } from "./water/water";
 import { describeMoves } from "./wording/steps";
 

@@ -7,7 +7,7 @@ import { judgeReading } from "./ranges";
 import { READING_KEYS, type Readings } from "./readings";
 import type { DosingPlan, PlanKind, PlanSummary, ReadingChange, Step } from "./results";
 import type { Situation } from "./situation";
-import { riseFrom } from "./water/water";
+import { totalRise } from "./water/water";
 import { describeNote } from "./wording/advice";
 import { describeRetests } from "./wording/retests";
 import { describeMoves } from "./wording/steps";
@@ -23,7 +23,7 @@ function predict({ pool, known }: Survey, { moves, finalPh }: Draft): Readings {
     const level = known[reading];
     const isSanitizer = reading === "fc" || reading === "br" || reading === "cc";
     if (!level || reading === "ph" || reading === unused || (isSanitizer && !level.fresh)) continue;
-    const after = poured.reduce((sum, portion) => sum + riseFrom(portion, reading, pool.volumeL), level.value);
+    const after = level.value + totalRise(poured, reading, pool.volumeL);
     predicted[reading] = Math.max(0, after);
   }
   return predicted;

@@ -57,7 +57,7 @@ export const PRODUCTS: Record<ProductType, ProductFacts> = {
                       effects: { fc: 1, cya: 0.6068 } },
   cal_hypo:         { name: "Cal-hypo", form: "granules", typicalPct: 65, maxPct: 80, mixMin: 30, bulkDensity: 1,
                       effects: { fc: 1, ta: 0.7058, ch: 0.7058 } },
-  dichlor:          { name: "Dichlor", form: "granules", typicalPct: 56, maxPct: 64.5, mixMin: 30, bulkDensity: 1.05,
+  dichlor:          { name: "Dichlor", form: "granules", typicalPct: 56, maxPct: 64.5, mixMin: 30, bulkDensity: 1.16,
                       effects: { fc: 1, ta: 0.3529, cya: 0.9102 } },
   muriatic_acid:    { name: "Muriatic acid", form: "liquid", typicalPct: 31.45, maxPct: 38, mixMin: 30,
                       effects: { ta: -1.3725, salt: 1.6029 } },

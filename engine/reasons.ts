@@ -61,7 +61,10 @@ export interface Draining {
 }
 
 export type Testing = { kind: "test"; readings: ReadingKey[] } & (
-  | { cause: "cya_unknown" | "cya_off_scale" | "ph_off_scale" | "contradiction" | "after_drain" | "missing" }
+  | {
+      cause:
+        "cya_unknown" | "cya_off_scale" | "ph_off_scale" | "overshot" | "contradiction" | "after_drain" | "missing";
+    }
   | { cause: "old"; ageMs: number }
   | { cause: "suspect"; suspicion: Suspicion }
 );

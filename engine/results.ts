@@ -140,6 +140,8 @@ export interface Assessment {
   /** "Chlorine is too low." */
   reason: string;
   readings: Partial<Record<ReadingKey, JudgedReading>>;
+  /** The stabilizer that the newest chlorine reading is judged against. */
+  stabilizerAtTest: number | null;
   lastTestAt: string | null;
   /** What still keeps swimmers out. */
   wait: RunningWait | null;

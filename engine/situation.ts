@@ -38,3 +38,6 @@ export interface Situation {
   drains: Drain[];
   rescueRunning: boolean;
 }
+
+/** What it takes to size and word an amount. */
+export type Setting = Pick<Situation, "pool" | "units">;

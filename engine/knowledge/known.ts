@@ -1,7 +1,8 @@
-import { READING_KEYS, type ReadingKey, type Readings } from "../readings";
+import type { ProductType } from "../products";
+import { READINGS, READING_KEYS, type ReadingKey, type Readings } from "../readings";
 import { DAY_MS } from "../units";
-import { phOf, waterFrom } from "../water/equilibrium";
-import { addSettled, riseFrom, type Water } from "../water/water";
+import { phOf, waterOrAssumed } from "../water/equilibrium";
+import { addSettled, totalRise, type Water } from "../water/water";
 import {
   isTablet,
   measurementsOf,
@@ -24,17 +25,17 @@ export interface KnownReading {
 
 export type Known = Partial<Record<ReadingKey, KnownReading>>;
 
-/** With alkalinity unknown, doses are sized for this much, so that they can only fall short. */
-export const ASSUMED_TA = 40;
-const LEAST_CARBON = 5;
-
 const FAST_READINGS: ReadingKey[] = ["fc", "cc", "br", "ph", "tempC"];
 /** How long a reading may be dosed from. */
 export const freshForMs = (reading: ReadingKey) => (FAST_READINGS.includes(reading) ? DAY_MS : 60 * DAY_MS);
 
+/** A log that adds up to an impossible alkalinity holds a slip, or misses what tap water put back. */
+export const isBelievableTa = (ta: number) => ta > 0 && ta <= READINGS.ta.max * 1.5;
+
 const ABSENT_FROM_TAP_WATER: ReadingKey[] = ["cya", "salt", "borate"];
 /** Tap water brings its own, so these are unknown again once over a tenth of the water is replaced. */
 const SET_BY_TAP_WATER: ReadingKey[] = ["ph", "ta", "ch", "tempC"];
+const PH_PRODUCTS: ProductType[] = ["muriatic_acid", "dry_acid", "soda_ash", "borax", "baking_soda"];
 const DAYS_TO_SHOW_ON_A_TEST = { cya: 7, salt: 1 };
 
 /** What was added from `from` on. Tablets count as they dissolve, and everything else at once. */
@@ -48,9 +49,6 @@ function addedSince(timeline: Timeline, from: number, before = Infinity): TimedA
     return kept > 0 ? [{ ...addition, amount: addition.amount * share * kept }] : [];
   });
 }
-
-const totalRise = (additions: TimedAddition[], reading: ReadingKey, volumeL: number) =>
-  additions.reduce((sum, addition) => sum + riseFrom(addition, reading, volumeL), 0);
 
 function carryForward(timeline: Timeline, reading: ReadingKey, { at, value }: Measurement, before = Infinity): number {
   const kept = SET_BY_TAP_WATER.includes(reading) ? 1 : shareKept(timeline, at, before);
@@ -85,34 +83,34 @@ function knownReading(timeline: Timeline, reading: ReadingKey): KnownReading | u
   const newest = measurementsOf(timeline, reading).at(-1) ?? fromTap;
   if (!newest || (SET_BY_TAP_WATER.includes(reading) && shareKept(timeline, newest.at) < 0.9)) return undefined;
   const ageMs = Math.max(0, now - newest.at);
-  const fresh = ageMs < freshForMs(reading);
-  return { measured: newest.value, value: currentValue(timeline, reading, newest, fresh), at: newest.at, ageMs, fresh };
+  const young = ageMs < freshForMs(reading);
+  const value = currentValue(timeline, reading, newest, young);
+  const believable = reading !== "ta" || value === newest.value || isBelievableTa(value);
+  return { measured: newest.value, value, at: newest.at, ageMs, fresh: young && believable };
 }
 
-/** The water at the pH test, rebuilt from the newest readings, with everything added since mixed back in. */
-function currentWater(timeline: Timeline, known: Known, ph: KnownReading): Water {
-  const since = addedSince(timeline, ph.at);
+/** The water at the pH test, rebuilt from the newest readings less what was added `since`. */
+function waterAtTest({ volumeL }: Timeline, known: Known, ph: number, since: TimedAddition[]): Water {
   const atTest: Readings = {};
   for (const reading of ["ta", "ch", "cya", "salt", "borate"] as const) {
     const level = reading === "ta" && !known.ta?.fresh ? undefined : known[reading];
-    if (level) atTest[reading] = Math.max(0, level.value - totalRise(since, reading, timeline.volumeL));
+    if (level) atTest[reading] = Math.max(0, level.value - totalRise(since, reading, volumeL));
   }
   for (const reading of ["fc", "br", "tempC"] as const) {
     if (known[reading]?.fresh) atTest[reading] = known[reading].measured;
   }
-  return addSettled(waterOrAssumed({ ...atTest, ph: ph.measured }), since, timeline.volumeL);
+  return waterOrAssumed({ ...atTest, ph });
 }
 
-/** Without a TA reading, a weakly buffered water that still fits the stabilizer and borate. */
-export function waterOrAssumed(readings: Readings & { ph: number }): Water {
-  let water = waterFrom({ ta: ASSUMED_TA, ...readings });
-  while (readings.ta === undefined && water.carbon < LEAST_CARBON)
-    water = waterFrom({ ...readings, ta: water.ta + 10 });
-  return water;
+export interface KnownWater {
+  tested: Water;
+  now: Water;
+  /** True once acid or a base has gone in since the pH test. */
+  treated: boolean;
 }
 
 /** The newest value of each reading and, with a fresh pH, the water that they describe. */
-export function whatIsKnown(timeline: Timeline): { known: Known; water: Water | null } {
+export function whatIsKnown(timeline: Timeline): { known: Known; water: KnownWater | null } {
   const known: Known = {};
   for (const reading of READING_KEYS) {
     const level = knownReading(timeline, reading);
@@ -121,9 +119,12 @@ export function whatIsKnown(timeline: Timeline): { known: Known; water: Water | 
   const { ph } = known;
   if (!ph?.fresh) return { known, water: null };
 
-  const water = currentWater(timeline, known, ph);
-  // No kit shows less than 0.05, and a reading on the edge of its range should not tip over by less.
-  const adjusted = water.carbon > 0 && timeline.additions.length > 0 ? phOf(water) : ph.measured;
-  if (Math.abs(adjusted - ph.measured) >= 0.05) ph.value = adjusted;
-  return { known, water };
+  const since = addedSince(timeline, ph.at).filter(({ type }) => !isTablet(type));
+  const tested = waterAtTest(timeline, known, ph.measured, since);
+  const now = addSettled(tested, since, timeline.volumeL);
+  const treated = since.some(({ type }) => PH_PRODUCTS.includes(type));
+  const adjusted = tested.carbon > 0 && since.length > 0 ? phOf(now) : ph.measured;
+  // No kit shows less than 0.05, so a side effect that small does not tip a reading out of its range.
+  if (treated || Math.abs(adjusted - ph.measured) >= 0.05) ph.value = adjusted;
+  return { known, water: { tested, now, treated } };
 }

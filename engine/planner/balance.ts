@@ -1,8 +1,10 @@
+import { isBelievableTa } from "../knowledge/known";
 import type { Survey } from "../knowledge/survey";
 import { isAcid, type Portion, type ProductType } from "../products";
-import type { Dosing, Move, Note } from "../reasons";
+import { SWIMMABLE_PH, readingsFor } from "../ranges";
+import type { Dosing, Move, Note, Testing } from "../reasons";
 import { phOf } from "../water/equilibrium";
-import { addSettled, riseFrom, type Water } from "../water/water";
+import { addSettled, totalRise, type Water } from "../water/water";
 import { isStabilizerDissolving, raiseAlkalinity, stabilizerNeed, stageStabilizer } from "./balancers";
 import { portionsPoured } from "./dosing";
 import { correctPh, isOffScale } from "./ph";
@@ -18,11 +20,37 @@ export interface Balance {
   finalPh?: number;
 }
 
+/** The slow products that the plan may go on to add. */
+interface Wants {
+  stabilizer: boolean;
+  tablets: boolean;
+}
+
 const BARELY_MOVE_PH: ProductType[] = ["liquid_chlorine", "cal_hypo", "sodium_bromide"];
 
 /** Low pH with almost no alkalinity: the true pH may be far under what any kit shows. */
-export const isAcidCrash = ({ known: { ph, ta }, ranges, water }: Survey) =>
-  !!water && !!ph && !!ta?.fresh && ph.value < ranges.ph.min && (ta.value < 20 || (water.carbon <= 0 && ta.value < 40));
+export function isAcidCrash({ known: { ph, ta }, ranges, water }: Survey): boolean {
+  if (!water || !ph || !ta?.fresh || ph.measured >= ranges.ph.min) return false;
+  return water.tested.ta < (water.tested.carbon > 0 ? 20 : 40);
+}
+
+/** The retest that has to come before any dose that rests on pH. */
+function phRetest({ pool, known: { ph }, water }: Survey): Testing | null {
+  if (!water || !ph) return null;
+  if (water.tested.carbon <= 0) {
+    const buffers = (["cya", "borate"] as const).filter(
+      (key) => water.tested[key] > 0 && readingsFor(pool).includes(key),
+    );
+    return { kind: "test", cause: "contradiction", readings: ["ph", "ta", ...buffers] };
+  }
+  if (ph.value === ph.measured) return null;
+  if (isOffScale(ph.measured))
+    return water.treated ? { kind: "test", cause: "ph_off_scale", readings: ["ph", "ta"] } : null;
+  // An estimate may finish a correction that a test began, but never start a large one of its own.
+  const overshot =
+    ph.value < Math.min(SWIMMABLE_PH.min, ph.measured) || ph.value > Math.max(SWIMMABLE_PH.max, ph.measured);
+  return overshot || !isBelievableTa(water.now.ta) ? { kind: "test", cause: "overshot", readings: ["ph", "ta"] } : null;
+}
 
 function solveTogether(survey: Survey, water: Water, ph: number, quick: Portion[], wants: Wants): Balance {
   const { pool, known, ranges, sanitizer, ceiling, situation } = survey;
@@ -63,32 +91,23 @@ function solveTogether(survey: Survey, water: Water, ph: number, quick: Portion[
 
 function solveWithoutPh(survey: Survey, quick: Portion[], wants: Wants): Balance {
   const { pool, known } = survey;
-  const ta = quick.reduce((level, portion) => level + riseFrom(portion, "ta", pool.volumeL), known.ta?.value ?? 0);
+  const ta = (known.ta?.value ?? 0) + totalRise(quick, "ta", pool.volumeL);
   const need = wants.stabilizer ? stabilizerNeed(survey, quick) : null;
   const stabilizer = need ? stageStabilizer(survey, need, null) : [];
   return { opening: raiseAlkalinity(survey, Math.max(0, ta)), stabilizer, closing: [], notes: [] };
 }
 
-interface Wants {
-  stabilizer: boolean;
-  tablets: boolean;
-}
-
 /** pH, alkalinity and stabilizer, worked out around the `quick` additions that the plan already holds. */
 export function balanceWater(survey: Survey, quick: Portion[], wants: Wants): Balance {
-  const { water, known, pool } = survey;
-  if (water && water.carbon <= 0) {
-    const suspects = (["cya", "borate"] as const).filter((reading) => water[reading] > 0);
-    const readings = suspects.filter((reading) => reading !== "cya" || pool.sanitizer !== "bromine");
-    const retest: Move = { kind: "test", cause: "contradiction", readings: ["ph", "ta", ...readings] };
-    return { opening: [], stabilizer: [], closing: [retest], notes: [] };
-  }
+  const { water, known } = survey;
+  const retest = phRetest(survey);
+  if (retest) return { opening: [], stabilizer: [], closing: [retest], notes: [] };
 
   const dissolving = isStabilizerDissolving(survey);
   const allowed = { ...wants, stabilizer: wants.stabilizer && !dissolving };
   const balance =
     water && known.ph
-      ? solveTogether(survey, water, known.ph.value, quick, allowed)
+      ? solveTogether(survey, water.now, known.ph.value, quick, allowed)
       : solveWithoutPh(survey, quick, allowed);
   return dissolving ? { ...balance, notes: [...balance.notes, { kind: "stabilizer_dissolving" }] } : balance;
 }

@@ -3,7 +3,7 @@ import { shareDissolved } from "../knowledge/timeline";
 import type { Portion } from "../products";
 import type { Dosing } from "../reasons";
 import { amountForPh, phOf } from "../water/equilibrium";
-import { riseFrom, type Water } from "../water/water";
+import { riseFrom, totalRise, type Water } from "../water/water";
 import { amountForRise, dosesToLevel } from "./dosing";
 import { stockOf, type Stock } from "./shelf";
 
@@ -61,7 +61,7 @@ export function recoverFromAcid({ situation, known }: Survey): Dosing[] {
 
 export function raiseCalcium({ situation, pool, known, ranges }: Survey, earlier: Portion[]): Dosing[] {
   if (!known.ch?.fresh) return [];
-  const from = earlier.reduce((level, portion) => level + riseFrom(portion, "ch", pool.volumeL), known.ch.value);
+  const from = known.ch.value + totalRise(earlier, "ch", pool.volumeL);
   if (from >= ranges.ch.min) return [];
   return dosesToLevel(situation, stockOf(situation, "calcium_chloride"), {
     kind: "level",
@@ -94,7 +94,7 @@ export interface StabilizerNeed {
 /** The stabilizer that the pool lacks once the `earlier` steps are in, before pH has its say. */
 export function stabilizerNeed({ situation, pool, known, ranges }: Survey, earlier: Portion[]): StabilizerNeed | null {
   if (pool.sanitizer === "bromine" || !known.cya?.fresh) return null;
-  const from = earlier.reduce((level, portion) => level + riseFrom(portion, "cya", pool.volumeL), known.cya.value);
+  const from = known.cya.value + totalRise(earlier, "cya", pool.volumeL);
   if (from >= ranges.cya.min) return null;
 
   const stock = stockOf(situation, "cya");
@@ -107,7 +107,9 @@ export function stabilizerNeed({ situation, pool, known, ranges }: Survey, earli
 /** As much of the need as the `water` can take without pH sinking out of range. */
 export function stageStabilizer(survey: Survey, need: StabilizerNeed, water: Water | null): Dosing[] {
   const { situation, pool, known, ranges } = survey;
-  const lowestPh = situation.rescueRunning ? 7.1 : PH_MARGINS.min;
+  // A kit's error counts for more at high pH, so water that starts there keeps a wider margin.
+  const margin = (known.ph?.value ?? 0) > ranges.ph.max ? 7.3 : PH_MARGINS.min;
+  const lowestPh = situation.rescueRunning ? 7.1 : margin;
   const most = water ? levelAtPh(water, need.stock, "cya", lowestPh, pool.volumeL) : need.to;
   const to = Math.min(need.to, most);
   if (to - need.from < LEAST_STABILIZER_RISE) return [];

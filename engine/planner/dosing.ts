@@ -1,12 +1,10 @@
 import type { Portion, ProductType } from "../products";
 import type { Limits, ReadingKey } from "../readings";
 import type { Caveat, Dosing, Move, Working } from "../reasons";
-import type { Situation } from "../situation";
+import type { Setting } from "../situation";
 import { riseFrom } from "../water/water";
 import { toPourable } from "./pourable";
 import type { Stock } from "./shelf";
-
-type Setting = Pick<Situation, "pool" | "units">;
 
 /** The most that one step may move a reading. For acid that is 25 mL at 31%, and for soda ash 25 g, in 1,000 L. */
 const MOST_PER_STEP: Partial<Record<ProductType, [ReadingKey, number]>> = {
@@ -38,7 +36,7 @@ export interface DoseOrder {
 
 /** Turns an exact amount into pourable steps, as many as its size calls for. */
 export function dosesOf({ pool, units }: Setting, { stock, exact, working, caveats = [], safe }: DoseOrder): Dosing[] {
-  if (!(exact > 0)) return [];
+  if (!(exact > 0 && exact < pool.volumeL)) return []; // The product cannot do what is asked.
   const most = mostPerStep(stock, pool.volumeL);
   const parts = Math.max(1, Math.ceil(exact / most - 1e-9));
   const pourable = toPourable(stock, exact / parts, units, {
@@ -65,6 +63,7 @@ export function dosesToLevel(
   working: Extract<Working, { kind: "level" }>,
   { safe = {}, caveats }: Pick<DoseOrder, "safe" | "caveats"> = {},
 ): Dosing[] {
+  if (working.to - working.from < 0.001) return [];
   const amountTo = (level: number) => amountForRise(stock, working.reading, level - working.from, setting.pool.volumeL);
   const amounts = { min: amountTo(safe.min ?? working.from), max: amountTo(safe.max ?? Infinity) };
   return dosesOf(setting, { stock, exact: amountTo(working.to), working, caveats, safe: amounts });

@@ -32,7 +32,7 @@ export function draftPlan(survey: Survey): Draft {
   // Chlorine poured into water this acid gives off gas, so nothing else goes in before the retest.
   if (isAcidCrash(survey)) {
     const retest: Move = { kind: "test", cause: "ph_off_scale", readings: ["ph", "ta", sanitizerReading(pool)] };
-    return { moves: [...recoverFromAcid(survey), retest], notes: [] };
+    return { moves: survey.water?.treated ? [retest] : [...recoverFromAcid(survey), retest], notes: [] };
   }
 
   const care = (situation.rescueRunning ? careInRescue : CARE[pool.sanitizer])(survey);

@@ -14,7 +14,9 @@ import { pickStock, type Stock } from "./shelf";
 /** What test kits can show. Past either end, the true pH may be much further out. */
 export const PH_SCALE: Limits = { min: 6.8, max: 8.4 };
 /** No step takes pH past these on the way. */
-const PH_IN_PASSING: Limits = { min: SWIMMABLE_PH.min + 0.06, max: SWIMMABLE_PH.max - 0.06 };
+const PH_IN_PASSING: Limits = { min: 7.1, max: 7.85 };
+/** Past this many parts, a retest is worth more than the sum. */
+const MOST_PARTS = 8;
 const LOW_AIM = 7.25;
 /** Tablets pull pH down all week, so their pools start it higher. */
 const TABLET_AIM = 7.6;
@@ -64,7 +66,7 @@ function lower(survey: Survey, water: Water, sequel: Sequel, aim: number, caveat
   for (let round = 0; round < 3; round++) {
     const around = waterAround(survey, water, sequel, [{ ...stock, amount: exact }]);
     // Stabilizer takes days to do its share, and pH must be in range meanwhile.
-    least = amountTo(around, PH_MARGINS.max);
+    least = Math.max(amountTo(around, PH_MARGINS.max), amountTo(water, PH_IN_PASSING.max));
     exact = Math.min(most, Math.max(least * 1.1, amountTo(addSettled(around, slow, volumeL), aim)));
   }
   return { stock, exact, safe: least < exact * 0.95 ? { min: least } : {}, caveats };
@@ -107,11 +109,11 @@ function chooseCorrection(survey: Survey, water: Water, ph: number, sequel: Sequ
   const around = waterAround(survey, water, sequel);
   const drift = phOf(around) - phOf(water);
   // pH on the edge of its range is left alone unless the other steps move it.
-  const moved = Math.abs(drift) > 0.01;
+  const moved = Math.abs(drift) > 0.004;
   const [heading, limits] = moved ? [ph + drift, PH_MARGINS] : [ph, ranges.ph];
-  const isHigh = heading > limits.max && (ph > ranges.ph.max || drift > 0);
+  const isHigh = ph > SWIMMABLE_PH.max || (heading > limits.max && (ph > ranges.ph.max || drift > 0));
   const isLow = heading < limits.min && (ph < ranges.ph.min || drift < 0);
-  const untreated = known.ph?.value === known.ph?.measured;
+  const untreated = !survey.water?.treated;
 
   if (situation.rescueRunning) {
     if (heading > 7.45 && untreated) return lower(survey, water, sequel, LOW_AIM, [{ kind: "rescue_ph" }]);
@@ -136,9 +138,10 @@ function chooseCorrection(survey: Survey, water: Water, ph: number, sequel: Sequ
 export function phDoses(
   situation: Situation,
   water: Water,
-  { stock, exact, safe, caveats }: Correction,
+  { stock, exact: wanted, safe, caveats }: Correction,
   { from, taKnown, source }: { from: number; taKnown: boolean; source?: KnownReading },
 ): Dosing[] {
+  const exact = Math.min(wanted, MOST_PARTS * mostPerStep(stock, situation.pool.volumeL));
   const to = phOf(addSettled(water, [{ ...stock, amount: exact }], situation.pool.volumeL));
   if (Math.abs(to - from) < 0.02) return [];
   return dosesOf(situation, {

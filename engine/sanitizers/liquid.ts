@@ -1,7 +1,7 @@
 import type { Survey } from "../knowledge/survey";
 import { portionsPoured } from "../planner/dosing";
 import type { Note } from "../reasons";
-import { riseFrom } from "../water/water";
+import { totalRise } from "../water/water";
 import type { Care } from "./care";
 import { canSanitize, quickDose } from "./quickDose";
 
@@ -12,10 +12,7 @@ export function careForLiquid(survey: Survey): Care {
 
   if (outlook && outlook.lossPerDay > 0 && sanitizer?.fresh && sanitizer.value <= ceiling && canSanitize(survey)) {
     const { lossPerDay, learned, minimum, estimateNow } = outlook;
-    const after = portionsPoured(doses).reduce(
-      (fc, portion) => fc + riseFrom(portion, "fc", pool.volumeL),
-      estimateNow,
-    );
+    const after = estimateNow + totalRise(portionsPoured(doses), "fc", pool.volumeL);
     notes.push({ kind: "outlook", lossPerDay, learned, minimum, days: (after - minimum) / lossPerDay });
   }
   return { doses, upkeep: [], notes };

@@ -44,8 +44,7 @@ export function chooseSanitizer(survey: Survey, rise: number): { stock: Stock; c
 export const canSanitize = ({ pool, known }: Survey) =>
   pool.sanitizer === "bromine" || (known.cya !== undefined && known.cya.value <= CYA_LIMIT);
 
-function targetOf({ situation, pool, known, ranges }: Survey): { to: number; basis: TargetBasis } {
-  const cya = known.cya?.value ?? 0;
+function targetOf({ situation, pool, ranges, stabilizerAtTest: cya = 0 }: Survey): { to: number; basis: TargetBasis } {
   const to = (situation.rescueRunning ? rescueLevel(pool, cya) : null) ?? ranges[sanitizerReading(pool)].target;
   const share = situation.rescueRunning ? FC_SHARE_OF_CYA.rescue : FC_SHARE_OF_CYA.target;
   if (pool.sanitizer === "bromine") return { to, basis: { kind: "usual" } };

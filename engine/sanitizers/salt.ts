@@ -10,7 +10,7 @@ import { canSanitize, quickDose } from "./quickDose";
 
 /** Cells slow down or stop below this. */
 export const COLD_WATER_C = 15;
-const USUAL_PUMP_HOURS = 8;
+export const USUAL_PUMP_HOURS = 8;
 /** A shortfall is made up over this many days. */
 const CATCH_UP_DAYS = 4;
 

@@ -35,6 +35,19 @@ export function waterFrom(readings: Readings & { ph: number; ta: number }): Wate
   return { ...water, carbon: solveForPh(ph, (carbon) => ({ ...water, carbon }), 20) };
 }
 
+/** With alkalinity unknown, doses are sized for this much, so that they can only fall short. */
+export const ASSUMED_TA = 40;
+const LEAST_CARBON = 2;
+
+/** Without a TA reading, a weakly buffered water that still fits the stabilizer and borate. */
+export function waterOrAssumed(readings: Readings & { ph: number }): Water {
+  let water = waterFrom({ ...readings, ta: readings.ta ?? ASSUMED_TA });
+  while (readings.ta === undefined && water.carbon < LEAST_CARBON) {
+    water = waterFrom({ ...readings, ta: water.ta + 10 });
+  }
+  return water;
+}
+
 /** The amount of a product that leaves the settled water at `ph`; zero when the product cannot take it there. */
 export function amountForPh(water: Water, product: Omit<Portion, "amount">, ph: number, volumeL: number): number {
   const waterWith = (amount: number) => addSettled(water, [{ ...product, amount }], volumeL);

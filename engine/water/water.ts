@@ -52,3 +52,6 @@ export function riseFrom(portion: Portion, level: ReadingKey | "bromide", volume
   if (level === "br") return ppm * (br + (fc + oxidizer) * BROMINE_PER_CHLORINE);
   return ppm * (SETTLED.get(portion.type)?.[level as Component] ?? 0);
 }
+
+export const totalRise = (portions: Portion[], reading: ReadingKey, volumeL: number) =>
+  portions.reduce((sum, portion) => sum + riseFrom(portion, reading, volumeL), 0);

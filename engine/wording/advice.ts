@@ -5,8 +5,8 @@ import type { Advice } from "../results";
 import { COLD_WATER_C } from "../sanitizers/salt";
 import type { Situation } from "../situation";
 import { formatPourable, productName } from "./amounts";
-import { cellSettingInWords } from "./chores";
 import { formatNumber, formatReadingWithUnit, formatRoughDate, listInWords, plural, readingInWords } from "./numbers";
+import { cellSettingInWords } from "./taskSteps";
 
 const WHEN_HIGH = {
   cya: "More stabilizer needs more chlorine. Use liquid chlorine instead of tablets or dichlor, and it will slowly fall.",

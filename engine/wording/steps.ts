@@ -5,8 +5,11 @@ import type { Dosing, Move } from "../reasons";
 import type { ReadingChange, Step } from "../results";
 import type { Situation } from "../situation";
 import { describeStock, formatExact, formatPourable, measureOf } from "./amounts";
-import { drainInWords, taskInWords, testInWords, type StepWords } from "./chores";
+import { drainInWords } from "./drainSteps";
 import { handlingOf } from "./handling";
+import type { StepWords } from "./stepWords";
+import { taskInWords } from "./taskSteps";
+import { testInWords } from "./testSteps";
 import { waitReason } from "./waits";
 import { explainDose } from "./why";
 

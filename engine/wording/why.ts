@@ -2,14 +2,12 @@ import type { KnownReading } from "../knowledge/known";
 import type { ReadingKey } from "../readings";
 import type { Dosing, TargetBasis } from "../reasons";
 import type { Explanation, Figure, Step } from "../results";
-import type { Situation } from "../situation";
-import { LITRES_PER } from "../units";
+import type { Setting } from "../situation";
+import { DAY_MS, LITRES_PER } from "../units";
 import { riseFrom } from "../water/water";
 import { formatMetric, formatPourable } from "./amounts";
 import { formatAge, formatNumber, formatReading, formatSignificant, formatVolume, readingInWords } from "./numbers";
 import { whyNotes } from "./whyNotes";
-
-type Setting = Pick<Situation, "pool" | "units">;
 
 const isFine = (reading: ReadingKey) => reading === "fc" || reading === "br";
 const ppm = (reading: ReadingKey, value: number) =>
@@ -41,9 +39,10 @@ function basisInWords(basis: TargetBasis): string {
 function sourceInWords(reading: ReadingKey, value: number, source?: KnownReading): { label: string; detail: string } {
   if (!source) return { label: "Starting from", detail: "The level that you gave" };
   const measured = formatReading(reading, source.measured);
-  if (measured === formatReading(reading, value))
-    return { label: "Your test", detail: `Tested ${formatAge(source.ageMs)}` };
-  return { label: "Your level", detail: `${measured} ${formatAge(source.ageMs)}, adjusted for what goes in or out` };
+  // A step is read hours after it is worded, so only an age in days stays true.
+  const when = source.ageMs < DAY_MS ? "in your latest test" : formatAge(source.ageMs);
+  if (measured === formatReading(reading, value)) return { label: "Your test", detail: `Measured ${when}` };
+  return { label: "Your level", detail: `${measured} ${when}, adjusted for what goes in or out` };
 }
 
 interface Sum extends Pick<Explanation, "lead" | "inputs"> {

@@ -1,9 +1,9 @@
-import { ASSUMED_TA } from "../knowledge/known";
 import { portionOf } from "../planner/dosing";
 import type { PoolProfile } from "../pool";
 import { isAcid } from "../products";
 import { readingsFor } from "../ranges";
 import type { Caveat, Dosing } from "../reasons";
+import { ASSUMED_TA } from "../water/equilibrium";
 import { riseFrom } from "../water/water";
 import { formatContainer, formatMetric, formatPourable, productName } from "./amounts";
 import { formatNumber, formatReading, formatSpan, listInWords, readingInWords } from "./numbers";
