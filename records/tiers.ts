@@ -1,6 +1,5 @@
-import { TZDate } from "@date-fns/tz";
-import { format } from "date-fns/format";
 import { DAY_MS, type Units } from "@/engine";
+import { localDate } from "./localTime";
 import type { Pool } from "./schemas";
 
 export const TRIAL_DAYS = 30;
@@ -40,7 +39,7 @@ export const trialDaysLeft = (user: Entitlement, now: Date) =>
 
 /** The month that a question asked now counts in. It never runs backwards, so changing zone resets nothing. */
 export function coachMonthAt(user: Omit<CoachCount, "coachUsed">, now: Date): string {
-  const localMonth = format(new TZDate(now, user.timeZone), "yyyy-MM");
+  const localMonth = localDate(now, user.timeZone).slice(0, 7);
   return localMonth > user.coachMonthKey ? localMonth : user.coachMonthKey;
 }
 
