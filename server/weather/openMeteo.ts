@@ -15,7 +15,6 @@ export interface OpenMeteoSettings {
   /** Without it, only pools with coordinates get weather. */
   geocodingUrl?: string;
   apiKey?: string;
-  timeoutMs?: number;
 }
 
 interface Area {
@@ -53,7 +52,7 @@ function restAfter(response: Response | null): number {
 }
 
 export function createOpenMeteo(
-  { forecastUrl, geocodingUrl, apiKey, timeoutMs = TIMEOUT_MS }: OpenMeteoSettings,
+  { forecastUrl, geocodingUrl, apiKey }: OpenMeteoSettings,
   { cache, logger }: { cache: Cache; logger: Logger },
 ): Weather {
   /** A source that fails gets a rest from every process, so that nobody waits on it meanwhile. */
@@ -65,7 +64,7 @@ export function createOpenMeteo(
     let response: Response | null = null;
     try {
       response = await fetch(`${origin.replace(/\/$/, "")}${path}?${search}`, {
-        signal: AbortSignal.timeout(timeoutMs),
+        signal: AbortSignal.timeout(TIMEOUT_MS),
       });
       if (!response.ok) throw new Error(await response.text());
       return await response.json();
