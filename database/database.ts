@@ -4,7 +4,7 @@ import { migrate } from "./migrations";
 import { createQueue } from "./queue";
 
 /** What queries are built on. */
-export type Db = SqliteRemoteDatabase;
+export type Db = SqliteRemoteDatabase & { connection: SqlConnection };
 
 export interface Database {
   db: Db;
@@ -46,5 +46,5 @@ export async function prepareDatabase(connection: SqlConnection): Promise<Databa
     await connection.close();
     throw error;
   }
-  return { db, transaction, close: () => inTurn(() => connection.close()) };
+  return { db: Object.assign(db, { connection }), transaction, close: () => inTurn(() => connection.close()) };
 }

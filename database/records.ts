@@ -1,4 +1,4 @@
-import { and, asc, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
+import { and, asc, eq, getTableColumns, getTableName, inArray, sql, type Column, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { PUSHED_SCHEMAS, RECORD_KINDS, type RecordKind, type RecordOfKind } from "@/records/kinds";
 import type { Db } from "./database";
@@ -31,9 +31,11 @@ export const liveRecords = <Kind extends RecordKind>(db: Db, kind: Kind) =>
 
 export const livePools = (db: Db) => liveRecords(db, "pools");
 
+const ROWS_PER_STATEMENT = 500;
+
 /**
  * Inserts or replaces records. A clean version, which is the server's, never replaces a dirty one.
- * They travel as one JSON value for SQLite to take apart, which is several times quicker than binding each field.
+ * The SQL is written out because a first sync binds too many values for drizzle's builder.
  */
 export async function putRecords<Kind extends RecordKind>(
   db: Db,
@@ -41,14 +43,24 @@ export async function putRecords<Kind extends RecordKind>(
   records: RecordOfKind[Kind][],
   { dirty }: { dirty: boolean },
 ): Promise<void> {
-  const fields = Object.keys(getTableColumns(TABLES[kind]));
-  const columns = fields.map((field) => `"${toSnakeCase(field)}"`);
-  const values = fields.map((field) => (field === "dirty" ? Number(dirty) : `value ->> '${field}'`));
-  await db.run(sql`
-    insert into ${TABLES[kind]} (${sql.raw(columns.join())})
-    select ${sql.raw(values.join())} from json_each(${JSON.stringify(records)}) where true
-    on conflict (id) do update set ${sql.raw(columns.map((column) => `${column} = excluded.${column}`).join())}
-    where excluded.dirty or not dirty`);
+  const columns: [string, Column][] = Object.entries(getTableColumns(TABLES[kind]));
+  const names = columns.map(([field]) => `"${toSnakeCase(field)}"`);
+  const placeholders = `(${names.map(() => "?")})`;
+  const valuesOf = (record: RecordOfKind[Kind]) =>
+    columns.map(([field, column]) => {
+      const value = field === "dirty" ? dirty : record[field as keyof typeof record];
+      return value == null ? null : column.mapToDriverValue(value);
+    });
+
+  for (let start = 0; start < records.length; start += ROWS_PER_STATEMENT) {
+    const batch = records.slice(start, start + ROWS_PER_STATEMENT);
+    await db.connection.query(
+      `insert into ${getTableName(TABLES[kind])} (${names}) values ${batch.map(() => placeholders)}
+       on conflict (id) do update set ${names.map((name) => `${name} = excluded.${name}`)}
+       where excluded.dirty or not dirty`,
+      batch.flatMap(valuesOf),
+    );
+  }
 }
 
 async function markDeleted(db: Db, kind: RecordKind, where: SQL, now: Date): Promise<void> {

@@ -1,4 +1,5 @@
-import initSqlJs from "sql.js";
+import initSqlJs, { type SqlValue } from "sql.js";
+import type { SqlConnection } from "@/database/connection";
 
 const loading = initSqlJs();
 
@@ -6,8 +7,8 @@ const loading = initSqlJs();
 export async function openSqlite(bytes?: Uint8Array) {
   const sqlite = new (await loading).Database(bytes);
   return {
-    query: async (sql, params) => sqlite.exec(sql, params)[0]?.values ?? [],
-    exec: async (sql) => void sqlite.exec(sql),
+    query: async (sql: string, params: unknown[]) => sqlite.exec(sql, params as SqlValue[])[0]?.values ?? [],
+    exec: async (sql: string) => void sqlite.exec(sql),
     close: async () => {},
     bytes: () => sqlite.export(),
     destroy: () => sqlite.close(),
@@ -15,11 +16,11 @@ export async function openSqlite(bytes?: Uint8Array) {
 }
 
 /** The lines of SQLite's plan for each statement that `work` runs on the connection. */
-export async function queryPlans(connection, work) {
+export async function queryPlans(connection: SqlConnection, work: () => Promise<unknown>) {
   const { query } = connection;
-  const lines = [];
+  const lines: string[] = [];
   connection.query = async (sql, params) => {
-    for (const row of await query(`EXPLAIN QUERY PLAN ${sql}`, params)) lines.push(row.at(-1));
+    for (const row of await query(`EXPLAIN QUERY PLAN ${sql}`, params)) lines.push(String(row.at(-1)));
     return query(sql, params);
   };
   await work();

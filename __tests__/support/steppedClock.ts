@@ -3,7 +3,7 @@ export function steppedClock(start = "2027-06-01T16:00:00Z") {
   let time = Date.parse(start);
   return {
     now: () => new Date(time),
-    advance: (ms) => void (time += ms),
-    set: (to) => void (time = new Date(to).getTime()),
+    advance: (ms: number) => void (time += ms),
+    set: (to: string | Date) => void (time = new Date(to).getTime()),
   };
 }
