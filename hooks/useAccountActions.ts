@@ -2,15 +2,18 @@ import { useMutation } from "@tanstack/react-query";
 import { useAccount, useAccounts } from "@/contexts/AccountContext";
 import { useDevice } from "@/contexts/DeviceContext";
 import { useConfirm } from "@/contexts/FeedbackContext";
-import { countUnsent } from "@/database/unsent";
 import { plural } from "@/engine";
 import type { ExportFormat } from "@/records/export";
 import { exportData } from "@/services/account/exportData";
+import { unsentChanges } from "@/services/sync/unsent";
 
 export function useExport() {
   const { logbook, user } = useAccount();
   const { shareFile } = useDevice();
-  return useMutation({ mutationFn: (format: ExportFormat) => exportData(logbook, user, format).then(shareFile) });
+  return useMutation({
+    mutationFn: (format: ExportFormat) => exportData(logbook, user, format).then(shareFile),
+    meta: { showsOwnError: true },
+  });
 }
 
 /** Asks first when records are unsent. */
@@ -27,7 +30,7 @@ export function useSignOut() {
     });
   return useMutation({
     async mutationFn() {
-      const unsent = await countUnsent(logbook.db);
+      const unsent = await unsentChanges(logbook);
       if (unsent === 0 || (await agreesToLeave(unsent))) await accounts.signOut();
     },
   });

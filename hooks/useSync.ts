@@ -1,7 +1,8 @@
 import { keepPreviousData, useMutation } from "@tanstack/react-query";
-import { useSyncExternalStore } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 import { useAccount } from "@/contexts/AccountContext";
-import { countUnsent } from "@/database/unsent";
+import { useToast } from "@/contexts/FeedbackContext";
+import { unsentChanges } from "@/services/sync/unsent";
 import { useLogbookQuery } from "./useLogbook";
 import { useOnline } from "./useOnline";
 
@@ -10,7 +11,7 @@ export function useSync() {
   const status = useSyncExternalStore(sync.status.subscribe, sync.status.get);
   const online = useOnline();
   // A push changes nothing that other screens show, so the count follows the sync's own state.
-  const unsent = useLogbookQuery(["unsent", status.running, status.syncedAt], ({ db }) => countUnsent(db), {
+  const unsent = useLogbookQuery(["unsent", status.running, status.syncedAt], unsentChanges, {
     placeholderData: keepPreviousData,
     staleTime: 0,
   });
@@ -19,3 +20,17 @@ export function useSync() {
 }
 
 export type SyncState = ReturnType<typeof useSync>;
+
+/** Tells the owner once of each record that the server refuses. Settings goes on listing it. */
+export function useRefusalToasts() {
+  const { status } = useAccount().sync;
+  const toast = useToast();
+  useEffect(() => {
+    const told = new Set(status.get().refusals.map(({ id }) => id));
+    return status.subscribe(({ refusals }) => {
+      if (refusals.every(({ id }) => told.has(id))) return;
+      refusals.forEach(({ id }) => told.add(id));
+      toast({ message: "A change couldn’t sync, and stays on this phone. See Sync in Settings.", failed: true });
+    });
+  }, [status, toast]);
+}

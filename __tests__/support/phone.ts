@@ -36,7 +36,7 @@ export async function startPhone(server, given = {}) {
       remove: async (key) => void secrets.delete(key),
     },
     push: { scheduled: async () => [...notifications.values()], cancel: async (id) => void notifications.delete(id) },
-    photoFiles: { uri: async (id) => photos.get(id) ?? null, remove: async (id) => void photos.delete(id) },
+    photoFiles: { save: async (id, uri) => void photos.set(id, uri), remove: async (id) => void photos.delete(id) },
     reportError(error) {
       throw error;
     },

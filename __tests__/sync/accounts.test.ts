@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import { after, before, test } from "node:test";
+import { keepPickedPhoto } from "@/services/photos/heldPhotos";
+import { unsentChanges } from "@/services/sync/unsent";
 import { loseReply } from "../support/flakyLink";
 import { addEntry, addPool } from "../support/logbook";
 import { phonesOfOneOwner, serverRecords, startPhone } from "../support/phone";
@@ -110,12 +111,18 @@ test("a second pool's entries, logged offline before a downgrade, still sync", a
 
 async function usedPhone(t) {
   const [owner, phone] = await phonesOfOneOwner(t, server, {});
-  const { photoId } = await addEntry(phone.logbook, await addPool(phone.logbook), { photoId: randomUUID() });
-  phone.photos.set(photoId, "file:photo.jpg");
+  const photoId = await keepPickedPhoto({ ...phone.device, logbook: phone.logbook }, "file:photo.jpg");
+  await addEntry(phone.logbook, await addPool(phone.logbook), { photoId });
   phone.notifications.set("retest", { id: "retest" });
   const leftovers = () => [phone.files, phone.secrets, phone.photos, phone.notifications].map(({ size }) => size);
   return { owner, phone, leftovers };
 }
+
+test("a photo that has yet to go out counts as an unsent change", async (t) => {
+  const { phone } = await usedPhone(t);
+  await phone.sync();
+  assert.equal(await unsentChanges(phone.logbook), 1);
+});
 
 test("deleting the account leaves nothing on the phone or the server", async (t) => {
   const { owner, phone, leftovers } = await usedPhone(t);

@@ -1,4 +1,4 @@
-import { Row, RowGroup } from "@/components/kit";
+import { Notice, Row, RowGroup } from "@/components/kit";
 import { useExport } from "@/hooks/useAccountActions";
 
 const CHOICES = [
@@ -7,19 +7,28 @@ const CHOICES = [
 ] as const;
 
 export function ExportChoices() {
-  const { mutate, isPending, variables } = useExport();
+  const { mutate, isPending, isError, variables } = useExport();
   return (
-    <RowGroup>
-      {CHOICES.map(({ format, detail, ...row }) => (
-        <Row
-          key={format}
-          {...row}
-          tint="link"
-          detail={isPending && variables === format ? "Getting it ready…" : detail}
-          disabled={isPending}
-          onPress={() => mutate(format)}
+    <>
+      <RowGroup>
+        {CHOICES.map(({ format, detail, ...row }) => (
+          <Row
+            key={format}
+            {...row}
+            tint="link"
+            detail={isPending && variables === format ? "Getting it ready…" : detail}
+            disabled={isPending}
+            onPress={() => mutate(format)}
+          />
+        ))}
+      </RowGroup>
+      {isError && (
+        <Notice
+          tint="act"
+          title="Couldn’t make the file"
+          detail="Check that this phone has free space, and try again."
         />
-      ))}
-    </RowGroup>
+      )}
+    </>
   );
 }

@@ -1,9 +1,9 @@
 import { localValue, readLocal } from "@/database/localValues";
-import { allPhotoIds } from "@/database/photoIds";
 import { createQueue } from "@/database/queue";
 import type { SignInReply } from "@/records/api";
 import { createApiClient, isApiError } from "../apiClient";
 import { createObservable, type Observable } from "../observable";
+import { heldPhotos } from "../photos/heldPhotos";
 import type { DeviceServices, SecretStore } from "../ports";
 import { databaseName, openSession, type Credentials, type Session } from "./session";
 
@@ -51,8 +51,8 @@ export function createAccounts(device: DeviceServices): Accounts {
 
   async function leave(session: Session, reason: SignOutReason) {
     state.set({ status: "signedOut", reason });
-    const doomedPhotos = reason === "deleted" ? await allPhotoIds(session.logbook.db) : [];
-    for (const id of doomedPhotos) await device.photoFiles.remove(id);
+    const doomedPhotos = reason === "deleted" ? await heldPhotos(session.logbook.db) : [];
+    for (const { id } of doomedPhotos) await device.photoFiles.remove(id);
     await session.close();
     if (reason === "deleted") await device.deleteDatabase(databaseName(session.user.get().id));
     await device.secrets.remove(CREDENTIALS_KEY);
@@ -103,7 +103,9 @@ export function createAccounts(device: DeviceServices): Accounts {
 
     signOut: () =>
       withSession(async (session) => {
-        const api = createApiClient(device.apiUrl, { sessionToken: (await readCredentials(device.secrets))?.sessionToken });
+        const api = createApiClient(device.apiUrl, {
+          sessionToken: (await readCredentials(device.secrets))?.sessionToken,
+        });
         await leave(session, null);
         // Offline the server cannot be told, but the only copy of the token is gone.
         await api.post("/auth/sign-out", undefined, { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => {});

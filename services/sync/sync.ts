@@ -5,6 +5,7 @@ import type { Profile } from "../account/profile";
 import { isApiError, type ApiClient } from "../apiClient";
 import type { Change, Logbook } from "../logbook";
 import { createObservable, type Observable } from "../observable";
+import { sendQueuedPhotos } from "../photos/transfer";
 import { reconcilePlans } from "../plan/replan";
 import type { DeviceServices } from "../ports";
 import { oneAtATime } from "./oneAtATime";
@@ -83,5 +84,6 @@ export async function createSync({ device, database, logbook, api, profile, onCh
     }
   });
 
-  return { status, records, everything: records };
+  const photos = oneAtATime(() => sendQueuedPhotos({ logbook, api, photoFiles: device.photoFiles }));
+  return { status, records, everything: () => records().then(photos) };
 }
