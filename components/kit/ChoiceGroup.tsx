@@ -18,11 +18,15 @@ export interface ChoiceGroupProps<Value> extends FieldFrameProps {
   onChange: (value: NoInfer<Value>) => void;
   /** `fill` stretches the chips across each line, `wrap` and `scroll` keep their widths, `segmented` joins them. */
   layout?: "fill" | "wrap" | "scroll" | "segmented";
+  /** How many chips share a line in the `fill` layout, where they fit. */
+  columns?: number;
 }
 
 /** One choice out of a few. */
 export function ChoiceGroup<const Value>(props: ChoiceGroupProps<Value>) {
-  const { options, value, onChange, layout = "fill", ...frame } = props;
+  const { options, value, onChange, layout = "fill", columns = options.length, ...frame } = props;
+  // Short labels come out equally wide. The rest of the line is left for the gaps.
+  const evenShare = columns <= 4 && ({ minWidth: `${80 / columns}%` } as const);
   const styles = useStyles();
   const chips = options.map((option) => (
     <Choice
@@ -31,7 +35,7 @@ export function ChoiceGroup<const Value>(props: ChoiceGroupProps<Value>) {
       icon={option.icon}
       selected={option.value === value}
       onPress={() => onChange(option.value)}
-      style={[layout === "fill" && styles.stretched, layout === "segmented" && styles.segment]}
+      style={[layout === "fill" && [styles.stretched, evenShare], layout === "segmented" && styles.segment]}
     />
   ));
   const group = (

@@ -1,13 +1,14 @@
 import type { PropsWithChildren } from "react";
 import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { useReducedMotion } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE } from "@/constants/layout";
 import { OnCard, OnHero } from "@/contexts/ThemeContext";
 import { themedStyles } from "@/hooks/themedStyles";
 import { useTabBarLift } from "@/hooks/useBottomClearance";
 import { COLUMN } from "./column";
+import { Grabber } from "./Grabber";
 
 export interface ModalCardProps extends PropsWithChildren {
   visible: boolean;
@@ -15,17 +16,19 @@ export interface ModalCardProps extends PropsWithChildren {
   onClose: () => void;
 }
 
+type Props = ModalCardProps & { draggable?: boolean };
+
 /**
  * A card at the foot of a dimmed screen, shared by sheets and dialogs.
  * Only the modal's own animation is used, since layout animations inside a modal lose taps on Android.
  */
-export function ModalCard({ visible, title, onClose, children }: ModalCardProps) {
+export function ModalCard({ visible, title, ...card }: Props) {
   const reducedMotion = useReducedMotion();
   return (
     <Modal
       visible={visible}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={card.onClose}
       animationType={reducedMotion ? "none" : "fade"}
       transparent
       statusBarTranslucent
@@ -33,24 +36,27 @@ export function ModalCard({ visible, title, onClose, children }: ModalCardProps)
     >
       <OnHero value={false}>
         <OnCard value>
-          <CardOverScrim onClose={onClose}>{children}</CardOverScrim>
+          <CardOverScrim {...card} />
         </OnCard>
       </OnHero>
     </Modal>
   );
 }
 
-function CardOverScrim({ onClose, children }: Pick<ModalCardProps, "onClose" | "children">) {
+function CardOverScrim({ onClose, draggable, children }: Omit<Props, "visible" | "title">) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const lift = useTabBarLift();
+  const drop = useSharedValue(0);
+  const dragged = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <View style={[styles.margins, { paddingTop: top + SPACE.xxl, paddingBottom: lift }]}>
-        <View style={styles.card} onAccessibilityEscape={onClose}>
+        <Animated.View style={[styles.card, dragged]} onAccessibilityEscape={onClose}>
+          {draggable && <Grabber drop={drop} onDismiss={onClose} />}
           {children}
-        </View>
+        </Animated.View>
       </View>
     </KeyboardAvoidingView>
   );

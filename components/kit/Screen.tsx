@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -42,13 +42,16 @@ export function Screen({ header, scroll = true, ...body }: ScreenProps) {
 function ScrollingBody({ dock, children }: BodyProps) {
   const styles = useStyles();
   const clearance = useBottomClearance();
+  const [scrolled, setScrolled] = useState(false);
   return (
     <>
       <KeyboardAwareScrollView
-        style={styles.fill}
+        tabIndex={0}
+        style={[styles.scroller, scrolled && styles.underHairline]}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
         bottomOffset={ERROR_ROOM + (dock ? SIZE.control + 2 * SPACE.md : 0)}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, styles.scrolled, { paddingBottom: dock ? SPACE.xs : clearance }]}
+        contentContainerStyle={[styles.column, styles.content, { paddingBottom: dock ? SPACE.xs : clearance }]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -77,5 +80,7 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   column: { ...COLUMN, paddingHorizontal: SPACE.lg, gap: SPACE.md },
   header: { paddingBottom: SPACE.md },
-  scrolled: { flexGrow: 1 },
+  scroller: { flex: 1, marginTop: -1, borderTopWidth: 1, borderTopColor: "transparent" },
+  underHairline: { borderTopColor: colors.line },
+  content: { flexGrow: 1 },
 }));

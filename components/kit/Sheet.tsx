@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
-import { RADIUS, SPACE } from "@/constants/layout";
-import { themedStyles } from "@/hooks/themedStyles";
+import { ScrollView, StyleSheet } from "react-native";
+import { SPACE } from "@/constants/layout";
 import { ConfirmProvider } from "./ConfirmProvider";
 import { IconButton } from "./IconButton";
 import { Inline } from "./Inline";
@@ -17,12 +16,10 @@ interface SheetProps extends ModalCardProps {
 }
 
 export function Sheet({ lead, footer, children, ...modal }: SheetProps) {
-  const styles = useStyles();
   return (
-    <ModalCard {...modal}>
+    <ModalCard {...modal} draggable>
       {/* iOS shows a dialog over a sheet only if it is rendered inside that sheet. */}
       <ConfirmProvider>
-        <Grabber />
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -46,19 +43,7 @@ export function Sheet({ lead, footer, children, ...modal }: SheetProps) {
   );
 }
 
-function Grabber() {
-  return <View style={useStyles().grabber} />;
-}
-
-const useStyles = themedStyles((colors) => ({
-  grabber: {
-    alignSelf: "center",
-    width: 40,
-    height: 5,
-    marginTop: -10,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.line,
-  },
+const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -SPACE.xl },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.xl },
-}));
+});

@@ -19,13 +19,15 @@ export interface TextFieldProps extends TextInputProps, FieldFrameProps {
   unit?: string;
   icon?: IconName;
   keypad?: keyof typeof KEYPADS;
+  /** For the one number that a screen is about. */
+  large?: boolean;
   /** A control inside the field's right end. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, hideLabel, hint, error, grow, unit, icon, keypad = "text", trailing, style, ...input } = props;
+  const { label, hideLabel, hint, error, grow, unit, icon, keypad = "text", large, trailing, style, ...input } = props;
   const styles = useStyles();
   const { colors, mode } = useTheme();
   const [focused, setFocused] = useState(false);
@@ -50,7 +52,7 @@ export function TextField(props: TextFieldProps) {
           maxFontSizeMultiplier={2}
           {...KEYPADS[keypad]}
           {...input}
-          style={[styles.input, input.multiline && styles.paragraph, style]}
+          style={[styles.input, large && styles.large, input.multiline && styles.paragraph, style]}
           onFocus={(event) => {
             setFocused(true);
             input.onFocus?.(event);
@@ -96,6 +98,7 @@ const useStyles = themedStyles((colors) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
+  large: { minHeight: SIZE.row, fontFamily: TYPE.title.fontFamily, fontSize: TYPE.title.fontSize },
   paragraph: { minHeight: 2 * SIZE.control, paddingVertical: 14, textAlignVertical: "top" },
   unit: { flexShrink: 0 },
 }));

@@ -29,7 +29,7 @@ export function TopBar({ title, subtitle, action, close, onBack, children }: Top
       )}
       <Stack gap="none" grow>
         {!!title && (
-          <Text variant="heading" role="heading" aria-level={1}>
+          <Text variant="heading" role="heading" aria-level={1} numberOfLines={2}>
             {title}
           </Text>
         )}
