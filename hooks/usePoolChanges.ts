@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useAccount } from "@/contexts/AccountContext";
 import { useDevice } from "@/contexts/DeviceContext";
 import type { Units } from "@/engine";
+import { selectPool } from "@/services/currentPool";
 import {
   addPool,
   deletePool,
@@ -35,6 +36,8 @@ export function useSetArchived(poolId: string) {
   const { tier } = useAccount();
   return useLogbookMutation((logbook, archived: boolean) => setArchived(logbook, tier, poolId, archived));
 }
+
+export const useSelectPool = () => useLogbookMutation(selectPool);
 
 export const useDeletePool = (poolId: string) => useLogbookMutation((logbook) => deletePool(logbook, poolId));
 

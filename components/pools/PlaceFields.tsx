@@ -12,6 +12,7 @@ export function PlaceFields() {
 
   function place(spot: Coordinates | null) {
     for (const axis of ["lat", "lon"] as const) setValue(axis, spot?.[axis] ?? null, { shouldDirty: true });
+    if (spot) setValue("postcode", "");
   }
 
   if (isLocated) {

@@ -7,6 +7,7 @@ import { usePools } from "@/contexts/PoolsContext";
 import { MINUTE_MS } from "@/engine";
 import { useAssessment } from "@/hooks/useAssessment";
 import { useNow } from "@/hooks/useNow";
+import { useSelectPool } from "@/hooks/usePoolChanges";
 import type { Pool } from "@/records/schemas";
 import { describeLastTest, describePool } from "@/services/pools/wording";
 import { useBobSize } from "./useBobSize";
@@ -14,22 +15,20 @@ import { useBobSize } from "./useBobSize";
 export function PoolCard({ pool }: { pool: Pool }) {
   const navigation = useNavigation();
   const { units } = useAccount();
-  const { current, select, canEdit } = usePools();
+  const { current, canEdit } = usePools();
+  const select = useSelectPool();
   const assessment = useAssessment(pool);
   const now = useNow(MINUTE_MS);
   const size = useBobSize();
   const isCurrent = pool.id === current?.id;
   const editable = canEdit(pool.id);
 
-  async function open() {
-    await select(pool.id);
-    navigation.navigate("Tabs", { screen: "Today" });
-  }
+  const open = () => select.mutate(pool.id, { onSuccess: () => navigation.navigate("Tabs", { screen: "Today" }) });
 
   return (
     <RowGroup selected={isCurrent} role="group" aria-label={pool.name}>
       <Tappable onPress={open} style={styles.face}>
-        <Stack gap="xs" grow>
+        <Stack gap="xs" grow style={styles.words}>
           <Inline wrap style={styles.name}>
             <Text variant="heading">{pool.name}</Text>
             {isCurrent && (
@@ -69,6 +68,7 @@ export function PoolCard({ pool }: { pool: Pool }) {
 
 const styles = StyleSheet.create({
   face: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, paddingVertical: 10 },
+  words: { paddingVertical: 6 },
   name: { rowGap: 0 },
   status: { minHeight: 28, marginTop: SPACE.xs },
   foot: { minHeight: SIZE.control },

@@ -36,6 +36,7 @@ export function QuantityChoice({ name, label, presets, units, hint }: QuantityCh
       <ChoiceGroup
         label={label}
         options={[...options, { value: OTHER, label: "Other" }]}
+        columns={options.length > 4 ? 2 : undefined}
         value={chosen}
         onChange={choose}
       />

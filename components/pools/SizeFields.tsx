@@ -3,22 +3,23 @@ import { useWatch } from "react-hook-form";
 import { FormChoice, FormField, Notice, Panel, Row, RowGroup } from "@/components/kit";
 import { usePoolFields } from "@/hooks/usePoolForm";
 import { describeTypedVolume, unitsOfVolume, volumeIn } from "@/services/pools/drafts";
+import { sizeOf } from "@/services/pools/quantity";
 import { optionsOf } from "./optionsOf";
 import { ShapeCalculator } from "./ShapeCalculator";
 
 const VOLUME_UNITS = optionsOf({ "US gal": "US gal", "UK gal": "UK gal", L: "Liters" });
 
 export function SizeFields() {
-  const { control, setValue } = usePoolFields();
+  const { control, setValue, getFieldState } = usePoolFields();
   const [kind, volume] = useWatch({ control, name: ["kind", "volume"] });
   const [measuring, setMeasuring] = useState(false);
-  const [measuredLitres, setMeasuredLitres] = useState<number | null>(null);
+  const [knownLitres, setKnownLitres] = useState(() => (getFieldState("volume").isDirty ? null : sizeOf(volume)));
   const description = describeTypedVolume(volume, kind);
 
-  // A measured volume follows the unit, while a typed one keeps its digits.
+  // A stored or measured volume is converted to the chosen unit, while a typed one keeps its digits.
   useEffect(() => {
-    if (measuredLitres) setValue("volume.amount", volumeIn(volume.unit, measuredLitres), { shouldDirty: true });
-  }, [measuredLitres, volume.unit, setValue]);
+    if (knownLitres) setValue("volume.amount", volumeIn(volume.unit, knownLitres), { shouldDirty: true });
+  }, [knownLitres, volume.unit, setValue]);
 
   return (
     <>
@@ -30,12 +31,15 @@ export function SizeFields() {
           label="Volume"
           unit={volume.unit}
           keypad="decimal"
-          onChange={() => setMeasuredLitres(null)}
+          large
+          onChange={() => setKnownLitres(null)}
         />
       </Panel>
-      {description && !measuredLitres && <Notice icon="resize" title="Does this sound right?" detail={description} />}
+      {description && !(measuring && knownLitres) && (
+        <Notice icon="resize" title="Does this sound right?" detail={description} />
+      )}
       {measuring ? (
-        <ShapeCalculator units={unitsOfVolume(volume.unit)} onVolume={setMeasuredLitres} />
+        <ShapeCalculator units={unitsOfVolume(volume.unit)} onVolume={setKnownLitres} />
       ) : (
         <RowGroup>
           <Row

@@ -15,7 +15,7 @@ export type StartingValues = Omit<PoolForm, "surface"> & Partial<Pick<PoolForm, 
 /** Owners who count their water in UK gallons buy products by the litre and kilogram. */
 export const unitsOfVolume = (unit: Unit): Units => (unit === "US gal" ? "us" : "metric");
 
-export const volumeIn = (unit: Unit, litres: number) => Math.round(amountIn(unit, litres, 12));
+export const volumeIn = (unit: Unit, litres: number) => Math.round(amountIn(unit, litres));
 
 /** The typed volume as a size to hold against the real pool; null until it is valid. */
 export function describeTypedVolume(typed: Quantity, kind: PoolKind): string | null {
@@ -51,7 +51,7 @@ const unlessEmpty = <Group extends object>(group: Group) =>
 export function draftOf(typed: PoolForm): PoolDraft {
   const { volume, equipment, targets, products, postcode, country, ...plain } = poolForm.cast(typed, { assert: false });
   const { cell, ...gear } = equipment;
-  const cellGramsPerHour = (plain.sanitizer === "salt" && amountIn("g an hour", sizeOf(cell))) || null;
+  const cellGramsPerHour = (plain.sanitizer === "salt" && amountIn("g an hour", sizeOf(cell), 4)) || null;
   return {
     ...plain,
     volumeL: Math.round(sizeOf(volume)),

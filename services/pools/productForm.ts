@@ -24,8 +24,9 @@ const STORED_UNITS: Partial<Record<Unit, ContainerUnit>> = { gal: "gal", "fl oz"
 
 const variantOf = (type: ProductType, variant: boolean) => (variant ? LABEL_VARIANTS[type] : undefined);
 
+// From 2%, so that no conversion takes it under the 1% that can be stored.
 const strengthUpTo = (max: number) =>
-  typedQuantity({ name: "Strength", limits: { min: 1, max }, missing: "Enter the percent on the label" });
+  typedQuantity({ name: "Strength", limits: { min: 2, max }, missing: "Enter the percent on the label" });
 
 /** A product as its label words it. */
 export const productForm = object({

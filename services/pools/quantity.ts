@@ -34,12 +34,14 @@ export const quantityText = ({ amount, unit }: { amount: number | string | null;
 /** An empty quantity is 0. */
 export const sizeOf = ({ amount, unit }: Quantity) => (amount ?? 0) * UNIT_SIZES[unit];
 
-export const amountIn = (unit: Unit, size: number, digits = 4) => Number((size / UNIT_SIZES[unit]).toPrecision(digits));
+/** By default, only floating-point dust is rounded off. */
+export const amountIn = (unit: Unit, size: number, digits = 12) =>
+  Number((size / UNIT_SIZES[unit]).toPrecision(digits));
 
 /** A stored size as the owner would say it: the preset that it came from, or else a number of `unit`. */
 export function quantityOf(size: number, unit: Unit, presets: Preset[]): Quantity {
   const preset = presets.find((candidate) => Math.abs(sizeOf(candidate) / size - 1) < 0.005);
-  return preset ? { amount: preset.amount, unit: preset.unit } : { amount: amountIn(unit, size), unit };
+  return preset ? { amount: preset.amount, unit: preset.unit } : { amount: amountIn(unit, size, 4), unit };
 }
 
 /** The limits that a record's schema sets on one of its numbers, so that a form need not repeat them. */
@@ -69,9 +71,9 @@ interface QuantityRules {
 export function typedQuantity({ name, limits, missing, coarse }: QuantityRules) {
   const steps = coarse ? 1 : 100;
   const amountField = (unit: Unit) => {
-    const [min = 0, max = 0] = [limits.min, limits.max].map((limit) => amountIn(unit, limit * steps, 12));
-    const inward = { min: Math.ceil(min) / steps, max: Math.floor(max) / steps };
-    const field = typedNumber(rulesFor(name, inward, unit, coarse));
+    const min = Math.ceil(amountIn(unit, limits.min * steps)) / steps;
+    const max = Math.floor(amountIn(unit, limits.max));
+    const field = typedNumber(rulesFor(name, { min, max }, unit, coarse));
     return missing ? field.required(missing) : field;
   };
   return object({
