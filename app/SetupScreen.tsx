@@ -37,10 +37,10 @@ function Step({ part, question, aside, index, setup, goTo }: StepProps) {
   const shelf = setup.productCount > 0 ? plural(setup.productCount, "product") : "no products";
 
   async function goOn() {
+    Keyboard.dismiss();
     // The earlier steps are checked too, since a link can open Setup partway through.
     const refused = await setup.firstRefused(SETUP_STEPS.slice(0, index + 1).map((step) => step.part));
     if (refused) return goTo(refused);
-    Keyboard.dismiss();
     if (next === "products") setup.suggestShelf();
     if (next) goTo(next);
     else setup.finish();

@@ -44,7 +44,7 @@ export function ChoiceGroup<const Value>(props: ChoiceGroupProps<Value>) {
     </View>
   );
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame {...frame} errorAbove>
       {layout === "scroll" ? (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bleed}>
           {group}
@@ -62,6 +62,6 @@ const useStyles = themedStyles((colors) => ({
   scroll: { flexDirection: "row", gap: 6, paddingHorizontal: SPACE.lg },
   segmented: { flexDirection: "row", borderRadius: RADIUS.pill, backgroundColor: colors.well },
   bleed: { flexGrow: 0, marginHorizontal: -SPACE.lg },
-  stretched: { flexGrow: 1, minWidth: 56, paddingHorizontal: SPACE.sm },
-  segment: { flexGrow: 1, flexShrink: 1, minWidth: 64 },
+  stretched: { flexGrow: 1, minWidth: 56, paddingHorizontal: 6 },
+  segment: { flexGrow: 1, flexShrink: 1, minWidth: 72, paddingHorizontal: SPACE.sm },
 }));

@@ -13,8 +13,18 @@ export interface FieldFrameProps {
   grow?: boolean;
 }
 
+interface Props extends PropsWithChildren<FieldFrameProps> {
+  /** For a control that takes no focus, and so is not scrolled into view when it is refused. */
+  errorAbove?: boolean;
+}
+
 /** A control with its label above, and its error or hint below. */
-export function FieldFrame({ label, hideLabel, hint, error, grow, children }: PropsWithChildren<FieldFrameProps>) {
+export function FieldFrame({ label, hideLabel, hint, error, errorAbove, grow, children }: Props) {
+  const refusal = !!error && (
+    <Text variant="tag" tone="act" role="alert">
+      {error}
+    </Text>
+  );
   return (
     <Stack grow={grow} style={[styles.frame, grow && styles.inRow]}>
       {!hideLabel && (
@@ -22,12 +32,9 @@ export function FieldFrame({ label, hideLabel, hint, error, grow, children }: Pr
           {label}
         </Text>
       )}
+      {errorAbove && refusal}
       {children}
-      {!!error && (
-        <Text variant="tag" tone="act" role="alert">
-          {error}
-        </Text>
-      )}
+      {!errorAbove && refusal}
       {!error && !!hint && <Text variant="hint">{hint}</Text>}
     </Stack>
   );

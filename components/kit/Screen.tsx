@@ -22,8 +22,8 @@ interface ScreenProps extends BodyProps {
   scroll?: boolean;
 }
 
-/** Room under a focused field for its error. */
-const ERROR_ROOM = 48;
+/** Room under a focused field for its error or hint. */
+const NOTE_ROOM = 72;
 
 export function Screen({ header, scroll = true, ...body }: ScreenProps) {
   const styles = useStyles();
@@ -49,7 +49,7 @@ function ScrollingBody({ dock, children }: BodyProps) {
         tabIndex={0}
         style={[styles.scroller, scrolled && styles.underHairline]}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-        bottomOffset={ERROR_ROOM + (dock ? SIZE.control + 2 * SPACE.md : 0)}
+        bottomOffset={NOTE_ROOM + (dock ? SIZE.control + 2 * SPACE.md : 0)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.content, { paddingBottom: dock ? SPACE.xs : clearance }]}
       >

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { FormChoice, FormField, Hero, Inline, Panel, Text } from "@/components/kit";
 import { formatNumber, formatVolume, type Shape, type Units } from "@/engine";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { volumeIn } from "@/services/pools/drafts";
 import { shapeForm, volumeOfShape, type ShapeForm } from "@/services/pools/shapeForm";
 import { optionsOf } from "./optionsOf";
@@ -28,12 +29,19 @@ export function ShapeCalculator({ units, onVolume }: ShapeCalculatorProps) {
   const litres = volumeOfShape(typed);
   useEffect(() => void onVolume?.(litres), [onVolume, litres]);
 
+  const isCramped = useIsCramped();
   const isRound = typed.shape === "round";
   const distance = { control, unit: typed.unit, keypad: "decimal", grow: true } as const;
   return (
     <>
       <Panel>
-        <FormChoice control={control} name="shape" label="Shape" options={optionsOf(SHAPE_NAMES)} />
+        <FormChoice
+          control={control}
+          name="shape"
+          label="Shape"
+          columns={isCramped ? 2 : 4}
+          options={optionsOf(SHAPE_NAMES)}
+        />
         <FormChoice
           control={control}
           name="unit"

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { FormChoice, FormField, Notice, Panel, Row, RowGroup } from "@/components/kit";
+import { FormChoice, FormField, Panel, Row, RowGroup, Text } from "@/components/kit";
 import { usePoolFields } from "@/hooks/usePoolForm";
 import { describeTypedVolume, unitsOfVolume, volumeIn } from "@/services/pools/drafts";
 import { sizeOf } from "@/services/pools/quantity";
@@ -34,10 +34,12 @@ export function SizeFields() {
           large
           onChange={() => setKnownLitres(null)}
         />
+        {description && (
+          <Text variant="kicker" tone="link" aria-live="polite">
+            {description} Sound right?
+          </Text>
+        )}
       </Panel>
-      {description && !(measuring && knownLitres) && (
-        <Notice icon="resize" title="Does this sound right?" detail={description} />
-      )}
       {measuring ? (
         <ShapeCalculator units={unitsOfVolume(volume.unit)} onVolume={setKnownLitres} />
       ) : (
