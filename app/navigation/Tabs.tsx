@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { TabBar } from "@/components/kit";
 import { useNotificationTaps } from "@/hooks/useNotificationTaps";
+import { useRefusalToasts } from "@/hooks/useSync";
 import { CoachScreen } from "../tabs/CoachScreen";
 import { HistoryScreen } from "../tabs/HistoryScreen";
 import { PoolsScreen } from "../tabs/PoolsScreen";
@@ -20,6 +21,7 @@ const ICONS = {
 
 export function Tabs() {
   useNotificationTaps();
+  useRefusalToasts();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} icons={ICONS} />}>
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -1,4 +1,5 @@
 import { addDays } from "date-fns/addDays";
+import { max } from "date-fns/max";
 import { set } from "date-fns/set";
 
 /** Minutes after midnight, in the phone's zone. They may span midnight. */
@@ -17,5 +18,7 @@ export const atMinute = (day: Date, minute: number) =>
 export function afterQuietHours(at: Date, { on, from, until }: QuietHours): Date {
   const minute = minuteOfDay(at);
   const isQuiet = from <= until ? minute >= from && minute < until : minute >= from || minute < until;
-  return on && isQuiet ? atMinute(addDays(at, minute < until ? 0 : 1), until) : at;
+  const end = atMinute(addDays(at, minute < until ? 0 : 1), until);
+  // In the hour that repeats when the clocks go back, the end may have passed once already.
+  return on && isQuiet ? max([at, end]) : at;
 }

@@ -1,14 +1,14 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInDays } from "date-fns/differenceInDays";
 import { readLocal } from "@/database/localValues";
-import { remindersToNotify, warningsToNotify } from "@/database/openReminders";
+import { remindersToNotify } from "@/database/openReminders";
 import { livePools } from "@/database/records";
 import { HOUR_MS } from "@/engine";
 import type { Pool, Reminder, Warning } from "@/records/schemas";
 import { canEditPool, hasPlus, type Tier } from "@/records/tiers";
 import type { Logbook } from "../logbook";
 import type { PushReminder } from "../ports";
-import { warningTitle } from "../warnings";
+import { currentWarnings, warningTitle } from "../warnings";
 import { QUIET_HOURS } from "./preferences";
 import { afterQuietHours, type QuietHours } from "./quietHours";
 import { reminderTitle } from "./wording";
@@ -60,7 +60,7 @@ export async function wantedNotifications(logbook: Logbook, tier: Tier, warnedAt
     for (const reminder of await remindersToNotify(db, pool.id, since)) {
       if (!reminder.sent) reminders.push(...ofReminder(reminder, pool, quietHours, now));
     }
-    for (const warning of hasPlus(tier) ? await warningsToNotify(db, pool.id, since) : []) {
+    for (const warning of hasPlus(tier) ? await currentWarnings(logbook, pool.id) : []) {
       warnings.push(ofWarning(warning, pool, warnedAt[warning.id] ?? soonest));
     }
   }
