@@ -35,6 +35,8 @@ export function startCrashReports(dsn: string | undefined): (error: unknown) => 
     dsn,
     // Native crashes do not pass through `beforeSend`, but this option reaches them.
     maxBreadcrumbs: 0,
+    // While Sentry is out of reach, each report drops the one before it.
+    maxCacheItems: 1,
     enableAutoSessionTracking: false,
     sendClientReports: false,
     beforeSend: scrub,

@@ -1,0 +1,85 @@
+import { NativeModules } from "react-native";
+import { addPool, addTest, openLogbook } from "@/__tests__/support/logbook";
+import { putRecords } from "@/database/records";
+
+const POOL_NAME = "Maple Street pool";
+const PLACE = "SW1A 1AA";
+const READING = 7.3456;
+const EMAIL = "owner@example.com";
+// Its second line looks like a stack frame.
+const QUESTION = "Why is there a rash?\n    at grandmother (cottage.js:10:30)";
+const PRIVATE = new RegExp([POOL_NAME, PLACE, READING, EMAIL, "rash\\?", "grandmother", "cottage"].join("|"));
+
+// The real SDK runs, down to the native half that would send each envelope.
+let onEnvelope;
+const native = {
+  initNativeSdk: jest.fn(async () => true),
+  captureEnvelope: async (base64) => onEnvelope(Buffer.from(base64, "base64").toString()),
+  fetchNativeRelease: async () => ({ id: "com.halfjug.app", version: "1.0.0", build: "1" }),
+  fetchNativeDeviceContexts: async () => ({
+    user: { email: EMAIL },
+    contexts: { device: { model: "iPhone17,1", name: POOL_NAME }, os: { name: "iOS", version: "26.0" } },
+    breadcrumbs: [{ category: "touch", message: `pH ${READING}` }],
+  }),
+};
+NativeModules.RNSentry = new Proxy(native, { get: (_, member) => native[member] ?? (() => null) });
+
+let reportError;
+
+beforeAll(() => {
+  jest.useFakeTimers({ advanceTimers: true });
+  jest.replaceProperty(globalThis, "__DEV__", false);
+  ErrorUtils.setGlobalHandler(() => {});
+  const { startCrashReports } = jest.requireActual("@/services/device/crashReports");
+  reportError = startCrashReports("https://key@sentry.test/1");
+});
+
+afterAll(() => jest.useRealTimers());
+
+async function sentFor(report) {
+  const envelope = await new Promise((resolve) => {
+    onEnvelope = resolve;
+    report();
+  });
+  return { envelope, event: JSON.parse(envelope.split("\n")[2]) };
+}
+
+/** The error that the real database gives when `save` meets a full disk. */
+async function failureOf(table, save) {
+  const { logbook, connection } = await openLogbook();
+  const pool = await addPool(logbook);
+  await connection.exec(`CREATE TRIGGER no_room BEFORE INSERT ON ${table} BEGIN SELECT raise(ABORT, 'full'); END`);
+  return save(logbook, pool).catch((error) => error);
+}
+
+test.each([
+  ["tests", (logbook, pool) => addTest(logbook, pool, { ph: READING })],
+  ["pools", (logbook) => addPool(logbook, { name: POOL_NAME, postcode: PLACE })],
+  ["coach_messages", ({ db }) => putRecords(db, "coachMessages", [{ text: QUESTION }], { dirty: false })],
+])("a failed save into %s is reported without what was being saved", async (table, save) => {
+  const error = await failureOf(table, save);
+  expect(error.message).toMatch(PRIVATE);
+
+  const { envelope, event } = await sentFor(() => reportError(error));
+  expect(envelope).not.toMatch(PRIVATE);
+  expect(event.exception.values.some(({ stacktrace }) => stacktrace.frames?.length > 0)).toBe(true);
+  expect(event).toMatchObject({ release: "com.halfjug.app@1.0.0+1", contexts: { device: { model: "iPhone17,1" } } });
+});
+
+test.each([[QUESTION], [{ name: POOL_NAME, ph: READING }]])("a thrown %j is not sent either", async (thrown) => {
+  const { envelope } = await sentFor(() => reportError(thrown));
+  expect(envelope).not.toMatch(PRIVATE);
+});
+
+test("an unhandled error is reported by its type, without its message or its cause's", async () => {
+  const error = new TypeError(QUESTION, { cause: new Error(PLACE) });
+  const { envelope, event } = await sentFor(() => ErrorUtils.getGlobalHandler()(error, true));
+  expect(envelope).not.toMatch(PRIVATE);
+  expect(event.exception.values.map(({ type }) => type)).toContain("TypeError");
+});
+
+test("the native SDK, whose reports we cannot edit, keeps no breadcrumbs, screenshots or addresses", () => {
+  const [options] = native.initNativeSdk.mock.lastCall;
+  expect(options.maxBreadcrumbs).toBe(0);
+  expect([options.attachScreenshot, options.attachViewHierarchy, options.sendDefaultPii]).not.toContain(true);
+});
