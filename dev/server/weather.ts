@@ -1,5 +1,6 @@
 import { DAY_MS } from "@/engine";
-import { COMING_DAYS, PAST_DAYS, localDate, splitAtToday, type Weather } from "@/server/weather/weather";
+import { localDate } from "@/records/localTime";
+import { COMING_DAYS, PAST_DAYS, splitAtToday, type Weather } from "@/server/weather/weather";
 
 const MILD_DAY = { rainMm: 0, maxTempC: 26 };
 

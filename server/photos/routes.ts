@@ -1,16 +1,16 @@
 import { Router, raw, type ErrorRequestHandler, type Request, type Response } from "express";
 import multer from "multer";
-import { object } from "yup";
 import { MAX_PHOTO_BYTES } from "@/records/api";
 import { id } from "@/records/fields";
 import { signedInUser } from "@/server/auth/bearer";
 import type { Dependencies } from "@/server/dependencies";
+import { bodyReader } from "@/server/http/body";
 import { ApiError } from "@/server/http/errors";
 import { checkPhoto } from "./appearance";
 import { cleanPhoto } from "./cleanPhoto";
 
-const photoAddress = object({ id: id().required() });
-const checkRequest = photoAddress.shape({ poolId: id().required() });
+const readAddress = bodyReader({ id: id().required() });
+const readCheck = bodyReader({ id: id().required(), poolId: id().required() });
 
 const refuseUpload: ErrorRequestHandler = (error: { code?: string; status?: number }, _request, _response, next) =>
   next(
@@ -40,17 +40,17 @@ export function photoRoutes({ store, clock }: Dependencies): Router {
   }
 
   router.post("/photos", readUpload, async (request: Request, response: Response) => {
-    const check = checkRequest.validateSync({ id: request.body?.id, poolId: request.body?.poolId });
+    const check = readCheck(request.body);
     response.json(await checkPhoto(await keepUpload(check.id, request, response)));
   });
 
   router.put("/photos/:id", readUpload, async (request: Request, response: Response) => {
-    await keepUpload(photoAddress.validateSync(request.params).id, request, response);
+    await keepUpload(readAddress(request.params).id, request, response);
     response.sendStatus(204);
   });
 
   router.get("/photos/:id", async (request, response) => {
-    const bytes = await store.account(signedInUser(response).id).photo(photoAddress.validateSync(request.params).id);
+    const bytes = await store.account(signedInUser(response).id).photo(readAddress(request.params).id);
     if (!bytes) throw new ApiError("not_found", "There is no such photo.");
     response.type("jpeg").send(bytes);
   });

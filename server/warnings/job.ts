@@ -1,10 +1,11 @@
 import { assessWater } from "@/engine";
+import { localDate } from "@/records/localTime";
 import type { Pool, Warning } from "@/records/schemas";
 import { loadSituation } from "@/records/situation";
 import { hasPlus, tierAt } from "@/records/tiers";
 import type { Dependencies } from "@/server/dependencies";
 import type { AccountWriter, StoredUser } from "@/server/store/types";
-import { localDate, type Forecast } from "@/server/weather/weather";
+import { type Forecast } from "@/server/weather/weather";
 import { warningChanges } from "./reconcile";
 import { chlorineThreat, heatThreat, rainThreat, type Threat } from "./threats";
 

@@ -3,14 +3,15 @@ import {
   DAY_MS,
   formatNumber,
   formatReadingWithUnit,
+  readingInWords,
   sanitizerReading,
-  READINGS,
   type Assessment,
   type Sanitizer,
 } from "@/engine";
+import { localDate } from "@/records/localTime";
 import type { Pool, Warning } from "@/records/schemas";
 import type { User } from "@/records/tiers";
-import { PAST_DAYS, localDate, type Forecast, type WeatherDay } from "@/server/weather/weather";
+import { PAST_DAYS, type Forecast, type WeatherDay } from "@/server/weather/weather";
 import { HEAVY_RAIN_MM, HOT_DAY_C, formatRain, weekdayOf } from "@/server/weather/wording";
 
 /** Further ahead than this, forecasts change too often to act on. */
@@ -57,7 +58,7 @@ export function rainThreat(pool: Pool, forecast: Forecast, { units, timeZone }: 
   const spell = nextSpell(forecast, ({ rainMm }) => (rainMm ?? 0) >= HEAVY_RAIN_MM, 1);
   if (!spell || (pool.kind === "hottub" && pool.equipment?.cover)) return null;
   const totalMm = spell.days.reduce((sum, { rainMm }) => sum + (rainMm ?? 0), 0);
-  const sanitizer = READINGS[sanitizerReading(pool)].shortName.toLowerCase();
+  const sanitizer = readingInWords(sanitizerReading(pool));
   return {
     kind: "rain",
     forAt: noonOn(spell.first.date, timeZone),

@@ -1,9 +1,10 @@
 import type { Logger } from "pino";
 import { array, number, object, string } from "yup";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/engine";
+import { localDate } from "@/records/localTime";
 import type { Cache } from "@/server/store/types";
 import { isMatch, namesToSearch } from "./placeNames";
-import { COMING_DAYS, PAST_DAYS, localDate, splitAtToday, type Place, type Weather, type WeatherDay } from "./weather";
+import { COMING_DAYS, PAST_DAYS, splitAtToday, type Place, type Weather, type WeatherDay } from "./weather";
 
 const FORECAST_KEEP_MS = 3 * HOUR_MS;
 const PLACE_KEEP_MS = 30 * DAY_MS;

@@ -1,5 +1,3 @@
-import { TZDate } from "@date-fns/tz";
-import { format } from "date-fns/format";
 import type { Pool } from "@/records/schemas";
 
 export const PAST_DAYS = 7;
@@ -30,7 +28,7 @@ export interface Weather {
 /** For a server whose operator has set no weather source. */
 export const noWeather: Weather = { forecast: async () => null };
 
-export const localDate = (at: Date, timeZone: string) => format(new TZDate(at, timeZone), "yyyy-MM-dd");
+export { localDate } from "@/records/localTime";
 
 export function splitAtToday(days: WeatherDay[], today: string): Forecast | null {
   const todayIndex = days.findIndex(({ date }) => date === today);
