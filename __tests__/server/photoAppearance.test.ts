@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import * as fc from "fast-check";
 import { checkPhoto } from "@/server/photos/appearance";
-import { LAWN, PAVING, SKY, WATER, draw, garden, photoOf, rough, still, sunlit } from "../support/drawnPhotos";
+import { LAWN, PAVING, SKY, WATER, dappled, draw, garden, photoOf, rough, still } from "../support/drawnPhotos";
 
 const check = async (paint) => checkPhoto(await photoOf(paint));
 const tagOf = async (paint) => (await check(paint)).appearance;
@@ -21,7 +21,7 @@ describe("the photo check", () => {
 
   const DRY_SCENES = {
     "a lawn": LAWN,
-    "a far field, whose grain is faint": under(SKY, 0.4, rough([110, 150, 60], 0.09)),
+    "a far field, whose grain is faint": under(SKY, 0.4, dappled([110, 150, 60], 0.11)),
     "a patio": PAVING,
     "a patio in a garden": garden(PAVING),
     "a frame that is mostly sky": under(SKY, 0.8, PAVING),
@@ -36,7 +36,7 @@ describe("the photo check", () => {
 
   it("tells a sandy floor under clear water from algae of the same hue", async () => {
     const teal = [55, 135, 112];
-    assert.deepEqual([await tagOf(sunlit(teal)), await tagOf(still(teal))], ["clear", "green"]);
+    assert.deepEqual([await tagOf(dappled(teal)), await tagOf(still(teal))], ["clear", "green"]);
   });
 
   it("is not fooled by blue sky mirrored in a swamp", async () => {

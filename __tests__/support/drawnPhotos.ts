@@ -15,11 +15,11 @@ export const still =
   (_x, y) =>
     lit(color, 1.04 - 0.08 * y);
 
-/** Under the net of light that ripples throw on a floor. */
-export const sunlit =
-  (color: Rgb): Paint =>
+/** Finely patterned, like a floor under the net of light that ripples throw. */
+export const dappled =
+  (color: Rgb, contrast = 0.12): Paint =>
   (x, y) =>
-    lit(color, 1 + 0.12 * Math.sin(400 * x + 3 * Math.sin(70 * y)) * Math.sin(330 * y + 3 * Math.sin(60 * x)));
+    lit(color, 1 + contrast * Math.sin(400 * x + 3 * Math.sin(70 * y)) * Math.sin(330 * y + 3 * Math.sin(60 * x)));
 
 export const rough =
   (color: Rgb, roughness: number): Paint =>
@@ -27,7 +27,7 @@ export const rough =
     lit(color, 1 + roughness * speckle(x, y));
 
 export const WATER = {
-  clear: sunlit([60, 175, 205]),
+  clear: dappled([60, 175, 205]),
   cloudy: still([140, 185, 190]),
   green: still([85, 160, 85]),
   dark_green: still([35, 62, 28]),
