@@ -8,6 +8,7 @@ export const EMERGENCIES = [
   "mixed",
   "inhaled",
   "overheated",
+  "infection",
   "injury",
   "gas",
 ] as const;
@@ -102,6 +103,14 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
       `For fainting, confusion, chest pain or vomiting, call ${EMERGENCY_LINE}. Start CPR if they aren't breathing.`,
       "Cool the skin with wet towels, and give sips of water only if they are fully awake.",
       "Get medical care if it hasn't passed in 15 minutes.",
+    ],
+  },
+  infection: {
+    title: "Fever or cough days after a soak",
+    steps: [
+      `See a doctor today. For shortness of breath, chest pain or confusion, call ${EMERGENCY_LINE}.`,
+      "Tell them about the hot tub or pool. It could be Legionnaires' disease, a pneumonia that needs antibiotics.",
+      "Keep everyone out, with the jets off, until it has been drained, cleaned and sanitized.",
     ],
   },
   injury: {

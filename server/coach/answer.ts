@@ -6,7 +6,7 @@ import { encodeSubject, followOn, lastSubject, type Subject } from "./followUp";
 import { inquire, joined, sentences, type Inquiry, type Passage, type PoolContext } from "./inquiry";
 import type { Library } from "./knowledge/library";
 import type { Section } from "./knowledge/notes";
-import { FigureError } from "./language/figures";
+import { FigureError } from "./language/numbers";
 import { matches } from "./language/patterns";
 import { readQuestion } from "./question";
 import { answerWith } from "./skills";
@@ -64,12 +64,8 @@ async function answerWhy(last: Subject | null, context: PoolContext, library: Li
   const [reading] = inquiry.readings;
   if (last.intent && reading) return ask(`why is ${readingInWords(reading)} ${levelInWords(reading, inquiry)}`);
 
-  const { note } = understand(
-    readQuestion(["why", "causes", ...last.question.words], context.situation.units),
-    library,
-    context.situation.pool,
-  );
-  const reason = note ?? understand(last.question, library, context.situation.pool).note;
+  const { units, pool } = context.situation;
+  const [reason] = understand(readQuestion(["why", ...last.question.words], units), library, pool).notes;
   return reason ? toAnswer({ text: reason.answer }, reply.subject) : ask("how is my water");
 }
 
@@ -80,18 +76,13 @@ const levelInWords = (reading: Inquiry["readings"][number], { water }: Inquiry) 
 export async function answerQuestion(text: string, context: PoolContext, library: Library): Promise<Answer> {
   try {
     const question = readQuestion(library.spell(text), context.situation.units);
-    const { intent, note, nearest } = understand(question, library, context.situation.pool);
+    const { intent, notes, nearest } = understand(question, library, context.situation.pool);
     const last = lastSubject(context);
     if (intent === "why") return await answerWhy(last, context, library);
 
     const followed = followOn({ intent, question }, last);
     const subject = followed ?? { intent, question };
-    const passage = await answerWith(
-      subject.intent,
-      followed ? null : note,
-      inquire(context, subject.question),
-      library,
-    );
+    const passage = await answerWith(subject.intent, followed ? [] : notes, inquire(context, subject.question));
     return passage ? toAnswer(passage, encodeSubject(subject)) : unsure(nearest, question.words);
   } catch (error) {
     if (!(error instanceof FigureError)) throw error;

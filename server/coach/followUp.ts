@@ -3,7 +3,8 @@ import type { PoolContext } from "./inquiry";
 import { matches } from "./language/patterns";
 import { isNumber } from "./language/words";
 import { readQuestion, type Question } from "./question";
-import { INTENT_RULES, SAME_AGAIN, type Intent } from "./vocabulary/intents";
+import type { Intent } from "./vocabulary/intentRule";
+import { INTENT_RULES, SAME_AGAIN } from "./vocabulary/intents";
 
 const SUBJECT_WORDS = 80;
 const TYPED_READINGS_LAST_MS = HOUR_MS;

@@ -1,8 +1,18 @@
-import { assessWater, sanitizerReading, type Assessment, type ReadingKey, type Situation, type Step } from "@/engine";
+import {
+  UNIT_SYSTEMS,
+  assessWater,
+  sanitizerReading,
+  type Assessment,
+  type ReadingKey,
+  type Situation,
+  type Step,
+} from "@/engine";
 import type { CoachMessage, LogEntry } from "@/records/schemas";
 import type { PoolHistory } from "@/records/situation";
 import type { Forecast } from "@/server/weather/weather";
+import { matches } from "./language/patterns";
 import { mentions, type Question } from "./question";
+import { IN_UNITS } from "./vocabulary/doseIntents";
 
 /** All that the coach may know about the pool that is asked about. */
 export interface PoolContext {
@@ -54,6 +64,7 @@ export function inquire(context: PoolContext, question: Question): Inquiry {
   const tests = base.tests.map((test) => (test.takenAt >= base.now ? { ...test, ...typed } : test));
   const situation: Situation = {
     ...base,
+    units: UNIT_SYSTEMS.find((units) => matches(question.words, IN_UNITS[units])) ?? base.units,
     pool: { ...base.pool, volumeL: volumeL ?? base.pool.volumeL },
     tests: Object.keys(typed).length > 0 ? [...tests, { takenAt: base.now, ...typed }] : tests,
   };

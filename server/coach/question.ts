@@ -46,6 +46,7 @@ export function readQuestion(words: string[], units: Units): Question {
   const terms = termsOf(words);
   const names = [...new Set(terms.map(({ name }) => name))];
   const readings = [...new Set(names.flatMap(readingOf))];
+  if (readings.length === 0 && matches(words, "jug, jugs, {rescue}, # %")) readings.push("fc");
   const products = names.filter(isProduct);
   // "pH Up" is a product only where it can't be "bring pH up".
   if (matches(words, "much|of ph up")) products.push("soda_ash");

@@ -9,8 +9,7 @@ import { ELSEWHERE, NEAR_POOLS, OTHER_FIELDS, POOL_CARE } from "./vocabulary/wor
 /** How plainly a question is about pool care. */
 export type Scope = "plain" | "near" | "unclear";
 
-/** In a question longer than this, the car or the coffee is likely just part of the story. */
-const PASSING_MENTION_WORDS = 20;
+const STORY_WORDS = 13;
 /** A note excuses "the lawn" if it names the lawn too, in words about this near the question's. */
 const NEAR_WORDING = 0.6;
 
@@ -22,13 +21,16 @@ export function scopeOf({ terms }: Question): Scope {
   return terms.some(({ name }) => nearPools.has(name)) ? "near" : "unclear";
 }
 
+/** In a long question, the car or the coffee is likely just part of the story. */
+export const isStory = ({ words }: Question) => words.length > STORY_WORDS;
+
 const namedIn = (words: string[]) => (thing: string) => matches(words, `${thing}, ${thing}s, ${thing}es`);
 
 /** Whether the question is about something else, however well its words fit the `nearest` note. */
 export function isOffTopic(question: Question, nearest: Match | undefined): boolean {
   const { words } = question;
   if (entriesOf(OTHER_FIELDS).some(namedIn(words))) return true;
-  if (words.length > PASSING_MENTION_WORDS || mentions(question, "pool", "hottub")) return false;
+  if (isStory(question) || mentions(question, "pool", "hottub")) return false;
   const mayExcuse = nearest && (scopeOf(question) === "plain" || nearest.wording > NEAR_WORDING);
   const inNote = namedIn(mayExcuse ? nearest.section.phrasings.flatMap(wordsOf) : []);
   return !entriesOf(ELSEWHERE).filter(namedIn(words)).every(inNote);

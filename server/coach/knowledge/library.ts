@@ -25,7 +25,7 @@ export function createLibrary(sections: Section[]): Library {
     ...[SYNONYMS, WORD_GROUPS, AMOUNT_UNITS, FIGURE_CUES].flatMap((lists) => Object.values(lists)),
     ...cues.flatMap(({ all, unless = "" }) => [...all, unless]),
   ].map((list) => list.replace(/{\w+}/g, ""));
-  const notes = sections.flatMap(({ phrasings, answer }) => [...phrasings, answer]);
+  const notes = sections.flatMap(({ phrasings, keywords, answer }) => [...phrasings, ...keywords, answer]);
   const mend = createSpeller([...vocabulary, ...notes].flatMap(wordsOf));
   return { ...createNoteSearch(sections), sections, spell: (text) => wordsOf(text).flatMap(mend) };
 }

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { FILTERS, POOL_KINDS, READING_KEYS, SANITIZERS, SURFACES, type ReadingKey } from "@/engine";
 import { EMERGENCIES, firstAidText } from "@/records/firstAid";
+import { entriesOf } from "../language/words";
 
 const POOL_TRAITS = [...POOL_KINDS, ...SANITIZERS, ...SURFACES, ...FILTERS];
 export type PoolTrait = (typeof POOL_TRAITS)[number];
@@ -16,6 +17,8 @@ export interface Section {
   question: string;
   /** The heading, and the other ways of asking it. */
   phrasings: string[];
+  /** Words that point to this section wherever they turn up in a question. */
+  keywords: string[];
   answer: string;
   /** The owner's readings and facts that follow the answer. */
   readings: ReadingKey[];
@@ -25,14 +28,17 @@ export interface Section {
 }
 
 /** The values on a "Label: a, b" line. */
-function listed<Value extends string>(text: string, label: string, allowed: readonly Value[]): Value[] {
+function valuesOf(text: string, label: string): string[] {
   const line = text.split("\n").find((candidate) => candidate.startsWith(`${label}:`));
-  return (line?.slice(label.length + 1).split(",") ?? []).map((typed) => {
-    const value = allowed.find((candidate) => candidate === typed.trim());
-    if (value === undefined) throw new Error(`“${line}” may list only ${allowed.join(", ")}`);
+  return line ? entriesOf(line.slice(label.length + 1)) : [];
+}
+
+const listed = <Value extends string>(text: string, label: string, allowed: readonly Value[]) =>
+  valuesOf(text, label).map((typed) => {
+    const value = allowed.find((candidate) => candidate === typed);
+    if (value === undefined) throw new Error(`“${label}: ${typed}” must be one of ${allowed.join(", ")}`);
     return value;
   });
-}
 
 export function parseNote(text: string): Section[] {
   const [head = "", ...parts] = text.split(/^## /m);
@@ -46,11 +52,11 @@ export function parseNote(text: string): Section[] {
     const [question = "", ...lines] = part.split("\n").map((line) => line.trim());
     const asked = lines.filter((line) => line.startsWith("- ")).map((line) => line.slice(2));
     const [emergency] = listed(part, "First aid", EMERGENCIES);
-    const answer = emergency
-      ? firstAidText(emergency)
-      : lines.filter((line) => line && !line.startsWith("- ")).join(" ");
+    const prose = lines.filter((line) => line && !line.startsWith("- ") && !line.startsWith("Keywords:"));
+    const answer = emergency ? firstAidText(emergency) : prose.join(" ");
+    const keywords = valuesOf(part, "Keywords");
     if (!answer) throw new Error(`“${question}” has no answer`);
-    return { topic, question, phrasings: [question, ...asked], answer, readings, facts, traits };
+    return { topic, question, phrasings: [question, ...asked], keywords, answer, readings, facts, traits };
   });
 }
 

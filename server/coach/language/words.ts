@@ -1,7 +1,7 @@
 import { RESPELLINGS } from "../vocabulary/words";
 
 const NUMBER = String.raw`\d{1,3}(?: \d00)+\b|\d+(?:[.,/]\d+)*|(?<![a-z\d.])\.\d+`;
-const WORD = new RegExp(`b4|${NUMBER}|[a-z]+|%`, "g");
+const WORD = new RegExp(`b4|eli5|${NUMBER}|[a-z]+|%`, "g");
 const respellings = new Map(Object.entries(RESPELLINGS));
 
 /** Lower-case words and numbers, without accents, apostrophes or other marks. A number keeps its separators. */

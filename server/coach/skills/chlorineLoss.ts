@@ -18,11 +18,12 @@ function describePace({ lossPerDay, learned }: ChlorineOutlook): string | false 
   return learned && `It drops about ${ppm(lossPerDay)} a day. ${verdict}`;
 }
 
-function describeOutlook({ minimum, underMinimumAt }: ChlorineOutlook, now: string): string {
+function describeOutlook({ minimum, underMinimumAt, estimateNow, lossPerDay }: ChlorineOutlook, now: string): string {
   if (underMinimumAt === null) return "It is holding steady now.";
   const leftMs = Date.parse(underMinimumAt) - Date.parse(now);
-  if (leftMs <= 0) return `It is under your minimum of ${ppm(minimum)} now, so top it up.`;
-  return `It will reach your minimum of ${ppm(minimum)} in about ${formatSpan(leftMs)}.`;
+  if (leftMs > 0) return `It will reach your minimum of ${ppm(minimum)} in about ${formatSpan(leftMs)}.`;
+  const isNearlyGone = estimateNow > 0 && estimateNow <= 1.5 * lossPerDay;
+  return `It is already under your minimum of ${ppm(minimum)}${isNearlyGone ? " and will be near zero by tomorrow" : ""}, so top it up now.`;
 }
 
 /** "Why did my chlorine drop?", "When will it run out?" */

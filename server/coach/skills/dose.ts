@@ -13,7 +13,7 @@ import {
   type ReadingKey,
 } from "@/engine";
 import { joined, sentences, type Inquiry, type Passage } from "../inquiry";
-import { FigureError } from "../language/figures";
+import { FigureError } from "../language/numbers";
 import { readingsToDose } from "../question";
 import { isDosable, likeliestOf, moversOf, productToDose } from "./namedProduct";
 import { answerFromPlan, answerPlan, planFor, stepsFor } from "./plan";

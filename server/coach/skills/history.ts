@@ -16,7 +16,7 @@ import { sum } from "../knowledge/weights";
 import { matches } from "../language/patterns";
 import { topicsOf } from "../language/terms";
 import { ADDED_FOR } from "../question";
-import { CHORES, PERIODS } from "../vocabulary/intents";
+import { CHORES, PERIODS } from "../vocabulary/historyIntents";
 import { describeReading, nextQuestions } from "./readings";
 import { dayOf, nameOf, productOf } from "./wording";
 

@@ -1,17 +1,14 @@
-import { readingInWords } from "@/engine";
 import { STARTER_QUESTIONS } from "@/records/starterQuestions";
 import { joined, type Inquiry, type Passage } from "../inquiry";
-import type { Library } from "../knowledge/library";
 import type { Section } from "../knowledge/notes";
 import { matches } from "../language/patterns";
-import { readQuestion } from "../question";
-import { understand } from "../understand";
-import { LABEL_DOSED, type Intent } from "../vocabulary/intents";
+import { LABEL_DOSED } from "../vocabulary/doseIntents";
+import type { Intent } from "../vocabulary/intentRule";
 import { answerChlorineLoss } from "./chlorineLoss";
 import { answerDose, answerDrain, answerTyped } from "./dose";
 import { answerEquipment } from "./facts";
 import { answerAdded, answerChores, answerTrend } from "./history";
-import { answerFromNote } from "./note";
+import { answerFromNotes } from "./note";
 import { answerPlan } from "./plan";
 import { answerReadings, answerSwim } from "./readings";
 import { answerWeather } from "./weather";
@@ -20,7 +17,7 @@ import { answerWhatIf } from "./whatIf";
 const GREETING =
   "Hi, I’m Bob. Ask me what to add, about your tests or the weather, or anything on pool and hot tub care.";
 const ANOTHER_TUB =
-  "This thread is for your pool, and its numbers would be badly wrong for a hot tub. Switch to your tub under Pools, or tell me its volume and readings in your question.";
+  "This thread is for your pool, and its amounts would be badly wrong for a hot tub. Switch to your tub under Pools, or tell me its volume and readings in your question.";
 const FOLLOW_THE_LABEL =
   "That product’s strength differs from brand to brand, so I can’t calculate it. Follow its label.";
 
@@ -31,49 +28,37 @@ const SKILLS: Record<Exclude<Intent, "why">, (inquiry: Inquiry) => Passage | Pro
   chores: answerChores,
   chlorineLoss: answerChlorineLoss,
   trend: answerTrend,
+  equipment: answerEquipment,
   weather: answerWeather,
   swim: answerSwim,
   whatIf: answerWhatIf,
   drain: answerDrain,
-  equipment: answerEquipment,
   dose: answerDose,
-  plan: (inquiry) => answerPlan(inquiry),
   typed: answerTyped,
+  plan: answerPlan,
   readings: answerReadings,
 };
 
-/** These answer the question itself, and a note only adds to them. For the others, a note that fits is the answer. */
-const BEFORE_A_NOTE: Intent[] = ["dose", "drain", "added", "chlorineLoss", "weather"];
-
-/** The note on a reading that is typed alone: what to do when it is off, or else what it is. */
-function noteOnTyped({ water, question, situation }: Inquiry, library: Library): Section | null {
-  const [typed, another] = Object.values(water.readings).filter(({ reading }) => reading in question.figures.readings);
-  if (!typed || another) return null;
-  const name = readingInWords(typed.reading);
-  const asked = typed.level === "ok" ? `what should ${name} be` : `${name} is too ${typed.level}`;
-  return understand(readQuestion(library.spell(asked), situation.units), library, situation.pool).note;
-}
+/** These answer the question themselves, and a note only adds to them. For the others, a note that fits is the answer. */
+const BEFORE_A_NOTE: Intent[] = ["dose", "drain", "added", "chlorineLoss", "trend", "weather"];
 
 /** Null when there is neither an intent nor a note to answer with. */
-export async function answerWith(
-  intent: Intent | null,
-  note: Section | null,
-  inquiry: Inquiry,
-  library: Library,
-): Promise<Passage | null> {
-  const { question, aboutAnotherTub } = inquiry;
-  if (intent === null || intent === "why") return note && answerFromNote(note, inquiry);
-  if (note && !BEFORE_A_NOTE.includes(intent)) {
-    return answerFromNote(intent === "swim" ? { ...note, facts: ["verdict"] } : note, inquiry);
-  }
-  const more = note ?? (intent === "typed" ? noteOnTyped(inquiry, library) : null);
-  const background = { text: more?.answer ?? "" };
-  if (intent === "dose" && inquiry.readings.length === 0 && matches(question.words, LABEL_DOSED)) {
+export async function answerWith(intent: Intent | null, notes: Section[], inquiry: Inquiry): Promise<Passage | null> {
+  const { question, readings, aboutAnotherTub } = inquiry;
+  const [note, runnerUp] = notes;
+  if (intent === null || intent === "why") return note ? answerFromNotes(note, runnerUp, inquiry) : null;
+  if (note && intent === "swim") return answerFromNotes({ ...note, facts: ["verdict"] }, runnerUp, inquiry);
+
+  const background = { text: note?.answer ?? "" };
+  if (intent === "dose" && readings.length === 0 && matches(question.words, LABEL_DOSED)) {
     return joined([{ text: FOLLOW_THE_LABEL }, background]);
   }
+  const isAboutNumbers = intent === "typed" || intent === "whatIf" || BEFORE_A_NOTE.includes(intent);
+  if (note && !isAboutNumbers) return answerFromNotes(note, runnerUp, inquiry);
   if (aboutAnotherTub && question.figures.volumeL === undefined && intent !== "weather") {
     const isTyped = Object.keys(question.figures.readings).length > 0;
-    return joined([isTyped ? answerReadings(inquiry) : { text: "" }, background, { text: ANOTHER_TUB }]);
+    return joined([...(isTyped ? [answerReadings(inquiry)] : []), background, { text: ANOTHER_TUB }]);
   }
-  return joined([await SKILLS[intent](inquiry), background]);
+  const own = await SKILLS[intent](inquiry);
+  return joined(BEFORE_A_NOTE.includes(intent) ? [own, background] : [background, own]);
 }

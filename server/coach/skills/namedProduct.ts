@@ -9,7 +9,7 @@ import {
   type ShelfProduct,
 } from "@/engine";
 import type { Inquiry } from "../inquiry";
-import { FigureError } from "../language/figures";
+import { FigureError } from "../language/numbers";
 
 export const isDosable = (reading: ReadingKey): reading is DosableReading => reading in RAISED_BY;
 

@@ -4,14 +4,23 @@ import type { Section } from "../knowledge/notes";
 import { OWN_FACT_WORDING } from "./facts";
 import { describeReading, knownOf, nextQuestions } from "./readings";
 
-/** A note's answer, then the owner's own numbers where they bear on it. */
-export async function answerFromNote(section: Section, inquiry: Inquiry): Promise<Passage> {
-  if (inquiry.aboutAnotherTub) return { text: section.answer };
+/** A note's answer, then the owner's own numbers where they bear on it, then any other note that fits about as well. */
+export async function answerFromNotes(
+  section: Section,
+  runnerUp: Section | undefined,
+  inquiry: Inquiry,
+): Promise<Passage> {
+  const own = inquiry.aboutAnotherTub ? [] : [await ownNumbers(section, inquiry)];
+  const other = runnerUp ? [{ text: `In case you meant “${runnerUp.question}” ${runnerUp.answer}` }] : [];
+  return joined([{ text: section.answer }, ...own, ...other]);
+}
+
+async function ownNumbers(section: Section, inquiry: Inquiry): Promise<Passage> {
   const { situation, question } = inquiry;
   const typed = inquiry.readings.filter((reading) => reading in question.figures.readings);
   const bearing = section.readings.map((reading) => (reading === "fc" ? sanitizerReading(situation.pool) : reading));
   const readings = knownOf([...new Set([...typed, ...bearing])], inquiry);
   const facts = await Promise.all(section.facts.map(async (fact) => OWN_FACT_WORDING[fact](inquiry)));
   const own = sentences(...readings.map((reading) => describeReading(reading, inquiry)), ...facts);
-  return joined([{ text: section.answer }, { text: own, suggestions: nextQuestions(readings, inquiry) }]);
+  return { text: own, suggestions: nextQuestions(readings, inquiry) };
 }

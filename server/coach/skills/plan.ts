@@ -11,7 +11,7 @@ import {
 import { sentences, type Inquiry, type Passage } from "../inquiry";
 import { matches } from "../language/patterns";
 import { ADDED_FOR } from "../question";
-import { FOR_A_RESCUE, NOT_FOR_A_RESCUE } from "../vocabulary/intents";
+import { FOR_A_RESCUE, NOT_FOR_A_RESCUE } from "../vocabulary/doseIntents";
 import { isDosable, likeliestOf, moversOf, productToDose } from "./namedProduct";
 import { describeReading } from "./readings";
 import { describeSteps } from "./steps";
@@ -26,7 +26,8 @@ export function planFor({ situation, question }: Inquiry): DosingPlan {
   return makePlan({ ...situation, pool: { ...pool, sanitizer } }, isRescue ? "algae" : "routine");
 }
 
-export function answerPlan(inquiry: Inquiry, { steps, assessment, summary } = planFor(inquiry)): Passage {
+export function answerPlan(inquiry: Inquiry): Passage {
+  const { steps, assessment, summary } = planFor(inquiry);
   if (steps.length > 0) return describeSteps(steps, inquiry);
   return { text: sentences("There is nothing to add right now.", assessment.reason, summary.advice[0]?.text) };
 }

@@ -18,7 +18,7 @@ import {
 } from "@/engine";
 import { MAX_AMOUNT } from "@/records/schemas";
 import { sentences, type Inquiry, type Passage } from "../inquiry";
-import { FigureError } from "../language/figures";
+import { FigureError } from "../language/numbers";
 import { mentions, readingOf } from "../question";
 import type { AmountUnit } from "../vocabulary/figures";
 import { likeliestOf, moversOf, ownProduct, strengthOf } from "./namedProduct";

@@ -9,6 +9,7 @@ const POOL_WATER = `{swallowed} .. {water}|chlorinated|chlorine|salt|the|some|of
 const NOT_A_MEAL = `sun|algae|pool|heat|rain|water|something|tub|spa .. eat|eats|eating|drinks|drinking,
   sun|algae|heat|rain .. ate, {ate} through|away|at, {chemical} .. consumed, {alcohol}`;
 const SMALL_THINGS = "{animal}, {bird}, {frog}, {bug}, {leaves}, {vacuum}, {robot}";
+const FEVERISH = "fever, feverish, chills, flu, has|have|got pneumonia";
 const BEFORE_ANY_HARM = "prevent, avoid, risk, ^ can|could";
 
 const CHEMICAL_CUES = {
@@ -81,7 +82,7 @@ const CHEMICAL_CUES = {
   ],
   inhaled: [
     { all: ["{inhaled}", "{chemical}, {fumes}, {container}"], unless: `${PREVENTING}, without, {inhaled} .. water` },
-    { all: ["{choked}", "{chemical}, {fumes}, {container}"] },
+    { all: ["{choked}", "{chemical}, {fumes}, {container}"], unless: FEVERISH },
     { all: ["{fumes}", "{sick}, {burning}, vomiting"], unless: "heater, propane" },
   ],
 };
@@ -146,6 +147,16 @@ const WATER_CUES = {
         "{hottub}, soak, soaking",
       ],
       unless: "{fumes}, {inhaled}, {hottub} .. overheated|overheating",
+    },
+  ],
+  infection: [
+    {
+      all: [
+        `${FEVERISH}, {choked} ... days|week|weekend, days|week|weekend ... {choked}`,
+        "{someone}",
+        "{hottub}, soak, soaking, swim, swimming",
+      ],
+      unless: "{fumes}, ^ can|could|should|is",
     },
   ],
   injury: [

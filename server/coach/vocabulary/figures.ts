@@ -30,17 +30,26 @@ export const NUMBER_WORDS: Record<string, number> = {
   k: 1000, thousand: 1000,
 };
 
-const MOVED = "went|gone|dropped|fell|fallen|rose|risen|climbed|jumped|crept|shot|spiked|crashed|drifted|came|got";
-
 /** The words around a number that say what it is. */
 export const FIGURE_CUES = {
-  oneNumber: "^ # k|thousand|more|whole|full|extra, ^ # and a half, ^ # #",
-  otherUnit: `day, days, hour, hours, h, minute, minutes, min, mins, week, weeks, month, months, year, years, yo, am, pm,
-    inch, inches, ft, foot, feet, mm, cm, m, x, people, kids, times, psi, rpm, hp, th, st, nd, rd, dollars, ppb`,
-  target: `to|reach|hit|target|targeting $, to|target about|around|of|is $, reach|hit|target|want .. {reading} of|$ $,
-    to {reading} $, want ... at $, aim|aiming|shooting for $`,
-  shift: "by $, by about|around $, {raise}|{lower}|boost .. {reading}|it $",
+  oneNumber: "^ # $|#|k|thousand|more|whole|full|extra, ^ # and a half",
+  multiplier: "k, thousand, quarters",
+  justOne: "a, an, whole, full, entire",
+  otherUnit: `%, percent, day, days, hour, hours, h, minute, minutes, week, weeks, month, months, year, years, yo, am, pm,
+    inch, inches, ft, foot, feet, mm, cm, m, x, people, kids, of us, times, psi, rpm, hp, th, st, nd, rd, dollars, ppb`,
+  /** Besides filler, these may stand between a reading's name and its number. */
+  links: `read, level, test, show, measure, check, result, number, raise, lower, rise, drop, down, reach, hit, target, goal, ppm,
+    sit, stuck, morning, tonight, under, below, above, high, low, bring, current, keep, sink, time, last, roughly, pool,
+    hot tub, water, strip, kit, aim, approx, near, jump`,
+  /** Without one of these, "1 to 3" is not a request. */
+  wish: `{howmuch}, get, bring, take, make, put, push, bump, boost, {raise}, {lower}, drop, want, wanna, need, like, prefer,
+    goal, target, reach, ^ {reading} to|up|down`,
+  target: `to|reach|hit|target|targeting|goal $, to|target|goal about|around|of|is $, to {reading} $, make .. it|{reading} $,
+    reach|hit|target|goal|want .. {reading} of|$ $, want|like|prefer|need .. {reading}|it .. at|around|be $,
+    aim|aiming|shooting for $`,
+  shift: "by $, by about|around $, {raise}|{lower}|boost|bump .. {reading}|it $|up $",
+  down: "{lower}, drop, down",
   sameReading: "from|to|by|reach|hit|its $, it .. is|at|reads $, to|by about|around $",
-  past: `${MOVED} .. to|by $, is|its up|down to|by $`,
-  pastSpan: `${MOVED} .. from # .. to`,
+  moved: "{moved} to|by $, {moved} up|down|back .. to|by $, is|its up|down to|by $",
+  movedSpan: "{moved} .. from # .. to",
 };

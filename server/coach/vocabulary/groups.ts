@@ -58,6 +58,8 @@ const WAYS_OF_ASKING = {
   howmuch: `how much|many, what amount|quantity, amount of, dose, dosage, dosing`,
   latest: "last, latest, recent, recently, current, currently, previous, newest, today, todays, now, yesterday, ago",
   results: "reading, readings, numbers, levels, results, result, test, tests, chemistry",
+  moved: `went, go, goes, going, gone, dropped, drops, dropping, fell, falls, fallen, rose, rises, rising, risen, climbed,
+    climbs, climbing, jumped, jumps, crept, creeps, shot, spiked, crashed, drifted, drifts, came, got, gets`,
   water: "water, pool, {hottub}",
   bathe: `swim, swimming, swimmable, soak, dip, get|go|jump|hop|going|getting in|into, get|go back in, use the|my|our {water},
     let .. in`,

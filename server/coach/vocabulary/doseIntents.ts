@@ -1,0 +1,91 @@
+import type { Units } from "@/engine";
+import type { IntentRule } from "./intentRule";
+
+export const AMOUNT_WORDS = `gallon, gal, liter, ml, jug, bottle, bag, cup, pound, lb, oz, ounce, fl, kg, gram, quart, scoop,
+  tablespoon, teaspoon, half, quarter, percent, strength, metric, measure, add, raise, lower, drop, bring, boost, bump`;
+
+const NOT_AN_AMOUNT =
+  "cost, costs, price, is too much, how many hours|days|minutes|times|people|years|weeks, how much time|longer";
+
+export const DOSE_RULES: IntentRule[] = [
+  {
+    intent: "whatIf",
+    cues: [
+      {
+        all: [
+          "{dosed}, jug, jugs",
+          "will, would, does, if, happens, effect, enough, too much, oops, accidentally, mistake, where",
+        ],
+        figure: "amount",
+        unless: "how long, how many #, how much of .. #, {howmuch} .. {dosed} .. need|should|to",
+      },
+    ],
+    covers: `effect, affect, change, rise, enough, end, move, shock, full, land, oops, accidentally, mistake, instead, ${AMOUNT_WORDS}`,
+  },
+  {
+    intent: "drain",
+    cues: [
+      {
+        all: [
+          "{howmuch}|percent|percentage|fraction ... drain|replace|dump|dilute|swap|exchange",
+          "water, pool, drain",
+        ],
+        unless: "dump in, {howmuch} {product}, can i",
+      },
+    ],
+    covers: `drain, change, dilute, exchange, refill, empty, percentage, fraction, down, reach, ${AMOUNT_WORDS}`,
+  },
+  {
+    intent: "dose",
+    cues: [
+      { all: [], figure: "aim", unless: "^ why" },
+      { all: ["{howmuch}", "{dosed}, jugs, {rescue}, %"], unless: `^ why, ${NOT_AN_AMOUNT}` },
+      {
+        all: ["^ .. how much $|then|now|exactly|of, how much|many .. should|do|to|would|will .. add|need|pour|use|put"],
+        unless: NOT_AN_AMOUNT,
+      },
+      {
+        all: [
+          "do|should i|we .. need|add|adding .. {dosed} $|today|now|right|tonight|yet, ^ need .. {dosed} $|today|now",
+        ],
+        unless: "why, when, where, how, time",
+      },
+    ],
+    covers: `amount, quantity, dosage, target, goal, reach, hit, down, range, ideal, normal, tonight, shock, rescue, algae, green,
+      kill, clear, adjust, balance, require, next, bad, fine, instead, run, ${AMOUNT_WORDS}`,
+  },
+  {
+    intent: "typed",
+    cues: [{ all: [], figure: "reading" }],
+    covers:
+      "add, raise, lower, bring, down, target, range, ideal, normal, bad, fine, safe, enough, next, matter, mean, adjust, minimum",
+  },
+  {
+    intent: "plan",
+    cues: [
+      {
+        all: [
+          `what .. i|we .. add|do|pour|adjust|fix|put|adding $|today|now|next|first|right|to|in|tonight|this, what to add|pour,
+          what does my|our|the {water} need, my|the|todays plan $|today|for, steps for today, todays steps, next step|steps, whats next, what now|next,
+          need|add anything, anything .. add|do, anything else|besides, balance|fix my|our {water} $|today|now`,
+        ],
+        unless: "{reading} ... {high}|{low}, {high}|{low} {reading}",
+      },
+    ],
+    covers: "add, plan, next, step, first, order, adjust, balance, tonight, besides",
+  },
+];
+
+export const FOR_A_RESCUE = "shock, shocking, {rescue}, {algae}, {green}";
+export const NOT_FOR_A_RESCUE =
+  "{mps}, liquid shock, prevent, avoid, no|not|without|after .. {algae}|green|shock|shocking";
+
+/** Products that the engine has no figures for. */
+export const LABEL_DOSED =
+  "{algaecide}, clarifier, {flocculant}, {sequestrant}, {de}, remover, defoamer, enzyme, enzymes, antifreeze";
+
+/** An answer may be asked for in the other units. */
+export const IN_UNITS: Record<Units, string> = {
+  us: "in|many gallons|cups|ounces|oz|fl|pounds|lb|lbs",
+  metric: "in|many liters|ml|grams|kg|kilos, metric",
+};

@@ -1,0 +1,154 @@
+import { AMOUNT_WORDS } from "./doseIntents";
+import type { IntentRule } from "./intentRule";
+
+const WHEN_DID = "when did|have i|we, when was, last time, how long ago|since, long has it been, days since";
+const ASKS_FOR_ADVICE = "{howmuch} ... add|need|pour, how do|can|to|should|often, what do|should|can";
+const LOSING = `drop, drops, dropped, dropping, fall, fell, fallen, falling, lose, loses, losing, lost, loss, go|gone|going|went down,
+  is|has|all gone, disappear, disappeared, disappearing, vanished, crashed, plummeted, tanked, tanking, why ... low`;
+
+export const HISTORY_RULES: IntentRule[] = [
+  {
+    intent: "added",
+    cues: [
+      {
+        all: [
+          `${WHEN_DID}, what|much|many|which ... did|have i|we, ^ did|have i|we, what .. been|was added, what ive|weve`,
+          "add, added, adding, put, pour, poured, dose, dosed, use, used, shock, shocked, gone|go through",
+        ],
+        unless: "too much, enough, wrong",
+      },
+      { all: ["last|recent|latest dose|doses|addition|additions, last thing|chemical i|we"] },
+    ],
+    covers: `shock, addition, total, far, long, past, season, year, through, ${AMOUNT_WORDS}`,
+  },
+  {
+    intent: "chores",
+    cues: [
+      {
+        all: [
+          `${WHEN_DID}, ^ did|have i|we`,
+          "backwash, backwashed, clean, cleaned, vacuum, vacuumed, brush, brushed, drain, drained, empty, emptied, change|changed the",
+        ],
+      },
+    ],
+    covers:
+      "backwash, clean, vacuum, brush, drain, change, empty, filter, basket, cell, cartridge, wall, long, skimmer",
+  },
+  {
+    intent: "chlorineLoss",
+    cues: [
+      {
+        all: ["why, how come|fast|quickly, what happened|caused|made, {howmuch} ... i|my|we|our", "{fc}", LOSING],
+        unless: "{howmuch} ... add|need|put|pour",
+      },
+      {
+        all: [
+          `where did|has|is .. {fc} go|gone|going, my .. {fc} loss|usage|use|consumption|demand, at this rate,
+          {fc}|ppm .. am|do|does|is i|my .. use|using|burn|burning|consume|consuming|lose|losing|going`,
+        ],
+        unless: "do i use, {fc} .. {acid}",
+      },
+      {
+        all: [
+          `when|long ... {fc} .. run|runs|drop|drops|fall|falls|hit|hits|last|lasts|gone, will .. {fc} last|hold|make,
+          when ... run|hit out|zero, when will|do i .. add|need .. {fc} again|next`,
+        ],
+        unless: "{liquid_chlorine}, {trichlor_tab}, jug, jugs, {high}",
+      },
+    ],
+    covers: `drop, lose, down, fast, quickly, daily, keep, run, long, minimum, below, under, burn, consume, consumption, usage,
+      through, past, tanked, average, rate, hit, zero, weekend, add, next, before`,
+  },
+  {
+    intent: "trend",
+    cues: [
+      {
+        all: [
+          "trend, trends, trending, trended, my|test .. history, summary, summarize, summarise, sum up, recap, rundown",
+        ],
+      },
+      {
+        all: ["average, highest, lowest, peak, peaked", "{reading}", "my, our, ive, was, been"],
+        unless: "can, should, safe",
+      },
+      {
+        all: [
+          `{reading}|{results} .. been|changed|moved|compare|compared|risen|climbed, did|has ... {reading} .. change|move|rise|gone|go,
+          {reading} .. up or down, rising or falling|dropping, better or worse, whats|has changed, compared to|with, first test`,
+        ],
+        unless: `why, does, hasnt, ${ASKS_FOR_ADVICE}`,
+      },
+      {
+        all: [
+          "^ is|are|has|have|did my|our|the|ph .. going|rising|falling|dropping|climbing|creeping|stable|steady|increasing|decreasing|improving|drifting|changing|getting",
+          "{reading}, {results}",
+        ],
+      },
+      {
+        all: [
+          "what|how|where .. was|were",
+          "{reading}, {results}",
+          "ago, yesterday, before, earlier, previous, week, month",
+        ],
+      },
+      {
+        all: [
+          "^ how|what|show|hows|whats|how",
+          "my|our|the .. {reading}|{results}|{water}",
+          "this|last|past .. week|weeks|month|months|days|season|summer|year, lately, recently, over time, so far",
+        ],
+        unless: `should, weather, {rain}, ${ASKS_FOR_ADVICE}`,
+      },
+    ],
+    covers: `trend, history, summary, summarize, recap, rundown, sum, change, move, rise, drop, down, stable, steady, past, average,
+      highest, lowest, peak, raise, lower, improve, difference, better, worse, season, summer, year, far, first, before, previous`,
+  },
+  {
+    intent: "equipment",
+    cues: [
+      {
+        all: [
+          `what|which ... do|did|have i|we have|got|own|enter|set $|on|again|in|up, how big is my|our,
+          my|our .. volume|size|setup|equipment $|again, how many gallons|liters is|does|in|are .. my|our|the`,
+        ],
+        unless: "calculate, work|figure .. out, find, measure",
+      },
+    ],
+    covers: `filter, type, big, volume, size, setup, equipment, gallon, liter, hold, product, shelf, surface, own, enter, set,
+      strength, heater, cover, cell, hand`,
+  },
+];
+
+/** It fits so much that it is tried last. */
+export const READINGS_RULE: IntentRule = {
+  intent: "readings",
+  cues: [
+    { all: [`${WHEN_DID}, how old, am i due|overdue`, "test, tested, check, checked, measure, measured, reading"] },
+    {
+      all: [
+        `what|whats|how|hows|where|wheres|which|show|tell|give|remind|check|is|are|was|were .. my|our .. {reading}|{results},
+        {latest} .. {reading}|{results}, what .. {reading} was, what was .. {reading}, {reading} .. today|now|yesterday $`,
+      ],
+      unless: `why, should, ${ASKS_FOR_ADVICE}`,
+    },
+    {
+      all: [
+        `how|hows .. my|our|the {water} $|doing|looking|look|today|now|right, {water} status, out of range|whack,
+        is my|our|the {water} .. ok|okay|good|fine|balanced|alright|healthy, wrong with my|our|the {water},
+        how warm|cold is my|the {water}`,
+      ],
+    },
+  ],
+  covers: `check, measure, old, long, due, overdue, remind, range, fine, balance, alright, healthy, wrong, status, ideal, normal,
+    bad, worst, value, chemistry, previous, newest, record, warm, cold, stand, enough, whack, off`,
+};
+
+export const CHORES = "backwash, clean, vacuum, brush, change, empty, filter, basket, cell";
+
+export const PERIODS = [
+  { phrases: "year, years, season, summer", unit: "years", days: 365 },
+  { phrases: "month, months", unit: "months", days: 30 },
+  { phrases: "week, weeks", unit: "weeks", days: 7 },
+  { phrases: "yesterday", unit: "days", days: 2 },
+  { phrases: "# days, today", unit: "days", days: 1 },
+];

@@ -1,0 +1,31 @@
+import type { Cue } from "../language/patterns";
+
+export type Intent =
+  | "greeting"
+  | "thanks"
+  | "why"
+  | "added"
+  | "chores"
+  | "chlorineLoss"
+  | "trend"
+  | "equipment"
+  | "weather"
+  | "swim"
+  | "whatIf"
+  | "drain"
+  | "dose"
+  | "typed"
+  | "plan"
+  | "readings";
+
+export interface IntentCue extends Cue {
+  /** A kind of number that the question must also hold. */
+  figure?: "amount" | "aim" | "reading";
+}
+
+export interface IntentRule {
+  intent: Intent;
+  cues: IntentCue[];
+  /** Topical words that this kind of answer accounts for. Any others may point to a note instead. */
+  covers: string;
+}
