@@ -1,9 +1,7 @@
-import { tzOffset } from "@date-fns/tz";
 import { unparse } from "papaparse";
 import {
   KILOGRAMS_PER,
   LITRES_PER,
-  MINUTE_MS,
   PRODUCTS,
   READINGS,
   READING_KEYS,
@@ -14,6 +12,7 @@ import {
   type Units,
 } from "@/engine";
 import { RECORD_KINDS, type RecordKind, type RecordOfKind } from "../kinds";
+import { localTime } from "../localTime";
 import type { User } from "../tiers";
 import { CSV_ROWS, type CsvRow, type Shelf } from "./csvRows";
 import { pagesOf, type ExportSource } from "./source";
@@ -46,12 +45,6 @@ function readingColumn(reading: ReadingKey, units: Units): Column {
   ];
 }
 
-/** "2027-07-31 20:00:00", which spreadsheets take as a time. */
-function localTime(at: string, timeZone: string): string {
-  const shifted = new Date(Date.parse(at) + tzOffset(timeZone, new Date(at)) * MINUTE_MS);
-  return shifted.toISOString().slice(0, 19).replace("T", " ");
-}
-
 const detailsInWords = (details: CsvRow["details"] = {}) =>
   Object.entries(details)
     .filter(([, value]) => value != null && value !== false)
@@ -67,7 +60,7 @@ function columnsFor({ units, timeZone }: User): Column[] {
   return [
     ["Record", ({ record }) => record],
     ["Pool", (_, poolName) => poolName],
-    [`Time (${timeZone})`, ({ at }) => at && localTime(at, timeZone)],
+    [`Time (${timeZone})`, ({ at }) => at && localTime(new Date(at), timeZone)],
     ...READING_KEYS.map((reading) => readingColumn(reading, units)),
     ["Product", ({ product }) => product && PRODUCTS[product]?.name],
     ["Strength (%)", ({ strengthPct }) => strengthPct],

@@ -1,5 +1,4 @@
-import { TZDate } from "@date-fns/tz";
-import { format as formatDate } from "date-fns/format";
+import { localDate } from "../localTime";
 import { csvChunks } from "./csv";
 import { jsonChunks } from "./json";
 import type { ExportSource } from "./source";
@@ -16,7 +15,7 @@ const WRITERS = {
 
 /** A file of the whole account. Its text comes a page of records at a time, so that the server can stream it. */
 export const exportFile = (format: ExportFormat, source: ExportSource) => ({
-  name: `halfjug-${formatDate(new TZDate(source.exportedAt, source.user.timeZone), "yyyy-MM-dd")}.${format}`,
+  name: `halfjug-${localDate(source.exportedAt, source.user.timeZone)}.${format}`,
   mimeType: WRITERS[format].mimeType,
   chunks: WRITERS[format].write(source),
 });
