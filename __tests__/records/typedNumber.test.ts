@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { parseTypedNumber, typedNumber } from "@/records/typedNumber";
 
 const PH = { min: 6, max: 9, rangeMessage: "pH must be 6.0–9.0" };

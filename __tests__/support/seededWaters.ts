@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { answerPlanRequest } from "@/dev/planRequest";
 import { pour, referenceWater } from "./referenceWater";
 import { FULL_SHELF, NOW } from "./situations";
