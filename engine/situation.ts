@@ -37,6 +37,8 @@ export interface Situation {
   additions: Addition[];
   drains: Drain[];
   rescueRunning: boolean;
+  /** Products whose steps the owner skipped. The rest of the plan is solved without them. */
+  declined?: ProductType[];
 }
 
 /** What it takes to size and word an amount. */

@@ -10,7 +10,7 @@ test("acid comes first, with a 30-minute wait, and must be bought when there is 
   const plan = planFor({ ph: 8, fc: 1 });
   assert.deepEqual(outline(plan), ["muriatic_acid", "liquid_chlorine"]);
   assert.deepEqual([plan.steps[0].waitMin, plan.steps[0].dose.mustBuy], [30, true]);
-  assert.match(plan.steps[0].howTo.map(({ text }) => text).join(), /separate plastic cup/);
+  assert.match(plan.steps[0].howTo.map(({ text }) => text).join(), /separate cup/);
   assertNear(plan.predicted.ph, 7.5, 0.05);
 });
 
@@ -68,6 +68,11 @@ test("acid is held back for stabilizer, which is staged so that pH stays in rang
     plan.summary.retests.map(({ afterMin }) => afterMin),
     [240, 7 * 1440],
   );
+});
+
+test("when the owner skips the soda ash, the stabilizer that relied on it is held back too", () => {
+  assert.deepEqual(outline(planFor({ ph: 7.2, cya: 0, fc: 2 })), ["soda_ash", "cya"]);
+  assert.deepEqual(outline(planFor({ ph: 7.2, cya: 0, fc: 2 }, { declined: ["soda_ash"] })), []);
 });
 
 test("high TA is worn down by acid and air", () => {

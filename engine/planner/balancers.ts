@@ -93,7 +93,7 @@ export interface StabilizerNeed {
 
 /** The stabilizer that the pool lacks once the `earlier` steps are in, before pH has its say. */
 export function stabilizerNeed({ situation, pool, known, ranges }: Survey, earlier: Portion[]): StabilizerNeed | null {
-  if (pool.sanitizer === "bromine" || !known.cya?.fresh) return null;
+  if (pool.sanitizer === "bromine" || !known.cya?.fresh || situation.declined?.includes("cya")) return null;
   const from = known.cya.value + totalRise(earlier, "cya", pool.volumeL);
   if (from >= ranges.cya.min) return null;
 

@@ -1,7 +1,7 @@
 import type { Portion, ProductType } from "../products";
 import type { Limits, ReadingKey } from "../readings";
 import type { Caveat, Dosing, Move, Working } from "../reasons";
-import type { Setting } from "../situation";
+import type { Situation } from "../situation";
 import { riseFrom } from "../water/water";
 import { toPourable } from "./pourable";
 import type { Stock } from "./shelf";
@@ -35,8 +35,12 @@ export interface DoseOrder {
 }
 
 /** Turns an exact amount into pourable steps, as many as its size calls for. */
-export function dosesOf({ pool, units }: Setting, { stock, exact, working, caveats = [], safe }: DoseOrder): Dosing[] {
+export function dosesOf(
+  { pool, units, declined }: Situation,
+  { stock, exact, working, caveats = [], safe }: DoseOrder,
+): Dosing[] {
   if (!(exact > 0 && exact < pool.volumeL)) return []; // The product cannot do what is asked.
+  if (declined?.includes(stock.type)) return [];
   const most = mostPerStep(stock, pool.volumeL);
   const parts = Math.max(1, Math.ceil(exact / most - 1e-9));
   const pourable = toPourable(stock, exact / parts, units, {
@@ -58,15 +62,16 @@ export function dosesOf({ pool, units }: Setting, { stock, exact, working, cavea
 
 /** Raises a reading to a level. Rounding keeps the result between the `safe` levels. */
 export function dosesToLevel(
-  setting: Setting,
+  situation: Situation,
   stock: Stock,
   working: Extract<Working, { kind: "level" }>,
   { safe = {}, caveats }: Pick<DoseOrder, "safe" | "caveats"> = {},
 ): Dosing[] {
   if (working.to - working.from < 0.001) return [];
-  const amountTo = (level: number) => amountForRise(stock, working.reading, level - working.from, setting.pool.volumeL);
+  const amountTo = (level: number) =>
+    amountForRise(stock, working.reading, level - working.from, situation.pool.volumeL);
   const amounts = { min: amountTo(safe.min ?? working.from), max: amountTo(safe.max ?? Infinity) };
-  return dosesOf(setting, { stock, exact: amountTo(working.to), working, caveats, safe: amounts });
+  return dosesOf(situation, { stock, exact: amountTo(working.to), working, caveats, safe: amounts });
 }
 
 export const portionOf = ({ stock, pourable }: Dosing): Portion => ({

@@ -36,6 +36,7 @@ export function draftPlan(survey: Survey): Draft {
   }
 
   const care = (situation.rescueRunning ? careInRescue : CARE[pool.sanitizer])(survey);
+  const upkeep = care.upkeep.filter((move) => move.kind !== "dose" || !situation.declined?.includes(move.stock.type));
   const drain = planDrain(survey);
   // What would go down the drain, or can wait for clear water, is left for a later plan.
   const keepsWater = drain.length === 0;
@@ -43,7 +44,7 @@ export function draftPlan(survey: Survey): Draft {
   const calcium = keepsWater && !situation.rescueRunning ? raiseCalcium(survey, portionsPoured(sanitizing)) : [];
   const balance = balanceWater(survey, portionsPoured([...sanitizing, ...calcium]), {
     stabilizer: keepsWater,
-    tablets: care.upkeep.some((move) => move.kind === "dose" && move.stock.type === "trichlor_tab"),
+    tablets: upkeep.some((move) => move.kind === "dose" && move.stock.type === "trichlor_tab"),
   });
 
   const emptied = drain.some((move) => move.kind === "drain" && move.share === 1);
@@ -54,7 +55,7 @@ export function draftPlan(survey: Survey): Draft {
     ...sanitizing,
     ...balance.stabilizer,
     ...calcium,
-    ...care.upkeep,
+    ...upkeep,
     ...tasksNeeded(survey),
     ...(keepsWater ? [...balance.closing, ...testsNeeded(survey)] : drain),
   ];

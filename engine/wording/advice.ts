@@ -9,7 +9,7 @@ import { formatNumber, formatReadingWithUnit, formatRoughDate, listInWords, plur
 import { cellSettingInWords } from "./taskSteps";
 
 const WHEN_HIGH = {
-  cya: "More stabilizer needs more chlorine. Use liquid chlorine instead of tablets or dichlor, and it will slowly fall.",
+  cya: "More stabilizer needs more chlorine. Tablets and dichlor keep adding to it, while liquid chlorine adds none.",
   br: "Close the floater’s vents a little, and let it drift down.",
   borate: "Add no more borax. It falls as water is replaced.",
 };
@@ -72,7 +72,7 @@ export function describeNote(note: Note, { pool, units }: Situation): Advice {
     case "untested":
       return advise(
         `Test ${listInWords(note.readings.map(readingInWords))} too`,
-        "There is no recent reading, so this plan can’t correct it.",
+        "A plan can correct only what has been tested lately.",
       );
     case "high":
       return advise(
@@ -87,7 +87,7 @@ export function describeNote(note: Note, { pool, units }: Situation): Advice {
           )
         : advise(
             "This water can etch plaster",
-            `Its saturation index (CSI) will be ${formatNumber(note.index, 1)}. Keep pH and calcium high in their ranges.`,
+            `Its saturation index (CSI) will be −${formatNumber(-note.index, 1)}. Keep pH and calcium high in their ranges.`,
           );
     case "outlook": {
       const when = note.days < 1.5 ? "by tomorrow" : `in about ${plural(Math.round(note.days), "day")}`;

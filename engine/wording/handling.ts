@@ -14,7 +14,7 @@ interface Handling {
 
 const SPRINKLE = "Sprinkle it over the water.";
 const SCATTER = "Scatter it over the deep end, with the wind behind you.";
-const OWN_CUP: HowToLine = { topic: "measure", text: "Measure with a separate plastic cup, kept for acid alone." };
+const OWN_CUP: HowToLine = { topic: "measure", text: "Use a separate cup, for acid only." };
 const DRY_SCOOP: HowToLine = { topic: "measure", text: "Use a clean, dry scoop." };
 const ONE_AT_A_TIME = "Add one product at a time. Never mix it with acid.";
 const NEVER_WITH_CHLORINE = "Never mix it with chlorine. Add acid to water, never water to acid.";
@@ -57,8 +57,8 @@ const HANDLING: Record<ProductType, Handling> = {
   muriatic_acid: {
     caustic: true,
     before: OWN_CUP,
-    inPool: "Pour slowly in the deep end, close to the water.",
-    inTub: "Pour slowly into the middle, close to the water.",
+    inPool: "Pour slowly in the deep end.",
+    inTub: "Pour slowly into the middle.",
     safety: NEVER_WITH_CHLORINE,
   },
   dry_acid: {

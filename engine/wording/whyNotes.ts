@@ -82,6 +82,7 @@ export function whyNotes(dose: Dosing, pool: PoolProfile): string[] {
       : []),
     ...caveats.map(caveatInWords),
     ...sideEffects(dose, pool),
+    ...(stock.type === "cya" ? ["More stabilizer needs more chlorine, so your next test will top that up."] : []),
     ...(stock.mustBuy ? [toBuy] : []),
     "“ppm” means parts per million. Where the product’s label is stricter, follow the label.",
   ];
