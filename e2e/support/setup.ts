@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import type { Owner } from "./owners";
 import { tap } from "./phone";
 
 export const choose = (page: Page, group: string, option: string | RegExp) =>
@@ -61,3 +62,7 @@ export async function completeSetup(page: Page, answers: SetupAnswers & { produc
   for (const name of answers.products ?? []) await addProduct(page, name);
   await finishSetup(page);
 }
+
+/** Waits until the owner's records on the server, by kind, match. */
+export const expectOnServer = (owner: Owner, records: Record<string, object[]>) =>
+  expect.poll(async () => (await owner.pull()).records).toMatchObject(records);
