@@ -1,16 +1,12 @@
-import { useCallback, useState, type PropsWithChildren } from "react";
-import { ToastContext, type ToastMessage } from "@/contexts/FeedbackContext";
+import type { PropsWithChildren } from "react";
 import { ConfirmProvider } from "./ConfirmProvider";
-import { Snackbar } from "./Snackbar";
+import { ToastProvider } from "./ToastProvider";
 
 /** Lets everything under it call `useToast` and `useConfirm`. */
 export function FeedbackProvider({ children }: PropsWithChildren) {
-  const [toast, setToast] = useState<ToastMessage | null>(null);
-  const dismiss = useCallback(() => setToast(null), []);
   return (
-    <ToastContext value={setToast}>
+    <ToastProvider>
       <ConfirmProvider>{children}</ConfirmProvider>
-      {toast && <Snackbar toast={toast} onDone={dismiss} />}
-    </ToastContext>
+    </ToastProvider>
   );
 }

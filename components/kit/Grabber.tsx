@@ -18,7 +18,11 @@ export function Grabber({ drop, onDismiss }: GrabberProps) {
   const pull = Gesture.Pan()
     .runOnJS(true)
     .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => (translationY > DISMISSING_DROP ? onDismiss() : drop.set(withTiming(0))));
+    .onEnd(({ translationY }) => {
+      // It springs back either way, since a sheet with typed text may ask first and stay open.
+      drop.set(withTiming(0));
+      if (translationY > DISMISSING_DROP) onDismiss();
+    });
 
   return (
     // On Android, a modal is outside the app's own gesture root.

@@ -9,6 +9,7 @@ import { themedStyles } from "@/hooks/themedStyles";
 import { useTabBarLift } from "@/hooks/useBottomClearance";
 import { COLUMN } from "./column";
 import { Grabber } from "./Grabber";
+import { ToastInModal } from "./ToastProvider";
 
 export interface ModalCardProps extends PropsWithChildren {
   visible: boolean;
@@ -16,7 +17,7 @@ export interface ModalCardProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-type Props = ModalCardProps & { draggable?: boolean };
+type Props = ModalCardProps & { isSheet?: boolean };
 
 /**
  * A card at the foot of a dimmed screen, shared by sheets and dialogs.
@@ -43,7 +44,7 @@ export function ModalCard({ visible, title, ...card }: Props) {
   );
 }
 
-function CardOverScrim({ onClose, draggable, children }: Omit<Props, "visible" | "title">) {
+function CardOverScrim({ onClose, isSheet, children }: Omit<Props, "visible" | "title">) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const lift = useTabBarLift();
@@ -54,10 +55,11 @@ function CardOverScrim({ onClose, draggable, children }: Omit<Props, "visible" |
       <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <View style={[styles.margins, { paddingTop: top + SPACE.xxl, paddingBottom: lift }]}>
         <Animated.View style={[styles.card, dragged]} onAccessibilityEscape={onClose}>
-          {draggable && <Grabber drop={drop} onDismiss={onClose} />}
+          {isSheet && <Grabber drop={drop} onDismiss={onClose} />}
           {children}
         </Animated.View>
       </View>
+      {isSheet && <ToastInModal />}
     </KeyboardAvoidingView>
   );
 }

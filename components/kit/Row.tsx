@@ -58,10 +58,12 @@ export function Row(props: RowProps) {
 function RowContent(props: RowProps) {
   const { lead, kicker, title, detail, tone = "muted", value, trailing, onPress, checked, compact, danger } = props;
   const leadsOn = onPress && trailing === undefined && checked === undefined;
+  // A setting keeps its title whole, and its value wraps in the room that is left.
+  const titleFirst = compact && !!value;
   return (
     <>
       {lead ?? <RowIcon {...props} />}
-      <Stack gap="none" style={styles.words}>
+      <Stack gap="none" style={titleFirst ? styles.ownWidth : styles.rest}>
         {!!kicker && <Text variant="hint">{kicker}</Text>}
         <Text variant={compact ? "item" : "label"} tone={danger ? "act" : "ink"}>
           {title}
@@ -73,7 +75,11 @@ function RowContent(props: RowProps) {
         )}
       </Stack>
       {!!value && (
-        <Text variant={compact ? "body" : "hint"} tone="muted" style={styles.value}>
+        <Text
+          variant={compact ? "body" : "hint"}
+          tone="muted"
+          style={[styles.value, titleFirst ? styles.rest : styles.ownWidth]}
+        >
           {value}
         </Text>
       )}
@@ -92,6 +98,7 @@ function RowIcon({ icon, tint, compact, danger }: RowProps) {
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.md, minHeight: SIZE.row, paddingVertical: 10 },
   compact: { minHeight: 52, paddingVertical: 6 },
-  words: { flex: 1 },
-  value: { maxWidth: "45%", textAlign: "right" },
+  ownWidth: { maxWidth: "55%" },
+  rest: { flex: 1 },
+  value: { textAlign: "right" },
 });

@@ -17,7 +17,7 @@ interface SheetProps extends ModalCardProps {
 
 export function Sheet({ lead, footer, children, ...modal }: SheetProps) {
   return (
-    <ModalCard {...modal} draggable>
+    <ModalCard {...modal} isSheet>
       {/* iOS shows a dialog over a sheet only if it is rendered inside that sheet. */}
       <ConfirmProvider>
         <ScrollView

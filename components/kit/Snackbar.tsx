@@ -1,5 +1,4 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { RADIUS, SIZE, SPACE } from "@/constants/layout";
 import type { ToastMessage } from "@/contexts/FeedbackContext";
 import { themedStyles } from "@/hooks/themedStyles";
@@ -10,19 +9,10 @@ import { Inline } from "./Inline";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
-const GLANCE_MS = 4000;
-const DECIDE_MS = 8000;
-
 export function Snackbar({ toast, onDone }: { toast: ToastMessage; onDone: () => void }) {
   const { message, action, failed } = toast;
   const styles = useStyles();
   const lift = useTabBarLift();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(onDone, toast.action || toast.failed ? DECIDE_MS : GLANCE_MS);
-    return () => clearTimeout(timer);
-  }, [toast, onDone]);
 
   const act = () => {
     onDone();
