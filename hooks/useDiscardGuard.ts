@@ -4,7 +4,7 @@ import { useConfirm, type Question } from "@/contexts/FeedbackContext";
 
 export const DISCARD_QUESTION: Question = {
   title: "Discard your changes?",
-  message: "What you entered here is not saved yet.",
+  message: "They aren’t saved yet.",
   confirmLabel: "Discard",
   cancelLabel: "Keep editing",
   danger: true,

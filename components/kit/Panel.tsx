@@ -2,6 +2,7 @@ import { View, type ViewProps } from "react-native";
 import { RADIUS, SPACE } from "@/constants/layout";
 import { OnCard } from "@/contexts/ThemeContext";
 import { themedStyles } from "@/hooks/themedStyles";
+import { ring } from "./ring";
 
 export interface PanelProps extends ViewProps {
   selected?: boolean;
@@ -25,6 +26,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  // An inner ring thickens the border without moving the content.
-  selected: { borderColor: colors.link, boxShadow: `inset 0 0 0 1px ${colors.link}` },
+  selected: ring(colors.link),
 }));

@@ -50,7 +50,7 @@ export function Row(props: RowProps) {
           <RowContent {...props} />
         </View>
       )}
-      {trailing && <View>{trailing}</View>}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </Inline>
   );
 }
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.md, minHeight: SIZE.row, paddingVertical: 10 },
   compact: { minHeight: 52, paddingVertical: 6 },
   ownWidth: { maxWidth: "55%" },
+  trailing: { paddingVertical: 6 },
   rest: { flex: 1 },
   value: { textAlign: "right" },
 });

@@ -4,6 +4,7 @@ import { RADIUS, SIZE } from "@/constants/layout";
 import { FONTS } from "@/constants/typography";
 import { themedStyles } from "@/hooks/themedStyles";
 import { useTabBarLift } from "@/hooks/useBottomClearance";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { COLUMN } from "./column";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
@@ -19,6 +20,7 @@ interface TabBarProps extends BottomTabBarProps {
 export function TabBar({ state, descriptors, navigation, icons }: TabBarProps) {
   const styles = useStyles();
   const lift = useTabBarLift();
+  const isCramped = useIsCramped();
 
   const tabs = state.routes.map(({ key, name }, index) => {
     const active = index === state.index;
@@ -34,7 +36,7 @@ export function TabBar({ state, descriptors, navigation, icons }: TabBarProps) {
         role="tab"
         aria-selected={active}
         onPress={open}
-        style={[styles.tab, active && styles.active]}
+        style={[styles.tab, isCramped && styles.narrow, active && styles.active]}
       >
         {icon && <Icon name={active ? icon : `${icon}-outline`} size={22} tone={tone} />}
         <Text variant="tab" tone={tone} maxFontSizeMultiplier={1.2} style={active && styles.activeLabel}>
@@ -66,6 +68,8 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `0 10px 24px ${colors.shadow}`,
   },
   tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: RADIUS.pill },
+  // A full pill would be a circle here, and cut into the label.
+  narrow: { borderRadius: RADIUS.bubble },
   active: { backgroundColor: colors.accent },
   activeLabel: { fontFamily: FONTS.semibold },
 }));

@@ -6,6 +6,7 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { themedStyles } from "@/hooks/themedStyles";
 import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
 import { Icon, type IconName } from "./Icon";
+import { ring } from "./ring";
 import { Text } from "./Text";
 
 const KEYPADS = {
@@ -85,8 +86,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   locked: { borderColor: colors.well, backgroundColor: colors.well },
-  focus: { borderColor: colors.link, boxShadow: `inset 0 0 0 1px ${colors.link}, 0 0 0 3px ${colors.wash}` },
-  error: { borderColor: colors.act, boxShadow: `inset 0 0 0 1px ${colors.act}` },
+  focus: { ...ring(colors.link), boxShadow: `0 0 0 3px ${colors.wash}` },
+  error: ring(colors.act),
   input: {
     flex: 1,
     minWidth: 0,

@@ -63,7 +63,13 @@ const motion = css.create({
     animationTimingFunction: "ease-in-out",
   },
   shake: {
-    animationName: css.keyframes({ "20%": pose(0, -6), "40%": pose(0, 6), "60%": pose(0, -4), "80%": pose(0, 3) }),
+    animationName: css.keyframes({
+      from: pose(0, 0),
+      "25%": pose(0, -6),
+      "50%": pose(0, 6),
+      "75%": pose(0, -4),
+      to: pose(0, 0),
+    }),
     animationDuration: 2 * MOTION.change,
   },
   fadeAway: {
