@@ -1,7 +1,7 @@
 import { suspicionsAbout } from "./knowledge/doubts";
 import { surveyOf } from "./knowledge/survey";
 import { ladderFor, measureWithin, unitSize, type MeasureUnit } from "./planner/pourable";
-import { typicalStock } from "./planner/shelf";
+import { isBagged, typicalStock } from "./planner/shelf";
 import { PRODUCTS, dosingStrength, type Portion, type ProductType } from "./products";
 import type { ReadingKey, Readings } from "./readings";
 import type { Measure } from "./results";
@@ -44,7 +44,7 @@ const TYPED_UNITS: Record<"liquid" | "granules" | "tablets", Record<Units, Measu
 /** The units in which an owner may type an amount. Jugs and bags are offered only for a product on the shelf. */
 export function amountUnits(type: ProductType, units: Units, owned?: ShelfProduct): AmountUnit[] {
   return TYPED_UNITS[PRODUCTS[type].form][units].flatMap((unit) => {
-    const offered = unit === "jug" ? owned : unit === "bag" ? owned && type === "salt" : true;
+    const offered = unit === "jug" ? owned : unit === "bag" ? owned && isBagged(owned) : true;
     const size = offered ? unitSize(owned ?? typicalStock(type, units), unit) : null;
     return size === null ? [] : [{ unit, label: unitName(unit, 2), size }];
   });

@@ -2,7 +2,17 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { makePlan, whyText } from "@/engine";
 import { assertNear } from "../support/near";
-import { BALANCED, additionsOf, outline, product, situation, stepFor, totalOf } from "../support/situations";
+import {
+  BALANCED,
+  additionsOf,
+  daysAgo,
+  outline,
+  product,
+  situation,
+  stepFor,
+  tested,
+  totalOf,
+} from "../support/situations";
 
 const planFor = (readings, details) => makePlan(situation({ ...BALANCED, ...readings }, details));
 
@@ -57,6 +67,16 @@ test("readings that contradict each other ask for a retest, while chlorine still
   const plan = planFor({ fc: 1, ph: 8, ta: 20, cya: 90 });
   assert.deepEqual(outline(plan), ["liquid_chlorine", "test"]);
   assert.match(whyText(plan.steps[1]), /contradict/);
+});
+
+test("alkalinity that reads zero twice is raised, though the pH still can't be right", () => {
+  const plan = planFor({ ta: 0 }, { tests: [tested({ ta: 0 }, daysAgo(0.1))] });
+  assert.deepEqual(outline(plan), ["baking_soda", "baking_soda", "test"]);
+});
+
+test("a large amount of a bagged product is counted in bags", () => {
+  const plan = planFor({ ch: 200 }, { pool: { volumeL: 250_000 }, products: [product("calcium_chloride")] });
+  assert.deepEqual([plan.steps[0].amountText, plan.steps[0].dose.productText], ["2 bags", "Your 40 lb bag, 77%"]);
 });
 
 test("acid is held back for stabilizer, which is staged so that pH stays in range", () => {

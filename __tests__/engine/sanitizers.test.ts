@@ -125,7 +125,7 @@ describe("bromine", () => {
   test("takes no notice of CYA", () => assert.deepEqual(outline(planFor({ br: 4, cya: 130 })), []));
 
   test("says what to add after a soak, and when to change the water", () => {
-    assert.match(adviceOf(planFor({ br: 4 })), /Add 22 mL of liquid chlorine for each person/);
+    assert.match(adviceOf(planFor({ br: 4 })), /two people, add 45 mL of liquid chlorine/);
     assert.match(
       adviceOf(planFor({ br: 4 }, { drains: [{ at: daysAgo(100), share: 1 }] })),
       /Time to change the water/,

@@ -1,5 +1,6 @@
 import { isBelievableTa } from "../knowledge/known";
 import type { Survey } from "../knowledge/survey";
+import { measurementsOf } from "../knowledge/timeline";
 import { isAcid, type Portion, type ProductType } from "../products";
 import { SWIMMABLE_PH, readingsFor } from "../ranges";
 import type { Dosing, Move, Note, Testing } from "../reasons";
@@ -99,9 +100,12 @@ function solveWithoutPh(survey: Survey, quick: Portion[], wants: Wants): Balance
 
 /** pH, alkalinity and stabilizer, worked out around the `quick` additions that the plan already holds. */
 export function balanceWater(survey: Survey, quick: Portion[], wants: Wants): Balance {
-  const { water, known } = survey;
+  const { water, known, timeline, ranges } = survey;
   const retest = phRetest(survey);
-  if (retest) return { opening: [], stabilizer: [], closing: [retest], notes: [] };
+  // A second test that also finds little alkalinity settles that much, whatever else is wrong.
+  const lowTwice = (measurementsOf(timeline, "ta").at(-2)?.value ?? Infinity) < ranges.ta.min;
+  const opening = retest?.cause === "contradiction" && lowTwice ? raiseAlkalinity(survey, known.ta?.value ?? 0) : [];
+  if (retest) return { opening, stabilizer: [], closing: [retest], notes: [] };
 
   const dissolving = isStabilizerDissolving(survey);
   const allowed = { ...wants, stabilizer: wants.stabilizer && !dissolving };

@@ -8,6 +8,7 @@ import { saturationOf, waterFrom } from "../water/equilibrium";
 
 /** Past this either way, water scales or etches fast enough to act on. */
 export const SATURATION_LIMIT = 0.6;
+const TWO_PEOPLE_FOR_15_MINUTES = 0.5;
 const TUB_WATER_LASTS_MS = 90 * DAY_MS;
 
 function highReadings({ pool, known, ranges, ceiling }: Survey): Note[] {
@@ -28,7 +29,7 @@ function saturation({ pool, known }: Survey, { ph, ta, ...others }: Readings): N
 
 function tubRoutine(survey: Survey): Note[] {
   const { filledAt, now } = survey.timeline;
-  const dose = canSanitize(survey) ? soakDose(survey, 0.25) : undefined;
+  const dose = canSanitize(survey) ? soakDose(survey, TWO_PEOPLE_FOR_15_MINUTES) : undefined;
   const dueAt = filledAt === null ? null : filledAt + TUB_WATER_LASTS_MS;
   const change: Note = { kind: "water_change", dueAt, overdue: dueAt !== null && dueAt <= now };
   return dose ? [{ kind: "after_soak", dose }, change] : [change];

@@ -37,8 +37,11 @@ interface Correction {
   caveats: Caveat[];
 }
 
-export const acidStock = ({ situation }: Survey) =>
-  pickStock(situation, ["muriatic_acid", "dry_acid"], "muriatic_acid");
+/** A tub needs so little that granules are easier, and safer, to measure. */
+export function acidStock({ situation, pool }: Survey): Stock {
+  const preferred = pool.kind === "hottub" ? "dry_acid" : "muriatic_acid";
+  return pickStock(situation, [preferred, "muriatic_acid", "dry_acid"], preferred);
+}
 
 /** Borax adds less alkalinity than soda ash for the same move, but its borate builds up. */
 export function baseStock({ situation, ranges }: Survey, water: Water): Stock {

@@ -2,7 +2,7 @@ import { PRODUCTS, isAcid } from "../products";
 import type { Limits } from "../readings";
 import type { ShelfProduct } from "../situation";
 import { KILOGRAMS_PER, LITRES_PER, type Units } from "../units";
-import { containerAmount, tabletKilograms } from "./shelf";
+import { containerAmount, isBagged, tabletKilograms } from "./shelf";
 
 export type MeasureUnit =
   "jug" | "bag" | "tablet" | "gal" | "cup" | "flOz" | "tbsp" | "tsp" | "L" | "mL" | "lb" | "oz" | "kg" | "g";
@@ -46,10 +46,10 @@ export function unitSize(product: ShelfProduct, unit: MeasureUnit): number | nul
   return bulkDensity === undefined ? null : LITRES_PER[unit] * bulkDensity;
 }
 
-export function ladderFor({ type }: ShelfProduct, units: Units): Rung[] {
-  const { form } = PRODUCTS[type];
+export function ladderFor(product: ShelfProduct, units: Units): Rung[] {
+  const { form } = PRODUCTS[product.type];
   if (form === "liquid") return LADDERS.liquid[units];
-  const whole = form === "tablets" ? [TABLETS] : type === "salt" ? [BAGS] : [];
+  const whole = form === "tablets" ? [TABLETS] : isBagged(product) ? [BAGS] : [];
   return [...whole, ...LADDERS.solid[units]];
 }
 

@@ -41,6 +41,10 @@ export function containerAmount({ type, containerSize, containerUnit }: ShelfPro
   return isLiquid(type) ? null : containerSize * KILOGRAMS_PER[containerUnit];
 }
 
+/** What is bought by the bag and goes in by the bag. */
+export const isBagged = (product: ShelfProduct) =>
+  ["salt", "calcium_chloride", "baking_soda"].includes(product.type) && (containerAmount(product) ?? 0) >= 4;
+
 /** A 3-inch tablet is 8 oz where it is sold by the pound, and 200 g elsewhere. */
 export function tabletKilograms({ type, tabletGrams, containerUnit }: ShelfProduct): number {
   const usualGrams = type === "bromine_tab" ? 20 : containerUnit === "lb" ? 227 : 200;

@@ -120,7 +120,7 @@ export function describeNote(note: Note, { pool, units }: Situation): Advice {
     case "after_soak":
       return advise(
         "After each soak",
-        `Add ${formatPourable(note.dose.pourable)} of ${productName(note.dose.stock.type)} for each person’s 15 minutes, and leave the cover open for half an hour.`,
+        `After 15 minutes for two people, add ${formatPourable(note.dose.pourable)} of ${productName(note.dose.stock.type)} and leave the cover open for half an hour. Calculators has the dose for other soaks.`,
       );
     case "water_change":
       if (note.overdue)

@@ -1,5 +1,5 @@
 import type { MeasureUnit, Pourable } from "../planner/pourable";
-import { tabletKilograms, type Stock } from "../planner/shelf";
+import { isBagged, tabletKilograms, type Stock } from "../planner/shelf";
 import { PRODUCTS, isLiquid, type ProductType } from "../products";
 import type { Measure } from "../results";
 import { KILOGRAMS_PER, LITRES_PER, type Units } from "../units";
@@ -63,7 +63,9 @@ export function describeStock(stock: Stock): string {
   const packaging = {
     liquid: `${formatContainer(stock)} jug, ${strength}`,
     tablets: `${formatNumber(tabletKilograms(stock) * 1000)} g tablets, ${strength}`,
-    granules: stock.type === "salt" ? `${formatContainer(stock)} bag` : `${strength} granules`,
+    granules: isBagged(stock)
+      ? `${formatContainer(stock)} bag${stock.strengthPct < 99 ? `, ${strength}` : ""}`
+      : `${strength} granules`,
   }[form];
   return `${stock.mustBuy ? "To buy:" : "Your"} ${packaging}`;
 }

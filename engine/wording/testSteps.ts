@@ -41,7 +41,7 @@ export function testInWords(test: Testing): StepWords {
     case "contradiction":
       return words(
         `Retest ${names}`,
-        "These readings contradict each other: no water this low in alkalinity can have that pH. Nothing is dosed from them until a retest.",
+        "These readings contradict each other: no water this low in alkalinity can have that pH. pH is not dosed until a retest agrees.",
         "Rinse the vials, and check the reagents’ dates.",
         sample,
       );
