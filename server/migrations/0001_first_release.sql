@@ -39,6 +39,8 @@ CREATE TABLE email_challenges (
 CREATE INDEX ON email_challenges (email);
 
 -- Records. Phones choose the ids, so every key starts with the user.
+-- An index's `WHERE column IS NOT NULL` keeps it to the queries that name that column. Without it, a lookup by id
+-- that was planned while the table was small may take that index, and then read the whole account each time.
 
 CREATE TABLE pools (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -59,9 +61,9 @@ CREATE TABLE pools (
   created_at timestamptz,
   equipment jsonb,
   targets jsonb,
-  PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, revision)
+  PRIMARY KEY (user_id, id)
 );
+CREATE UNIQUE INDEX ON pools (user_id, revision) WHERE revision IS NOT NULL;
 
 CREATE TABLE products (
   user_id uuid NOT NULL,
@@ -77,10 +79,10 @@ CREATE TABLE products (
   label text NOT NULL,
   tablet_grams double precision,
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, revision),
   FOREIGN KEY (user_id, pool_id) REFERENCES pools ON DELETE CASCADE
 );
-CREATE INDEX ON products (user_id, pool_id);
+CREATE UNIQUE INDEX ON products (user_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON products (user_id, pool_id) WHERE pool_id IS NOT NULL;
 
 CREATE TABLE tests (
   user_id uuid NOT NULL,
@@ -102,10 +104,10 @@ CREATE TABLE tests (
   temp_c double precision,
   source text NOT NULL CHECK (source IN ('manual', 'photo')),
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, revision),
   FOREIGN KEY (user_id, pool_id) REFERENCES pools ON DELETE CASCADE
 );
-CREATE INDEX ON tests (user_id, pool_id, taken_at, id);
+CREATE UNIQUE INDEX ON tests (user_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON tests (user_id, pool_id, taken_at, id) WHERE pool_id IS NOT NULL;
 
 CREATE TABLE photo_checks (
   user_id uuid NOT NULL,
@@ -120,10 +122,10 @@ CREATE TABLE photo_checks (
   confidence double precision CHECK (confidence BETWEEN 0 AND 1),
   taken_at timestamptz,
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, revision),
   FOREIGN KEY (user_id, pool_id) REFERENCES pools ON DELETE CASCADE
 );
-CREATE INDEX ON photo_checks (user_id, pool_id);
+CREATE UNIQUE INDEX ON photo_checks (user_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON photo_checks (user_id, pool_id) WHERE pool_id IS NOT NULL;
 
 CREATE TABLE plans (
   user_id uuid NOT NULL,
@@ -138,10 +140,10 @@ CREATE TABLE plans (
   created_at timestamptz NOT NULL,
   summary jsonb,
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, revision),
   FOREIGN KEY (user_id, pool_id) REFERENCES pools ON DELETE CASCADE
 );
-CREATE INDEX ON plans (user_id, pool_id);
+CREATE UNIQUE INDEX ON plans (user_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON plans (user_id, pool_id) WHERE pool_id IS NOT NULL;
 
 CREATE TABLE plan_steps (
   user_id uuid NOT NULL,
@@ -161,10 +163,10 @@ CREATE TABLE plan_steps (
   skipped boolean NOT NULL,
   detail jsonb,
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, revision),
   FOREIGN KEY (user_id, plan_id) REFERENCES plans ON DELETE CASCADE
 );
-CREATE INDEX ON plan_steps (user_id, plan_id);
+CREATE UNIQUE INDEX ON plan_steps (user_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON plan_steps (user_id, plan_id) WHERE plan_id IS NOT NULL;
 
 CREATE TABLE log_entries (
   user_id uuid NOT NULL,
@@ -185,10 +187,10 @@ CREATE TABLE log_entries (
   step_id uuid,
   rescue_event text,
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, revision),
   FOREIGN KEY (user_id, pool_id) REFERENCES pools ON DELETE CASCADE
 );
-CREATE INDEX ON log_entries (user_id, pool_id, kind, at);
+CREATE UNIQUE INDEX ON log_entries (user_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON log_entries (user_id, pool_id, kind, at) WHERE pool_id IS NOT NULL;
 CREATE INDEX ON log_entries (user_id, pool_id, at, id) WHERE drain_share IS NOT NULL;
 CREATE INDEX ON log_entries (user_id, pool_id, at, id) WHERE rescue_event IS NOT NULL;
 CREATE INDEX ON log_entries (user_id, photo_id) WHERE photo_id IS NOT NULL;
@@ -208,10 +210,10 @@ CREATE TABLE reminders (
   done_at timestamptz,
   plan_id uuid,
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, revision),
   FOREIGN KEY (user_id, pool_id) REFERENCES pools ON DELETE CASCADE
 );
-CREATE INDEX ON reminders (user_id, pool_id);
+CREATE UNIQUE INDEX ON reminders (user_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON reminders (user_id, pool_id) WHERE pool_id IS NOT NULL;
 
 CREATE TABLE coach_messages (
   user_id uuid NOT NULL,
@@ -225,10 +227,10 @@ CREATE TABLE coach_messages (
   at timestamptz NOT NULL,
   reply jsonb,
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, revision),
   FOREIGN KEY (user_id, pool_id) REFERENCES pools ON DELETE CASCADE
 );
-CREATE INDEX ON coach_messages (user_id, pool_id, revision);
+CREATE UNIQUE INDEX ON coach_messages (user_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON coach_messages (user_id, pool_id, revision) WHERE pool_id IS NOT NULL;
 
 CREATE TABLE warnings (
   user_id uuid NOT NULL,
@@ -241,10 +243,10 @@ CREATE TABLE warnings (
   for_at timestamptz NOT NULL,
   message text NOT NULL,
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, revision),
   FOREIGN KEY (user_id, pool_id) REFERENCES pools ON DELETE CASCADE
 );
-CREATE INDEX ON warnings (user_id, pool_id, deleted);
+CREATE UNIQUE INDEX ON warnings (user_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON warnings (user_id, pool_id, deleted) WHERE pool_id IS NOT NULL;
 
 CREATE TABLE photos (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

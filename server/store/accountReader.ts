@@ -24,6 +24,10 @@ const SELECT_CHANGES = `
   ${inEveryKind((kind) => `${SELECT[kind]} AND revision > $2 AND revision <= (SELECT max(revision) FROM page)`)}
   ORDER BY revision`;
 
+/** One index lookup for each id. Given `id = ANY(...)`, the planner reads all of an account when most are small. */
+const selectByIds = (kind: RecordKind, ids: string) =>
+  `SELECT found.* FROM unnest(${ids}::uuid[]) AS wanted, LATERAL (${SELECT[kind]} AND id = wanted LIMIT 1) AS found`;
+
 const SELECT_CLAIMS = `SELECT ${asObject(["id", "updatedAt"])} AS claim FROM claims WHERE user_id = $1 AND id = ANY($2)`;
 
 export function accountReader(sql: Sql, userId: string): AccountReader {
@@ -76,7 +80,7 @@ export function accountReader(sql: Sql, userId: string): AccountReader {
 
     async versionsAndWarnings(ids) {
       const kinds = RECORD_KINDS.filter((kind) => ids[kind]);
-      const versions = kinds.map((kind, index) => `${SELECT[kind]} AND id = ANY($${index + 2})`);
+      const versions = kinds.map((kind, index) => selectByIds(kind, `$${index + 2}`));
       const statement = [...versions, `${SELECT.warnings} AND NOT deleted`].join(" UNION ALL ");
       return toRecordSet(await sql<TaggedRecord>(statement, [userId, ...kinds.map((kind) => [...(ids[kind] ?? [])])]));
     },
