@@ -39,10 +39,9 @@ export function createApp(deps: Dependencies): Express {
     await deps.store.ping().catch(() => Promise.reject(new ApiError("unavailable", "The database does not answer.")));
     response.json({ ok: true });
   });
-  app.use(authRoutes(deps));
 
   app.use(PRIVATE_PATHS, requireSession(deps.store.sessions), limitRate(deps, "account"));
-  app.use(syncRoutes(deps));
+  app.use(syncRoutes(deps), authRoutes(deps));
 
   const limitUploads = limitRate(deps, "photos");
   app.post("/photos", limitUploads).put("/photos/:id", limitUploads);

@@ -1,4 +1,5 @@
 import { userInfo } from "node:os";
+import { setTimeout as sleep } from "node:timers/promises";
 import DataLoader from "dataloader";
 import { Client, Pool, defaults, type ClientBase, type QueryResultRow } from "pg";
 
@@ -8,6 +9,8 @@ export type Sql = <Row extends QueryResultRow>(text: string, values?: unknown[])
 const CONNECT_TIMEOUT_MS = 10_000;
 /** A connection that has gone silent is given up after this long. */
 const QUERY_TIMEOUT_MS = 60_000;
+
+const LONGEST_BATCH_WAIT_MS = 100;
 
 const SESSION_SETTINGS = `
   -- A process that freezes with an account locked holds up the others for no longer than this.
@@ -59,9 +62,14 @@ export const sqlOn =
     return (await client.query({ name: statementNames.get(text), text, values })).rows;
   };
 
-/** Joins the calls made in one turn of the event loop into one, for what every request asks of the database. */
+/** For what every request asks of the database: calls made while one statement is under way share the next. */
 export function batched<Question, Answer>(answerAll: (questions: readonly Question[]) => Promise<Answer[]>) {
-  const loader = new DataLoader(answerAll, { cache: false, batchScheduleFn: setImmediate });
+  let underWay: Promise<unknown> = Promise.resolve();
+  const loader = new DataLoader<Question, Answer>((questions) => (underWay = answerAll(questions)), {
+    cache: false,
+    batchScheduleFn: (send) =>
+      Promise.race([underWay, sleep(LONGEST_BATCH_WAIT_MS)]).then(() => setImmediate(send), send),
+  });
   return (question: Question) => loader.load(question);
 }
 
