@@ -15,13 +15,9 @@ export function PhotoTips() {
         </Inline>
       </Hero>
       <RowGroup>
-        <Row icon="scan-outline" title="Point down at the deep end" detail="Leave out the lawn and the sky" />
+        <Row icon="scan-outline" title="Aim where it’s deepest" detail="Leave out the lawn and the sky" />
         <Row icon="sunny-outline" title="Use daylight" detail="Keep the sun behind you to cut glare" />
-        <Row
-          icon="lock-closed-outline"
-          title="It stays private"
-          detail="Checked by Halfjug alone, without its location"
-        />
+        <Row icon="lock-closed-outline" title="It stays private" detail="No location, and no outside service" />
       </RowGroup>
     </>
   );

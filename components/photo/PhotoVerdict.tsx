@@ -1,5 +1,7 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { Badge, Button, ChoiceGroup, Inline, Panel, Stack, Text } from "@/components/kit";
+import { SPACE } from "@/constants/layout";
 import { useCorrectAppearance } from "@/hooks/usePhotoChecks";
 import { useSync } from "@/hooks/useSync";
 import { APPEARANCES, type PhotoCheck } from "@/records/schemas";
@@ -35,7 +37,7 @@ export function PhotoVerdict({ check, editable, now }: PhotoVerdictProps) {
         <Inline spread>
           <Text variant="hint">{formatMoment(takenAtOf(check), now)}</Text>
           {editable && !isWaiting(check) && !isCorrecting && (
-            <Button label="Not right?" variant="link" onPress={() => setCorrecting(true)} />
+            <Button label="Not right?" variant="link" style={styles.link} onPress={() => setCorrecting(true)} />
           )}
         </Inline>
       </Stack>
@@ -50,3 +52,5 @@ export function PhotoVerdict({ check, editable, now }: PhotoVerdictProps) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ link: { marginVertical: -SPACE.md } });

@@ -10,8 +10,8 @@ export function PickerNotice({ picker }: { picker: PhotoPicker }) {
     <Notice
       tint="attention"
       icon="images"
-      title="The camera is off for Halfjug"
-      detail="Choose from your photo library, or allow the camera in your phone’s settings."
+      title="No camera access"
+      detail="Choose from your photo library, or allow the camera in phone settings."
       onPress={() => picker.pick("library")}
     />
   );

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { Button, EmptyState, IconButton, Inline, QueryView, Stack, Text } from "@/components/kit";
+import { SPACE } from "@/constants/layout";
 import { useCurrentPool } from "@/contexts/PoolsContext";
 import { plural } from "@/engine";
 import { useToday } from "@/hooks/useToday";
@@ -32,20 +34,16 @@ export function WeeklyReports() {
   return (
     <>
       <Inline>
+        <Stack gap="none" grow aria-live="polite" style={styles.dates}>
+          <Text variant="label">{describeWeek(week, today)}</Text>
+          <Text variant="hint">{weeksAgo === 0 ? "The last 7 days" : `${plural(weeksAgo, "week")} ago`}</Text>
+        </Stack>
         <IconButton
           icon="arrow-back"
           label="Earlier week"
           disabled={!report.data?.hasEarlier}
           onPress={() => setWeeksAgo(weeksAgo + 1)}
         />
-        <Stack gap="none" grow aria-live="polite">
-          <Text variant="label" center>
-            {describeWeek(week, today)}
-          </Text>
-          <Text variant="hint" center>
-            {weeksAgo === 0 ? "The last 7 days" : `${plural(weeksAgo, "week")} ago`}
-          </Text>
-        </Stack>
         <IconButton
           icon="arrow-forward"
           label="Later week"
@@ -64,3 +62,5 @@ export function WeeklyReports() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ dates: { paddingLeft: SPACE.xs } });

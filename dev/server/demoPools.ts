@@ -57,7 +57,7 @@ export const DEMO_POOLS: DemoPool[] = [
       { when: ({ cya = 0 }) => cya < 31, type: "cya", amount: 2 * lb, moves: { cya: 16 } },
     ],
     testEveryDays: 2,
-    latest: { minutesAgo: 25, readings: { fc: 5, cc: 0, ph: 7.5, ta: 80, ch: 330, cya: 40, tempC: 28 } },
+    latest: { minutesAgo: 25, readings: { fc: 5.5, cc: 0, ph: 7.5, ta: 80, ch: 330, cya: 40, tempC: 28 } },
     chores: ["Brushed the walls and steps", "Vacuumed the floor", "Backwashed the filter", "Topped up the water"],
     notes: [
       { daysAgo: 118, text: "Opened for the season. The cover has a small tear by the steps." },

@@ -16,7 +16,7 @@ import { HEAVY_RAIN_MM, HOT_DAY_C, formatRain, weekdayOf } from "@/server/weathe
 
 /** Further ahead than this, forecasts change too often to act on. */
 const WEATHER_NOTICE_DAYS = 3;
-const CHLORINE_NOTICE_MS = 2 * DAY_MS;
+const CHLORINE_NOTICE_MS = 1.5 * DAY_MS;
 const OLDEST_TEST_MS = 7 * DAY_MS;
 const HEAT_WAVE_DAYS = 2;
 
@@ -48,10 +48,10 @@ function noonOn(date: string, timeZone: string): string {
   return new Date(noon.getTime()).toISOString();
 }
 
-/** "on Thursday", "from Thursday to Saturday". */
+/** "on Thursday and Friday", "from Thursday to Saturday". */
 function spellInWords(days: WeatherDay[]): string {
   const names = days.map(({ date }) => weekdayOf(date));
-  return names.length === 1 ? `on ${names[0]}` : `from ${names[0]} to ${names.at(-1)}`;
+  return names.length <= 2 ? `on ${names.join(" and ")}` : `from ${names[0]} to ${names.at(-1)}`;
 }
 
 export function rainThreat(pool: Pool, forecast: Forecast, { units, timeZone }: Reader): Threat | null {

@@ -1,4 +1,4 @@
-import { assessWater, formatNumber, rescueLevel, type Situation } from "@/engine";
+import { CYA_LIMIT, assessWater, formatNumber, rescueLevel, type Situation } from "@/engine";
 import type { Appearance, PhotoCheck } from "@/records/schemas";
 import { isWaiting } from "./checks";
 
@@ -41,15 +41,15 @@ export function describeConfidence({ appearance, confidence }: PhotoCheck): stri
 
 export function describeRescueTarget(situation: Situation): { title: string; basis: string } {
   const cya = assessWater(situation).readings.cya?.value;
-  const level = rescueLevel(situation.pool, cya);
-  if (level === null) {
+  const target = `${formatNumber(rescueLevel(situation.pool, cya) ?? 0, 1)} ppm`;
+  if (situation.pool.sanitizer === "bromine") {
+    return { title: `Raise bromine to ${target}`, basis: "Then hold it there until the water is clear." };
+  }
+  if (cya === undefined) {
     return { title: "Test CYA first", basis: "Your stabilizer (CYA) sets how much chlorine it takes to kill algae." };
   }
-  const target = `${formatNumber(level, 1)} ppm`;
-  return situation.pool.sanitizer === "bromine" || cya === undefined
-    ? { title: `Raise bromine to ${target}`, basis: "Then hold it there until the water is clear." }
-    : {
-        title: `Raise chlorine to ${target}`,
-        basis: `That’s the level for your stabilizer (CYA) of ${formatNumber(cya)}.`,
-      };
+  const stabilizer = `your stabilizer (CYA) of ${formatNumber(cya)}`;
+  return cya > CYA_LIMIT
+    ? { title: "Replace some water first", basis: `Chlorine can’t kill algae at ${stabilizer}.` }
+    : { title: `Raise chlorine to ${target}`, basis: `That’s the level for ${stabilizer}.` };
 }
