@@ -58,14 +58,15 @@ describeOnBothStores("photo routes", (server) => {
   it("refuse what is not a sound photo, say why, and keep nothing", async () => {
     const owner = await server.signIn();
     const whole = await photoOf(garden(WATER.clear));
-    const vast = sharp({ create: { width: 9000, height: 6000, channels: 3, background: "black" } });
+    const vast = (side) => sharp({ create: { width: side, height: side, channels: 3, background: "black" } });
     const refusals = [
       [null, 400, /No photo/],
       [Buffer.alloc(0), 400, /No photo/],
       [Buffer.from("Dear diary"), 400, /not a JPEG/],
       [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 400, /not a JPEG/],
       [whole.subarray(0, whole.length / 2), 400, /damaged/],
-      [await vast.png({ compressionLevel: 1 }).toBuffer(), 413, /megapixels/],
+      [await vast(7300).png({ compressionLevel: 1 }).toBuffer(), 413, /52 megapixels/],
+      [await vast(3700).jpeg({ progressive: true }).toBuffer(), 413, /13 megapixels/],
       [Buffer.alloc(MAX_PHOTO_BYTES + 1), 413, /10 MB/],
     ];
     const id = randomUUID();

@@ -32,10 +32,10 @@ function isSky(region: Region): number {
   );
 }
 
-/** Leaf green throughout, with no sky mirrored in it, and reaching the photographer's feet. */
-function liesLikeLawn(region: Region): number {
-  const underfoot = region.filter(({ row }) => row === GRID - 1).length / GRID;
-  return below(quantile(nearPart(region), 0.9, hueOf), 141, 2) * above(underfoot, 0.45, 0.06);
+/** Leaf green with no sky mirrored in it, and running from the photographer's feet to a horizon. */
+function liesLikeField(region: Region): number {
+  const spans = (edge: number) => above(region.filter(({ row }) => row === edge).length / GRID, 0.45, 0.06);
+  return below(quantile(nearPart(region), 0.9, hueOf), 141, 2) * spans(GRID - 1) * (1 - spans(0));
 }
 
 const BLUE: Look = {
@@ -52,9 +52,9 @@ const BLUE: Look = {
 const GREEN: Look = {
   hasColor: (patch) => hasTint(patch, 100, 195, 7),
   isWater(region) {
-    // Plants are grainy all over, while water is smooth between its reflections. A far lawn has only a little grain.
+    // Plants are grainy all over, while water is smooth between its reflections. A far field has only a little grain.
     const grain = grainOf(nearPart(region), 0.25);
-    return below(grain, 1.9, 0.25) * (1 - liesLikeLawn(region) * above(grain, 0.55, 0.08));
+    return below(grain, 1.9, 0.25) * (1 - liesLikeField(region) * above(grain, 0.55, 0.08));
   },
   leastProminence: 0.17,
 };
@@ -62,11 +62,11 @@ const GREEN: Look = {
 const BLACK: Look = {
   hasColor: (patch) => patch.lightness < 50 && chromaOf(patch) < 19 && patch.grain < 2.5,
   isWater(region) {
-    // Unlike slate or a shadow, a swamp mirrors more of the blue sky the farther off it is.
+    // Unlike slate or a shadow, a swamp mirrors more of the blue sky the farther off it is. Close up, doubt remains.
     const middleRow = quantile(region, 0.5, ({ row }) => row);
     const far = medianColor(region.filter(({ row }) => row <= middleRow));
     const near = medianColor(region.filter(({ row }) => row >= middleRow));
-    return (1 - touchesTop(region)) * above(near.b - far.b, 4, 1);
+    return Math.max(0.3, (1 - touchesTop(region)) * above(near.b - far.b, 4, 1));
   },
   leastProminence: 0.25,
 };
