@@ -8,7 +8,8 @@ import { Gate } from "./Gate";
 import type { StackRoutes } from "./routes";
 
 const LINKING: LinkingOptions<StackRoutes> = {
-  prefixes: ["halfjug://", createURL("/")],
+  // The second is the address of whatever is running the app: a browser, say.
+  prefixes: ["halfjug://", createURL("/", { scheme: "halfjug" })],
   config: { screens: { Welcome: "sign-in" } },
 };
 
