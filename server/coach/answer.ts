@@ -1,6 +1,6 @@
 import { listInWords, readingInWords, whyText } from "@/engine";
 import type { CoachReply } from "@/records/api";
-import { STARTER_QUESTIONS } from "@/records/starterQuestions";
+import { STARTER_QUESTIONS } from "@/records/coachGreeting";
 import { FIRST_AID, firstAidText } from "@/records/firstAid";
 import { encodeSubject, followOn, lastSubject, type Subject } from "./followUp";
 import { inquire, joined, sentences, type Inquiry, type Passage, type PoolContext } from "./inquiry";

@@ -1,15 +1,15 @@
 import path from "node:path";
 import { Router } from "express";
-import { object } from "yup";
 import { MAX_QUESTION_LENGTH } from "@/records/api";
 import { id, text } from "@/records/fields";
 import { signedInUser } from "@/server/auth/bearer";
 import type { Dependencies } from "@/server/dependencies";
+import { bodyReader } from "@/server/http/body";
 import { askCoach } from "./conversation";
 import { createLibrary, type Library } from "./knowledge/library";
 import { readNotes } from "./knowledge/notes";
 
-const requestSchema = object({
+const readRequest = bodyReader({
   id: id().required(),
   poolId: id().required(),
   text: text(MAX_QUESTION_LENGTH).trim().required("Type a question first"),
@@ -23,7 +23,7 @@ export function coachRoutes(deps: Dependencies): Router {
   let library: Library | undefined;
 
   return Router().post("/coach", async (request, response) => {
-    const question = await requestSchema.validate(request.body, { stripUnknown: true });
+    const question = readRequest(request.body);
     library ??= createLibrary(notes);
     response.json(await askCoach({ ...deps, library }, signedInUser(response), question));
   });

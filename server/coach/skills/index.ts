@@ -1,4 +1,4 @@
-import { STARTER_QUESTIONS } from "@/records/starterQuestions";
+import { GREETING, STARTER_QUESTIONS } from "@/records/coachGreeting";
 import { joined, type Inquiry, type Passage } from "../inquiry";
 import type { Section } from "../knowledge/notes";
 import { matches } from "../language/patterns";
@@ -14,8 +14,6 @@ import { answerReadings, answerSwim } from "./readings";
 import { answerWeather } from "./weather";
 import { answerWhatIf } from "./whatIf";
 
-const GREETING =
-  "Hi, I’m Bob. Ask me what to add, about your tests or the weather, or anything on pool and hot tub care.";
 const ANOTHER_TUB =
   "This thread is for your pool, and its amounts would be badly wrong for a hot tub. Switch to your tub under Pools, or tell me its volume and readings in your question.";
 const FOLLOW_THE_LABEL =

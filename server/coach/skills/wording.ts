@@ -1,7 +1,7 @@
 import { TZDate } from "@date-fns/tz";
 import { format } from "date-fns/format";
 import { DAY_MS, PRODUCTS, READINGS, formatAge, formatNumber, type ProductType, type ReadingKey } from "@/engine";
-import { localDate } from "@/server/weather/weather";
+import { localDate } from "@/records/localTime";
 import { sentences, type Inquiry } from "../inquiry";
 
 /** "10% liquid chlorine", "baking soda". */
