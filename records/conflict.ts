@@ -13,11 +13,14 @@ const sortKeys = (_: string, value: unknown) =>
     ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
     : value;
 
+/** The same text for the same version, whatever order its fields came in. */
+export const sortedJson = (version: SyncFields) => JSON.stringify(version, sortKeys);
+
 /** A tie goes to a delete, and then by content, so that the order of arrival never matters. */
 function beats(pushed: SyncFields, stored: SyncFields): boolean {
   if (pushed.updatedAt !== stored.updatedAt) return pushed.updatedAt > stored.updatedAt;
   if (pushed.deleted !== stored.deleted) return pushed.deleted;
-  return JSON.stringify(pushed, sortKeys) > JSON.stringify(stored, sortKeys);
+  return sortedJson(pushed) > sortedJson(stored);
 }
 
 /**
