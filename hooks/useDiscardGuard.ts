@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import { useConfirm, type Question } from "@/contexts/FeedbackContext";
 
-export const DISCARD_QUESTION: Question = {
+const DISCARD_QUESTION: Question = {
   title: "Discard your changes?",
   message: "They aren’t saved yet.",
   confirmLabel: "Discard",

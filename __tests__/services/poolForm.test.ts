@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PRODUCT_TYPES, UNIT_SYSTEMS } from "@/engine";
 import { productSchema } from "@/records/schemas";
 import { findCountries } from "@/services/pools/countries";

@@ -1,5 +1,5 @@
 import { useController, useWatch } from "react-hook-form";
-import { FormChoice, FormField, Panel, Row, RowGroup, SectionLabel, type IconName } from "@/components/kit";
+import { FormChoice, FormField, Notice, Panel, Row, RowGroup, SectionLabel, type IconName } from "@/components/kit";
 import { SANITIZERS, type Sanitizer, type Units } from "@/engine";
 import { usePoolFields } from "@/hooks/usePoolForm";
 import { CELL_PRESETS, CELL_UNITS } from "@/services/pools/presets";
@@ -19,7 +19,7 @@ const SANITIZER_ROWS: Record<Sanitizer, { icon: IconName; detail: string; inTub?
 };
 
 export function CareFields({ units }: { units: Units }) {
-  const { control } = usePoolFields();
+  const { control, formState } = usePoolFields();
   const isTub = useWatch({ control, name: "kind" }) === "hottub";
   const { value: chosen, onChange } = useController({ control, name: "sanitizer" }).field;
 
@@ -42,6 +42,9 @@ export function CareFields({ units }: { units: Units }) {
           );
         })}
       </RowGroup>
+      {formState.defaultValues?.sanitizer === "bromine" && chosen !== "bromine" && (
+        <Notice tint="attention" title="Drain and refill first" detail="This water turns any chlorine into bromine." />
+      )}
 
       <SectionLabel>Equipment · optional</SectionLabel>
       <Panel>

@@ -24,6 +24,7 @@ export function PoolCard({ pool }: { pool: Pool }) {
   const editable = canEdit(pool.id);
 
   const open = () => select.mutate(pool.id, { onSuccess: () => navigation.navigate("Tabs", { screen: "Today" }) });
+  const upgrade = () => navigation.navigate("Upgrade");
 
   return (
     <RowGroup selected={isCurrent} role="group" aria-label={pool.name}>
@@ -54,12 +55,7 @@ export function PoolCard({ pool }: { pool: Pool }) {
       {!editable && (
         <Inline spread style={styles.foot}>
           <Text variant="hint">Nothing is deleted</Text>
-          <Button
-            variant="link"
-            label="Upgrade to edit"
-            icon="lock-closed-outline"
-            onPress={() => navigation.navigate("Upgrade")}
-          />
+          <Button variant="link" label="Upgrade to edit" icon="lock-closed-outline" onPress={upgrade} />
         </Inline>
       )}
     </RowGroup>
