@@ -13,7 +13,10 @@ export function CalculatorScreen({ route }: ScreenProps<"Calculator">) {
   const { title, Form } = CALCULATORS[route.params.kind];
   return (
     <Screen header={<TopBar title={title} subtitle={`${pool.name} · ${formatVolume(pool.volumeL, units)}`} />}>
-      <QueryView query={situation}>{(data) => <Form situation={data} />}</QueryView>
+      <QueryView query={situation}>
+        {/* Once a dose or a drain is logged, the form starts again from the water that it leaves. */}
+        {(data) => <Form key={data.additions.length + data.drains.length} situation={data} />}
+      </QueryView>
     </Screen>
   );
 }

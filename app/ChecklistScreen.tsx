@@ -21,7 +21,7 @@ export function ChecklistScreen({ navigation }: ScreenProps<"Checklist">) {
               <Row
                 icon="flask-outline"
                 title="The water is cloudy"
-                detail="Only a test shows whether it's safe"
+                detail="Only a test shows whether it’s safe"
                 onPress={() => navigation.navigate("EnterNumbers")}
               />
               <Row

@@ -6,8 +6,13 @@ import { localDay } from "./dates";
 import { derivedId } from "./derivedRecords";
 import type { Logbook } from "./logbook";
 
+export interface Tick {
+  id: ChecklistTask["id"];
+  ticked: boolean;
+}
+
 export interface Checklist {
-  tasks: (ChecklistTask & { ticked: boolean })[];
+  tasks: (ChecklistTask & Tick)[];
   /** When today's chore was logged. */
   loggedAt: string | null;
 }
@@ -31,12 +36,17 @@ export async function loadChecklist({ db, units, now }: Logbook, pool: Pool): Pr
   };
 }
 
+export const withTick = (checklist: Checklist, tick: Tick): Checklist => ({
+  ...checklist,
+  tasks: checklist.tasks.map((task) => (task.id === tick.id ? { ...task, ...tick } : task)),
+});
+
 /** Ticks or unticks a task for today. True when that finished the list and logged the day's chore. */
-export const toggleTask = (logbook: Logbook, pool: Pool, taskId: ChecklistTask["id"]) =>
+export const saveTick = (logbook: Logbook, pool: Pool, tick: Tick) =>
   logbook.write(async (tx) => {
     const day = localDay(tx.now());
-    const { tasks, loggedAt } = await loadChecklist(tx, pool);
-    const ticked = tasks.filter((task) => task.ticked !== (task.id === taskId)).map(({ id }) => id);
+    const { tasks, loggedAt } = withTick(await loadChecklist(tx, pool), tick);
+    const ticked = tasks.filter((task) => task.ticked).map(({ id }) => id);
     await tx.setLocal(ticksOf(pool), { day, ticked });
     if (loggedAt !== null || ticked.length < tasks.length) return false;
 

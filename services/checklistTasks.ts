@@ -11,8 +11,8 @@ const HOTTEST_SOAK_C = 40;
 const POOL_TASKS: ChecklistTask[] = [
   { id: "clarity", title: "Check the water is clear", detail: "No swimming unless you can see the deep-end floor" },
   { id: "skim", title: "Skim the surface", detail: "Leaves and pollen use up sanitizer" },
-  { id: "baskets", title: "Empty the baskets", detail: "Skimmer and pump, with the pump off" },
-  { id: "pump", title: "Check the pump runs", detail: "A steady flow, with no leaks or bubbles" },
+  { id: "baskets", title: "Empty the baskets", detail: "Turn the pump off first" },
+  { id: "pump", title: "Check the pump runs", detail: "A steady flow, and no leaks" },
   { id: "level", title: "Check the water level", detail: "Halfway up the skimmer opening" },
 ];
 
@@ -31,8 +31,8 @@ const tubTasks = (units: Units): ChecklistTask[] => [
 
 const SANITIZER_TASKS: Record<Sanitizer, ChecklistTask[]> = {
   liquid: [],
-  tablet: [{ id: "sanitizer", title: "Check the tablets", detail: "Some are left in the floater or feeder" }],
-  salt: [{ id: "sanitizer", title: "Check the salt cell", detail: "It's on, with no warning light" }],
+  tablet: [{ id: "sanitizer", title: "Check the tablets", detail: "Some are left in the feeder" }],
+  salt: [{ id: "sanitizer", title: "Check the salt cell", detail: "It’s on, with no warning light" }],
   bromine: [{ id: "sanitizer", title: "Check the floater", detail: "Some bromine tablets are left" }],
 };
 

@@ -6,7 +6,7 @@ export type NewestChlorine = Pick<Sample, "at" | "stabilizer"> | null;
 
 export function newestChlorine(assessment: Assessment | undefined): NewestChlorine {
   const chlorine = assessment?.readings.fc;
-  return chlorine ? { at: chlorine.takenAt, stabilizer: assessment.readings.cya?.value ?? null } : null;
+  return chlorine ? { at: chlorine.takenAt, stabilizer: assessment.stabilizerAtTest } : null;
 }
 
 /** A past reading is judged by the stabilizer last measured before it, and the newest just as Today judges it. */

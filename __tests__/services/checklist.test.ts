@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS } from "@/engine";
-import { loadChecklist, toggleTask } from "@/services/checklist";
+import { loadChecklist, saveTick } from "@/services/checklist";
 import { checklistTasks } from "@/services/checklistTasks";
 import { loadHistoryPage } from "@/services/history/pages";
 import { addPool, openLogbook } from "../support/logbook";
@@ -17,14 +17,15 @@ async function openPool(fields = {}) {
     pool,
     ticked: async (of = pool) =>
       (await loadChecklist(logbook, of)).tasks.flatMap((task) => (task.ticked ? task.id : [])),
-    tickAll: () => Promise.all(checklistTasks(pool, "us").map(({ id }) => toggleTask(logbook, pool, id))),
+    tickAll: () =>
+      Promise.all(checklistTasks(pool, "us").map(({ id }) => saveTick(logbook, pool, { id, ticked: true }))),
     chores: async () => (await loadHistoryPage(logbook, pool.id, "chore")).records,
   };
 }
 
 test("ticks belong to one pool, and last until local midnight", async () => {
   const { logbook, clock, pool, ticked, chores } = await openPool();
-  await toggleTask(logbook, pool, "skim");
+  await saveTick(logbook, pool, { id: "skim", ticked: true });
   assert.deepEqual(await ticked(await addPool(logbook)), []);
   clock.advance(7.9 * HOUR_MS);
   assert.deepEqual(await ticked(), ["skim"]);
@@ -36,8 +37,8 @@ test("ticks belong to one pool, and last until local midnight", async () => {
 test("ticking everything logs one chore a day, however fast or often it is done", async () => {
   const { logbook, clock, pool, tickAll, chores } = await openPool();
   assert.equal((await tickAll()).filter(Boolean).length, 1);
-  await toggleTask(logbook, pool, "skim");
-  assert.equal(await toggleTask(logbook, pool, "skim"), false);
+  await saveTick(logbook, pool, { id: "skim", ticked: false });
+  assert.equal(await saveTick(logbook, pool, { id: "skim", ticked: true }), false);
   assert.deepEqual(
     (await chores()).map(({ text }) => text),
     ["Daily checklist"],

@@ -35,6 +35,7 @@ export function CalculatorResult({ situation, outcome, needs }: CalculatorResult
   const [step, ...repeats] = outcome.steps;
   if (!step) return <Notice title="This product can’t get there" detail="Try another product, or a nearer target." />;
   const wait = step.dose && waitBefore(situation, step.dose.product);
+  const pause = step.waitMin > 0 ? `Wait ${formatWait(step.waitMin)}` : "Let it mix";
   const start = editable && entryFor(step);
   return (
     <>
@@ -42,7 +43,7 @@ export function CalculatorResult({ situation, outcome, needs }: CalculatorResult
       {wait && (
         <Notice tint="act" icon="hourglass" title={`Wait until ${formatClock(wait.until)}`} detail={wait.reason} />
       )}
-      <StepCard step={step} kicker={repeats.length > 0 ? `Part 1 of ${outcome.steps.length}` : "Calculated"}>
+      <StepCard step={step} kicker="Calculated">
         <Inline>
           <WhyButton step={step} />
           {start && <Button grow variant="ink" label="Log it" onPress={() => navigate("Entry", { start })} />}
@@ -52,7 +53,7 @@ export function CalculatorResult({ situation, outcome, needs }: CalculatorResult
         <Notice
           icon="repeat"
           title={`Then the same, ${plural(repeats.length, "more time")}`}
-          detail={`It is too much to do at once. Wait ${formatWait(step.waitMin)} and retest before each.`}
+          detail={`It is too much to do at once. ${pause} and retest in between.`}
         />
       )}
     </>

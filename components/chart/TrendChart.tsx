@@ -68,10 +68,10 @@ function NoPoints({ trend }: { trend: Trend }) {
   return (
     <View style={[styles.blank, { borderColor: colors.line }]}>
       <Text variant="label" center>
-        Nothing to chart yet
+        Nothing to chart
       </Text>
       <Text variant="hint" center>
-        No test in these days has {readingInWords(trend.reading)}.
+        There is no {readingInWords(trend.reading)} reading in this period.
       </Text>
     </View>
   );

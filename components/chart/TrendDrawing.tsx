@@ -1,5 +1,5 @@
-import { Fragment } from "react";
-import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from "react-native-svg";
+import { Fragment, useId } from "react";
+import Svg, { Circle, ClipPath, Defs, G, Line, Path, Rect, Text as SvgText } from "react-native-svg";
 import { STATUS_TINTS } from "@/constants/colors";
 import { TYPE } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -28,11 +28,17 @@ const MOST_DOTS = 32;
 export function TrendDrawing(props: DrawingProps) {
   const { trend, plot, current, picked } = props;
   const { colors } = useTheme();
+  const rounded = useId();
   const { range } = current.point;
   const crowded = plot.dots.length > MOST_DOTS;
   return (
     <Svg width={plot.right} height={CHART_HEIGHT}>
-      <Path d={plot.paths.band} fill={colors.goodWash} />
+      <Defs>
+        <ClipPath id={rounded}>
+          <Rect {...plot.bandBox} rx={8} />
+        </ClipPath>
+      </Defs>
+      <Path d={plot.paths.band} fill={colors.goodWash} clipPath={`url(#${rounded})`} />
       <Line x1={plot.left} x2={plot.right} y1={PLOT_BOTTOM} y2={PLOT_BOTTOM} stroke={colors.line} />
       {hasTarget(trend, range) && <Path d={plot.paths.target} fill="none" stroke={colors.good} strokeDasharray="3 4" />}
       <SvgText {...TAG_FONT} x={plot.left + 2} y={PLOT_TOP - 10} fill={colors.good}>
@@ -89,20 +95,22 @@ function PickedTime({ plot, current: { x, point } }: DrawingProps) {
 
 function Flags({ trend, plot }: DrawingProps) {
   const { colors } = useTheme();
-  return placeFlags(plot, (point) => flagText(trend, point)).map(({ point, text, left, top, width }, index) => (
-    <Fragment key={index}>
-      <Rect x={left} y={top} width={width} height={FLAG_HEIGHT} rx={4} fill={colors.card} />
-      <SvgText
-        {...TAG_FONT}
-        x={left + width / 2}
-        y={top + 12.5}
-        textAnchor="middle"
-        fill={colors[STATUS_TINTS[point.severity]]}
-      >
-        {text}
-      </SvgText>
-    </Fragment>
-  ));
+  return placeFlags(plot, (point) => flagText(trend, point)).map(
+    ({ point, text, left, top, width, overLine }, index) => (
+      <Fragment key={index}>
+        {overLine && <Rect x={left} y={top} width={width} height={FLAG_HEIGHT} rx={8} fill={colors.card} />}
+        <SvgText
+          {...TAG_FONT}
+          x={left + width / 2}
+          y={top + 12.5}
+          textAnchor="middle"
+          fill={colors[STATUS_TINTS[point.severity]]}
+        >
+          {text}
+        </SvgText>
+      </Fragment>
+    ),
+  );
 }
 
 const RADII = { small: 3.5, usual: 5.5, large: 6.5 };

@@ -9,6 +9,8 @@ export interface Flag {
   left: number;
   top: number;
   width: number;
+  /** It had no clear place, so it needs a ground of its own. */
+  overLine?: boolean;
 }
 
 export const FLAG_HEIGHT = 16;
@@ -34,7 +36,7 @@ function placesAround({ point, x, y }: Dot, text: string, plot: Plot): Flag[] {
 const overlap = (a: Flag, b: Flag) =>
   a.left < b.left + b.width + GAP && b.left < a.left + a.width + GAP && Math.abs(a.top - b.top) < FLAG_HEIGHT;
 
-/** A word for each point out of range that has room for one, the furthest out first. The furthest always gets its word. */
+/** A word for each point out of range that has room for one. The lowest and the highest always get theirs. */
 export function placeFlags(plot: Plot, textOf: (point: TrendPoint) => string): Flag[] {
   const { dots } = plot;
   const lineAt = scaleLinear(
@@ -57,8 +59,9 @@ export function placeFlags(plot: Plot, textOf: (point: TrendPoint) => string): F
       (place) => !flags.some((flag) => overlap(flag, place)),
     );
     const isFurthest = flags.every(({ point }) => point.level !== dot.point.level);
-    const place = places.find((candidate) => !hidesLine(candidate)) ?? (isFurthest ? places[0] : undefined);
-    if (place) flags.push(place);
+    const clear = places.find((place) => !hidesLine(place));
+    if (clear) flags.push(clear);
+    else if (isFurthest && places[0]) flags.push({ ...places[0], overLine: true });
   }
   return flags;
 }

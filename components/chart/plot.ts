@@ -29,6 +29,8 @@ export interface Plot {
   right: number;
   dots: Dot[];
   ticks: { text: string; y: number }[];
+  /** The box around the whole band. */
+  bandBox: { x: number; y: number; width: number; height: number };
   paths: { band: string; target: string; line: string };
 }
 
@@ -39,12 +41,18 @@ export function axisDates({ from, to }: Trend, now: number): string[] {
   return [start, (start + end) / 2, end].map((at) => (isSameDay(at, now) ? "Today" : format(at, pattern)));
 }
 
+/** Every point and band, with room for a word beyond a point that is out of range. */
+function levelsSpanned(reading: ReadingKey, points: TrendPoint[]): number[] {
+  const levels = points.flatMap(({ value, range }) => [value, range.min, range.max]);
+  const [lowest, highest] = [FROM_ZERO.includes(reading) ? 0 : Math.min(...levels), Math.max(...levels)];
+  const room = (highest - lowest) / 8;
+  return [Math.max(0, lowest - room), points.some(({ level }) => level === "high") ? highest + room : highest];
+}
+
 /** Where everything in a trend is drawn. */
 export function plotTrend({ reading, units, from, to, points }: Trend, width: number): Plot {
   const shown = (value: number) => (reading === "tempC" && units === "us" ? toFahrenheit(value) : value);
-  const levels = points.flatMap((point) => [point.value, point.range.min, point.range.max]).map(shown);
-  const lowest = FROM_ZERO.includes(reading) ? 0 : Math.min(...levels);
-  const levelScale = scaleLinear([lowest, Math.max(...levels)], [PLOT_BOTTOM, PLOT_TOP]).nice();
+  const levelScale = scaleLinear(levelsSpanned(reading, points).map(shown), [PLOT_BOTTOM, PLOT_TOP]).nice();
   const yOf = (value: number) => levelScale(shown(value));
 
   const newestRange = points.slice(-1).map(({ range }) => range);
@@ -75,7 +83,9 @@ export function plotTrend({ reading, units, from, to, points }: Trend, width: nu
     target: line<Band>(across, ({ target }) => yOf(target)).curve(curveStepAfter)(bands) ?? "",
     line: line<Dot>(across, ({ y }) => y)(dots) ?? "",
   };
-  return { left, right: width, dots, ticks, paths };
+  const top = yOf(Math.max(...bands.map(({ max }) => max)));
+  const bandBox = { x: left, y: top, width: width - left, height: yOf(Math.min(...bands.map(({ min }) => min))) - top };
+  return { left, right: width, dots, ticks, bandBox, paths };
 }
 
 /** The dot that a tap meant. A miss above or below counts for less than a miss to the side. */

@@ -1,6 +1,6 @@
 import { Row, RowGroup, type IconName } from "@/components/kit";
 import { useCurrentPool } from "@/contexts/PoolsContext";
-import { useToggleTask } from "@/hooks/useChecklist";
+import { useSaveTick } from "@/hooks/useChecklist";
 import type { Checklist } from "@/services/checklist";
 import type { ChecklistTask } from "@/services/checklistTasks";
 
@@ -18,7 +18,7 @@ const ICONS: Record<ChecklistTask["id"], IconName> = {
 
 export function ChecklistTasks({ tasks }: Pick<Checklist, "tasks">) {
   const { pool, editable } = useCurrentPool();
-  const toggle = useToggleTask(pool);
+  const tick = useSaveTick(pool);
   return (
     <RowGroup>
       {tasks.map(({ id, title, detail, ticked }) => (
@@ -30,7 +30,7 @@ export function ChecklistTasks({ tasks }: Pick<Checklist, "tasks">) {
           detail={detail}
           checked={ticked}
           disabled={!editable}
-          onPress={() => toggle.mutate(id)}
+          onPress={() => tick.mutate({ id, ticked: !ticked })}
         />
       ))}
     </RowGroup>

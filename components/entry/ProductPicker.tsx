@@ -21,7 +21,7 @@ export function ProductPicker({ shelf, types = PRODUCT_TYPES, onChoose }: Produc
   const [type, productId] = useWatch({ control, name: ["type", "productId"] });
   const [open, setOpen] = useState(false);
   const owned = ownedProduct(shelf, { productId });
-  const onShelf = shelf.products.filter((product) => types.includes(product.type));
+  const onShelf = types.flatMap((offered) => shelf.products.filter((product) => product.type === offered));
 
   const option = (choice: ProductChoice, detail: string) => (
     <Row

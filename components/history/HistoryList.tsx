@@ -54,7 +54,7 @@ export function HistoryList({ products }: { products: Product[] }) {
   return (
     <QueryView query={history}>
       {(lines) => (
-        <View style={styles.edgeToEdge}>
+        <View role="region" aria-label="History" style={styles.edgeToEdge}>
           <FlashList
             data={lines}
             keyExtractor={({ record }) => record.id}

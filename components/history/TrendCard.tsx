@@ -38,6 +38,7 @@ export function TrendCard({ pool, newest }: Pick<HistorySetting, "pool" | "newes
       <Sheet visible={choosing} title="Chart a reading" onClose={() => setChoosing(false)}>
         <ChoiceGroup
           label="Reading"
+          layout="wrap"
           hideLabel
           options={readings.map((value) => ({ value, label: readingLabel(value) }))}
           value={reading}

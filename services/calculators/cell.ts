@@ -1,5 +1,5 @@
 import { object, type InferType } from "yup";
-import { TYPICAL_DAILY_LOSS, cellSetting, type Situation } from "@/engine";
+import { TYPICAL_DAILY_LOSS, USUAL_PUMP_HOURS, cellSetting, type Situation } from "@/engine";
 import { poolSchema } from "@/records/schemas";
 import { typedNumber } from "@/records/typedNumber";
 import { CELL_PRESETS, CELL_UNITS } from "../pools/presets";
@@ -15,10 +15,10 @@ export const cellForm = object({
 type CellValues = InferType<typeof cellForm>;
 
 export function cellStart({ pool, units }: Situation): CellValues {
-  const { cellGramsPerHour, pumpHours = null } = pool.equipment ?? {};
+  const { cellGramsPerHour, pumpHours } = pool.equipment ?? {};
   const unit = CELL_UNITS[units];
   const cell = cellGramsPerHour ? quantityOf(cellGramsPerHour, unit, CELL_PRESETS) : { amount: null, unit };
-  return { cell, pumpHours, needPerDay: TYPICAL_DAILY_LOSS };
+  return { cell, pumpHours: pumpHours ?? USUAL_PUMP_HOURS, needPerDay: TYPICAL_DAILY_LOSS };
 }
 
 export function cellOutcome(situation: Situation, { cell, pumpHours, needPerDay }: CellValues): Outcome | null {

@@ -19,16 +19,20 @@ import {
 import { typedNumber } from "@/records/typedNumber";
 import { choiceOf, ownedProduct, productChoiceForm } from "../entries/portionForm";
 import { productOf, usualEntry } from "../pools/productForm";
-import { rulesFor } from "../pools/quantity";
 import { knownWater, levelField, type Outcome } from "./levels";
 
 export const dosableReadings = (pool: PoolProfile) =>
   readingsFor(pool).filter((reading): reading is DosableReading => reading in RAISED_BY);
 
+const phTarget = typedNumber({
+  ...SWIMMABLE_PH,
+  rangeMessage: `A pH target must be ${formatReading("ph", SWIMMABLE_PH.min)}–${formatReading("ph", SWIMMABLE_PH.max)}`,
+});
+
 export const doseForm = (reading: DosableReading) =>
   productChoiceForm.shape({
     from: levelField(reading),
-    to: reading === "ph" ? typedNumber(rulesFor("A pH target", SWIMMABLE_PH, "")) : levelField(reading),
+    to: reading === "ph" ? phTarget : levelField(reading),
     /** Alkalinity decides how much it takes to move pH. */
     ta: levelField("ta"),
   });

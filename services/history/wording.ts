@@ -36,6 +36,7 @@ export interface RecordWords {
 }
 
 const VERDICTS: Record<Severity, string> = { act_now: "act now", attention: "needs attention", good: "good" };
+const LISTED_ORDER = [...new Set(["fc", "br", "ph", "ta", "cya", "ch", ...READING_KEYS] as const)];
 const EXCERPT_LENGTH = 70;
 
 const joined = (...parts: (string | null | false)[]) => parts.filter(Boolean).join(" · ");
@@ -55,7 +56,7 @@ export function additionInWords(portion: Portion, products: ShelfProduct[], unit
 }
 
 function describeTest(test: HistoryTest, { pool, units, newest }: HistorySetting): RecordWords {
-  const readings = READING_KEYS.flatMap((reading) => {
+  const readings = LISTED_ORDER.flatMap((reading) => {
     const value = test[reading];
     if (value === null) return [];
     const words =
