@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, type QueryKey } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
 import { useAccount } from "@/contexts/AccountContext";
 import { logbookQuery } from "@/contexts/logbookQueries";
 import type { ReadingKey } from "@/engine";
@@ -21,7 +22,7 @@ const selectLines = ({ pages }: { pages: HistoryPage[] }) => linesByDay(pages);
 
 export function useHistory(pool: Pool, filter: HistoryFilter) {
   const { logbook, user } = useAccount();
-  return useInfiniteQuery({
+  const history = useInfiniteQuery({
     ...logbookQuery(user.id, ["history", pool.id, filter]),
     initialPageParam: null as HistoryPage["next"],
     queryFn: ({ pageParam }) => loadHistoryPage(logbook, pool.id, filter, pageParam),
@@ -30,6 +31,17 @@ export function useHistory(pool: Pool, filter: HistoryFilter) {
     placeholderData: keepFor(pool),
     enabled: useIsFocused(),
   });
+  const { data, isError, isFetching, isPlaceholderData, hasNextPage, refetch, fetchNextPage } = history;
+
+  // The wish is kept until it is met, since a sync can cancel the read of a page.
+  const [endReachedAt, setEndReachedAt] = useState<string>();
+  const lastId = data?.at(-1)?.record.id;
+  const isPageDue = endReachedAt === lastId && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (isPageDue) void fetchNextPage();
+  }, [isPageDue, lastId, fetchNextPage]);
+
+  return { data, isError, isPlaceholderData, refetch, loadOlder: () => setEndReachedAt(lastId) };
 }
 
 export interface TrendView {

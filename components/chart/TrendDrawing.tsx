@@ -1,4 +1,4 @@
-import { Fragment, useId } from "react";
+import { Fragment, memo, useId } from "react";
 import Svg, { Circle, ClipPath, Defs, G, Line, Path, Rect, Text as SvgText } from "react-native-svg";
 import { STATUS_TINTS } from "@/constants/colors";
 import { TYPE } from "@/constants/typography";
@@ -25,7 +25,7 @@ const DATES_BASELINE = CHART_HEIGHT - 3;
 /** With more dots than this, those in range would only blot out the line. */
 const MOST_DOTS = 32;
 
-export function TrendDrawing(props: DrawingProps) {
+export const TrendDrawing = memo(function TrendDrawing(props: DrawingProps) {
   const { trend, plot, current, picked } = props;
   const { colors } = useTheme();
   const rounded = useId();
@@ -67,7 +67,7 @@ export function TrendDrawing(props: DrawingProps) {
       <Marker dot={current} size="large" />
     </Svg>
   );
-}
+});
 
 function Dates({ trend, plot: { left, right } }: DrawingProps) {
   const dates = axisDates(trend, useToday());

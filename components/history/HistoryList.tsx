@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button, ChoiceGroup, ErrorState, Loading, QueryView, Stack, useBottomClearance } from "@/components/kit";
+import { ChoiceGroup, ErrorState, Loading, QueryView, Stack, useBottomClearance } from "@/components/kit";
 import { SPACE } from "@/constants/layout";
 import { useAccount } from "@/contexts/AccountContext";
 import { useCurrentPool } from "@/contexts/PoolsContext";
@@ -36,7 +36,6 @@ export function HistoryList({ products }: { products: Product[] }) {
     () => ({ pool, products, units, newest: newestChlorine(assessment) }),
     [pool, products, units, assessment],
   );
-  const loadOlder = () => history.fetchNextPage({ cancelRefetch: false });
   const isNewPool = filter === "all" && history.data?.length === 0 && !history.isPlaceholderData;
 
   const header = (
@@ -50,7 +49,6 @@ export function HistoryList({ products }: { products: Product[] }) {
       )}
     </Stack>
   );
-  const older = history.hasNextPage ? <Button variant="link" label="Show older" onPress={loadOlder} /> : null;
   return (
     <QueryView query={history}>
       {(lines) => (
@@ -62,8 +60,8 @@ export function HistoryList({ products }: { products: Product[] }) {
             renderItem={({ item }) => <HistoryRow {...item} setting={setting} today={today} />}
             ListHeaderComponent={header}
             ListEmptyComponent={history.isPlaceholderData ? <Loading /> : <NoHistory filter={filter} />}
-            ListFooterComponent={history.isError ? <ErrorState onRetry={history.refetch} /> : older}
-            onEndReached={loadOlder}
+            ListFooterComponent={history.isError ? <ErrorState onRetry={history.refetch} /> : null}
+            onEndReached={history.loadOlder}
             onEndReachedThreshold={1}
             // Else a new entry would be put in above the view, where nobody sees it arrive.
             maintainVisibleContentPosition={{ disabled: true }}

@@ -58,6 +58,9 @@ export const HistoryRow = memo(function HistoryRow({ record, opensDay, closesDay
 const useStyles = themedStyles((colors) => ({
   day: { paddingTop: SPACE.sm, paddingBottom: SPACE.md },
   slice: {
+    // Slices overlap a little, since the list may place them a fraction of a point apart.
+    paddingBottom: 1,
+    marginBottom: -1,
     paddingHorizontal: SPACE.lg,
     borderLeftWidth: 1,
     borderRightWidth: 1,

@@ -38,7 +38,7 @@ export function TrendCard({ pool, newest }: Pick<HistorySetting, "pool" | "newes
       <Sheet visible={choosing} title="Chart a reading" onClose={() => setChoosing(false)}>
         <ChoiceGroup
           label="Reading"
-          layout="wrap"
+          columns={2}
           hideLabel
           options={readings.map((value) => ({ value, label: readingLabel(value) }))}
           value={reading}
