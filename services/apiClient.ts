@@ -3,6 +3,9 @@ import type { ErrorCode, ErrorReply } from "@/records/api";
 
 const TIMEOUT_MS = 30_000;
 
+/** By default axios passes off a reply that is not JSON, such as a hotel's Wi-Fi page, as a success. */
+const STRICT_JSON = { responseType: "json", transitional: { silentJSONParsing: false } } as const;
+
 /** `offline` means that no reply came. */
 export type ApiErrorCode = ErrorCode | "offline";
 
@@ -55,7 +58,7 @@ interface ApiOptions extends Pick<CreateAxiosDefaults, "signal"> {
 
 export function createApiClient(baseURL: string, { sessionToken, signal, onUnauthorized }: ApiOptions = {}): ApiClient {
   const headers = sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {};
-  const client = create({ baseURL, headers, signal, timeout: TIMEOUT_MS });
+  const client = create({ baseURL, headers, signal, timeout: TIMEOUT_MS, ...STRICT_JSON });
   client.interceptors.response.use(undefined, (cause: unknown) => {
     const error = toApiError(cause);
     if (isApiError(error) && error.status === 401) onUnauthorized?.();

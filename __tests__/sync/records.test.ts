@@ -88,6 +88,15 @@ test("a refused record blocks no other, stays on the phone, and is reported unti
   assert.deepEqual([phone.session.sync.status.get().refusals, await phone.unsent()], [[], 0]);
 });
 
+test("a web page that answers in the server's place fails the sync and changes nothing", async (t) => {
+  const [owner, phone] = await phonesOfOneOwner(t, server, {});
+  phone.link.carry = () => new Response("<h1>Accept the Wi-Fi terms</h1>");
+  await assert.rejects(phone.sync(), { isTemporary: true });
+  await addPool(phone.logbook);
+  await assert.rejects(phone.sync(), { isTemporary: true });
+  assert.deepEqual([phone.session.user.get().id, await phone.unsent()], [owner.user.id, 2]);
+});
+
 test("a long backlog goes out in pages within the limits, and a lost reply resends only its page", async (t) => {
   const [owner, phone] = await phonesOfOneOwner(t, server, {});
   const count = MAX_PUSH_RECORDS + 100;
