@@ -7,7 +7,7 @@ import {
   type UseQueryOptions,
 } from "@tanstack/react-query";
 import { useAccount } from "@/contexts/AccountContext";
-import { LOGBOOK_KEY, logbookQuery } from "@/contexts/logbookQueries";
+import { logbookQueriesSettled, logbookQuery } from "@/contexts/logbookQueries";
 import type { Logbook } from "@/services/logbook";
 
 export const useLogbook = () => useAccount().logbook;
@@ -33,7 +33,7 @@ export function useLogbookMutation<Result, Input = void>(
     networkMode: "always",
     async mutationFn(input: Input) {
       const result = await run(logbook, input);
-      await queryClient.refetchQueries({ queryKey: LOGBOOK_KEY, fetchStatus: "fetching" }, { cancelRefetch: false });
+      await logbookQueriesSettled(queryClient);
       return result;
     },
     ...options,
