@@ -2,6 +2,8 @@ import { keepPreviousData, useMutation } from "@tanstack/react-query";
 import { useEffect, useSyncExternalStore } from "react";
 import { useAccount } from "@/contexts/AccountContext";
 import { useToast } from "@/contexts/FeedbackContext";
+import { findVersion } from "@/database/records";
+import type { Refusal } from "@/services/sync/push";
 import { unsentChanges } from "@/services/sync/unsent";
 import { useLogbookQuery } from "./useLogbook";
 import { useOnline } from "./useOnline";
@@ -20,6 +22,9 @@ export function useSync() {
 }
 
 export type SyncState = ReturnType<typeof useSync>;
+
+export const useRefusedRecord = ({ kind, id }: Refusal) =>
+  useLogbookQuery(["version", kind, id], ({ db }) => findVersion(db, kind, id)).data;
 
 /** Tells the owner once of each record that the server refuses. Settings goes on listing it. */
 export function useRefusalToasts() {

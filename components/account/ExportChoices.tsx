@@ -2,8 +2,8 @@ import { Notice, Row, RowGroup } from "@/components/kit";
 import { useExport } from "@/hooks/useAccountActions";
 
 const CHOICES = [
-  { format: "csv", icon: "grid-outline", title: "Export CSV", detail: "Opens in a spreadsheet" },
-  { format: "json", icon: "code-slash-outline", title: "Export JSON", detail: "Every detail, for other programs" },
+  { format: "csv", icon: "grid-outline", title: "Share CSV", detail: "Opens in a spreadsheet" },
+  { format: "json", icon: "code-slash-outline", title: "Share JSON", detail: "Every detail, for other programs" },
 ] as const;
 
 export function ExportChoices() {

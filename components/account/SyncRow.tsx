@@ -3,7 +3,8 @@ import { Button, Notice, Row, RowGroup, Sheet } from "@/components/kit";
 import { MINUTE_MS, formatAge } from "@/engine";
 import { useNow } from "@/hooks/useNow";
 import { useSync, type SyncState } from "@/hooks/useSync";
-import { describeSync, recordName, unsentInWords } from "./syncWording";
+import { RefusedRow } from "./RefusedRow";
+import { describeSync, unsentInWords } from "./syncWording";
 
 const LISTED_REFUSALS = 20;
 
@@ -27,8 +28,8 @@ function SyncFacts({ syncedAt, unsent, refusals }: SyncState) {
   const now = useNow(MINUTE_MS);
   return (
     <RowGroup>
-      {refusals.slice(0, LISTED_REFUSALS).map(({ id, kind, reason }) => (
-        <Row key={id} compact title={recordName(kind)} detail={reason} />
+      {refusals.slice(0, LISTED_REFUSALS).map((refusal) => (
+        <RefusedRow key={refusal.id} refusal={refusal} now={now} />
       ))}
       <Row compact title="Waiting to send" value={unsentInWords(unsent)} />
       <Row compact title="Last synced" value={syncedAt ? formatAge(now.getTime() - Date.parse(syncedAt)) : "Never"} />

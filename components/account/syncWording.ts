@@ -1,19 +1,5 @@
 import { formatNumber, plural } from "@/engine";
 import type { SyncState } from "@/hooks/useSync";
-import type { PushedKind } from "@/records/kinds";
-
-const RECORD_NAMES: Record<PushedKind, string> = {
-  pools: "A pool",
-  products: "A product",
-  tests: "A test",
-  photoChecks: "A photo",
-  plans: "A plan",
-  planSteps: "A plan step",
-  logEntries: "A history entry",
-  reminders: "A reminder",
-};
-
-export const recordName = (kind: string) => RECORD_NAMES[kind as PushedKind];
 
 const PROBLEMS = {
   offline: { summary: "Offline", detail: "Saved on this phone. Will sync when online." },

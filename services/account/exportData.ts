@@ -1,22 +1,21 @@
-import { liveRecords } from "@/database/records";
+import { livePools, liveRecords } from "@/database/records";
 import { exportFile, type ExportFormat, type ExportSource } from "@/records/export";
-import type { RecordKind, RecordOfKind } from "@/records/kinds";
 import type { User } from "@/records/tiers";
 import type { Logbook } from "../logbook";
 import type { SharedFile } from "../ports";
-
-type Times = Partial<Record<"takenAt" | "at" | "createdAt" | "dueAt" | "forAt", string | null>>;
-
-const timeOf = (record: RecordOfKind[RecordKind] & Times) =>
-  record.takenAt ?? record.at ?? record.createdAt ?? record.dueAt ?? record.forAt ?? record.updatedAt;
+import { timeOf } from "../recordTime";
 
 /** Everything on this phone, unsent records included, each kind oldest first. */
 export const exportData = (logbook: Logbook, user: User, format: ExportFormat): Promise<SharedFile> =>
   // In a transaction, so that a pull cannot change the records halfway through.
   logbook.write(async ({ db, now }) => {
+    // A deleted pool's coach messages and warnings linger until the server hears of it.
+    const poolIds = new Set((await livePools(db)).map(({ id }) => id));
     // The share sheet takes the file whole, so each kind is a single page.
     const page: ExportSource["page"] = async (kind, afterId) =>
-      afterId ? [] : (await liveRecords(db, kind)).sort((a, b) => (timeOf(a) < timeOf(b) ? -1 : 1));
+      (afterId ? [] : await liveRecords(db, kind))
+        .filter((record) => !("poolId" in record) || poolIds.has(record.poolId))
+        .sort((a, b) => (timeOf(a) < timeOf(b) ? -1 : 1));
 
     const { name, mimeType, chunks } = exportFile(format, { user, exportedAt: now(), page });
     let text = "";

@@ -9,7 +9,7 @@ import type { ApiClient } from "../apiClient";
 const PAGE_RECORDS = MAX_PUSH_RECORDS / 2;
 const PAGE_CHARACTERS = MAX_PUSH_BYTES / 20;
 
-export type Refusal = PushReply["rejected"][number];
+export type Refusal = PushReply["rejected"][number] & { kind: PushedKind };
 
 type Page = Map<PushedKind, SyncFields[]>;
 type Bookmarks = Partial<Record<PushedKind, string>>;
@@ -41,7 +41,8 @@ export async function pushRecords({ db, transaction }: Database, api: ApiClient)
     const page = await transaction(() => readPage(db, bookmarks));
     if (page.size === 0) return refusals;
 
-    const { rejected } = (await api.post<PushReply>("/sync/push", { records: Object.fromEntries(page) })).data;
+    const request = { records: Object.fromEntries(page) };
+    const { rejected } = (await api.post<{ rejected: Refusal[] }>("/sync/push", request)).data;
     refusals.push(...rejected);
     await transaction(async () => {
       for (const [kind, records] of page) {
