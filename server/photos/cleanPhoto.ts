@@ -16,7 +16,9 @@ const refuse = (message: string) => () => {
 /** An upload as an upright JPEG of a modest size, without its location or any other metadata. */
 export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
   const photo = sharp(upload, { autoOrient: true, limitInputPixels: false });
-  const { width, height, isProgressive } = await photo.metadata().catch(refuse("That file is not a JPEG, PNG or WebP photo."));
+  const { width, height, isProgressive } = await photo
+    .metadata()
+    .catch(refuse("That file is not a JPEG, PNG or WebP photo."));
   const megapixels = MAX_MEGAPIXELS[isProgressive ? "progressive" : "sequential"];
   if (width * height > megapixels * 1e6) {
     throw new ApiError("too_large", `A photo of this kind can have at most ${megapixels} megapixels.`);
