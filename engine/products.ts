@@ -101,7 +101,16 @@ export const LASTING_SOURCES = {
   ],
   ch: ["calcium_chloride", "cal_hypo"],
   cya: ["cya", "trichlor_tab", "dichlor"],
-  salt: ["salt", "liquid_chlorine", "muriatic_acid", "calcium_chloride", "cal_hypo", "trichlor_tab", "dichlor"],
+  salt: [
+    "salt",
+    "liquid_chlorine",
+    "muriatic_acid",
+    "calcium_chloride",
+    "cal_hypo",
+    "trichlor_tab",
+    "dichlor",
+    "bromine_tab",
+  ],
   borate: ["borax"],
 } satisfies Partial<Record<ReadingKey, ProductType[]>>;
 

@@ -17,7 +17,7 @@ import {
 const chlorineStep = (readings, details) => stepFor(makePlan(situation(readings, details)), "liquid_chlorine");
 
 test("FC 1 at CYA 40 takes half a jug, and Why? shows the owner's numbers", () => {
-  const plan = makePlan(situation({ fc: 1, cya: 40 }, { pool: { volumeL: 15_000 * LITRES_PER.gal } }));
+  const plan = makePlan(situation({ fc: 1, cya: 40 }, { pool: { volumeL: Math.round(15_000 * LITRES_PER.gal) } }));
   const [step] = plan.steps;
   assert.deepEqual(outline(plan), ["liquid_chlorine"]);
   assert.deepEqual([step.amountText, step.dose.exactText, step.change.to], ["½ jug", "2.04 L · 69 fl oz", 4.6]);

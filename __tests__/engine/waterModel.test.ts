@@ -27,8 +27,8 @@ test("once used up, liquid chlorine leaves pH where it was, and tablets and dich
   assertNear(shiftFrom("dichlor", 56), -0.2, 0.02);
 });
 
-test("the products loaded from far back are all those that move TA, calcium, stabilizer or borate for good", () => {
-  for (const reading of ["ta", "ch", "cya", "borate"]) {
+test("the products loaded from far back are all those that move a slow reading for good", () => {
+  for (const reading of Object.keys(LASTING_SOURCES)) {
     const moves = (type) =>
       Math.abs(riseFrom({ type, strengthPct: PRODUCTS[type].typicalPct, amount: 1 }, reading, 1e6)) > 1e-3;
     assert.deepEqual([...LASTING_SOURCES[reading]].sort(), PRODUCT_TYPES.filter(moves).sort());

@@ -1,6 +1,7 @@
 import { mostDrainedAtOnce } from "../planner/drains";
 import type { Draining } from "../reasons";
 import type { Setting } from "../situation";
+import { LITRES_PER } from "../units";
 import { formatNumber, formatReadingWithUnit, formatVolume, readingInWords } from "./numbers";
 import { lines, type StepWords } from "./stepWords";
 
@@ -9,6 +10,8 @@ export function drainInWords(drain: Draining, { pool, units }: Setting): StepWor
   const level = (value: number) => formatReadingWithUnit(reading, value);
   const after = (rounds: number) => tapWater + (from - tapWater) * (1 - share) ** rounds;
   const percent = (part: number) => `${formatNumber(part * 100)}%`;
+  const unitSize = units === "us" ? LITRES_PER.gal : 1;
+  const roundLitres = Number(((pool.volumeL * share) / unitSize).toPrecision(2)) * unitSize;
   const isTub = pool.kind === "hottub";
   const staging = `This pool can lose ${percent(mostDrainedAtOnce(pool))} at a time at most, so it takes ${round.of} rounds of ${percent(share)}.`;
   const notes = {
@@ -23,10 +26,7 @@ export function drainInWords(drain: Draining, { pool, units }: Setting): StepWor
     change: { reading, from: after(round.number - 1), to: after(round.number) },
     howTo: [
       ...lines("pump", isTub ? "Switch the power off at the breaker." : "Turn off the pump and heater."),
-      ...lines(
-        "pour",
-        `Drain about ${formatVolume(Number((pool.volumeL * share).toPrecision(3)), units)}, then refill at once.`,
-      ),
+      ...lines("pour", `Drain about ${formatVolume(roundLitres, units)}, then refill at once.`),
       ...lines("time", "Run the pump for 2 hours to mix it."),
     ],
     safety: isTub

@@ -13,10 +13,10 @@ const isFine = (reading: ReadingKey) => reading === "fc" || reading === "br";
 const ppm = (reading: ReadingKey, value: number) =>
   `${isFine(reading) ? formatNumber(value, 3, 1) : formatNumber(value, 1)} ppm`;
 
-/** Litres converted from whole gallons are shown to four digits, since the rest would be false precision. */
+/** Litres converted from round gallons are shown to four digits, since the rest would be false precision. */
 export function volumeFigure({ pool: { volumeL }, units }: Setting): Figure {
-  const gallons = volumeL / LITRES_PER.gal;
-  const shown = Math.abs(gallons - Math.round(gallons)) < 1e-6 ? Number(volumeL.toPrecision(4)) : volumeL;
+  const roundGallons = Math.round(volumeL / LITRES_PER.gal / 50) * 50;
+  const shown = Math.abs(roundGallons * LITRES_PER.gal - volumeL) <= 0.5 ? Number(volumeL.toPrecision(4)) : volumeL;
   return {
     value: `${formatNumber(shown)} L`,
     label: units === "us" ? `your ${formatVolume(volumeL, units)}` : "your water",
