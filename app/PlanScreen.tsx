@@ -6,6 +6,7 @@ import { BobHero } from "@/components/plan/BobHero";
 import { OpenSteps } from "@/components/plan/OpenSteps";
 import { SettledSteps } from "@/components/plan/SettledSteps";
 import { useCurrentPool } from "@/contexts/PoolsContext";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { useWater } from "@/hooks/useWater";
 import { formatWhen, outcomeOf, progressOf } from "@/services/plan/wording";
 import type { Water } from "@/services/water";
@@ -17,11 +18,13 @@ const TOO_OLD = "Your readings are over a day old, which is too old to dose from
 export function PlanScreen({ navigation }: ScreenProps<"Plan">) {
   const { pool, editable } = useCurrentPool();
   const water = useWater(pool);
+  const cramped = useIsCramped();
   // While a rescue runs, it is the plan.
   if (water.data?.rescue) return <RescueScreen />;
 
   const plan = water.data?.plan;
-  const subtitle = plan ? `${pool.name} · tested ${formatWhen(plan.test.takenAt, plan.situation.now)}` : pool.name;
+  const tested = plan && !cramped && formatWhen(plan.test.takenAt, plan.situation.now);
+  const subtitle = tested ? `${pool.name} · tested ${tested}` : pool.name;
   const progress = plan && plan.steps.length > 0 && <Badge plain label={progressOf(plan)} />;
   const needsTest = editable && (plan === null || plan?.expired);
   return (

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-const ROOMY_WIDTH = 360;
+const ROOMY_WIDTH = 370;
 
 /** True on a small phone or with large text, where things that sit side by side must stack or shrink. */
 export function useIsCramped(): boolean {

@@ -18,7 +18,8 @@ export function TodayScreen() {
   const query = useWater(pool);
   const kicker = `${pool.name} · ${formatVolume(pool.volumeL, units)}`;
   return (
-    <Screen header={<Heading kicker={kicker} title="How’s the water?" action={<PoolSwitcher />} />}>
+    <Screen>
+      <Heading kicker={kicker} title="How’s the water?" action={<PoolSwitcher />} />
       <QueryView query={query}>
         {(water) => (
           <>

@@ -1,8 +1,12 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { useForm } from "react-hook-form";
-import { Button, FormChoice, FormField, Sheet } from "@/components/kit";
-import type { Situation, Step } from "@/engine";
-import { amountFormFor } from "@/services/plan/amountForm";
+import { FormProvider, useForm } from "react-hook-form";
+import { object } from "yup";
+import { AmountFields } from "@/components/entry/AmountFields";
+import { Button, FormField, Sheet } from "@/components/kit";
+import { amountUnits, type Dose, type Situation, type Step } from "@/engine";
+import { typedNumber } from "@/records/typedNumber";
+import { amountForm, amountOf, typedAmountOf, type TypedAmount } from "@/services/entries/amountForm";
+import { rulesFor } from "@/services/pools/quantity";
 
 interface AmountSheetProps {
   step: Step;
@@ -13,43 +17,57 @@ interface AmountSheetProps {
   onAmount: (amount: number) => void;
 }
 
-/** Asks what really went in, or out. */
-export function AmountSheet({ step, situation, visible, onClose, onAmount }: AmountSheetProps) {
-  const { schema, units, usualSize } = amountFormFor(step, situation);
-  const { control, handleSubmit } = useForm({
-    resolver: yupResolver(schema),
-    defaultValues: { count: null, size: usualSize },
-  });
-  const submit = handleSubmit(({ count, size }) => {
+/** Asks what really went in, or how much water was really replaced. */
+export function AmountSheet({ step: { dose, drainShare }, situation, visible, onClose, onAmount }: AmountSheetProps) {
+  function log(amount: number) {
     onClose();
-    onAmount((count ?? 0) * size);
-  });
+    onAmount(amount);
+  }
 
   return (
     <Sheet
       visible={visible}
       onClose={onClose}
-      title={step.dose ? "How much went in?" : "How much did you replace?"}
-      lead={`The plan says ${step.amountText.replace("All", "all")}. The steps that are left will allow for the difference.`}
+      title={dose ? "How much went in?" : "How much came out?"}
+      lead="This marks the step done. The rest of the plan will allow for the difference."
     >
-      <FormField
-        control={control}
-        name="count"
-        label="Amount"
-        keypad="decimal"
-        unit={step.dose ? undefined : "% of the water"}
-        autoFocus
-      />
-      {units.length > 1 && (
-        <FormChoice
-          control={control}
-          name="size"
-          label="Unit"
-          hideLabel
-          options={units.map(({ label, size }) => ({ label, value: size }))}
-        />
-      )}
-      <Button label="Log this amount" icon="checkmark" variant="ink" onPress={() => submit()} />
+      {dose && <DoseForm dose={dose} situation={situation} onAmount={log} />}
+      {drainShare !== null && <ShareForm planned={drainShare} onAmount={log} />}
     </Sheet>
+  );
+}
+
+const LOG_BUTTON = { label: "Log this amount", icon: "checkmark", variant: "ink" } as const;
+
+function DoseForm({ dose, situation, onAmount }: { dose: Dose } & Pick<AmountSheetProps, "situation" | "onAmount">) {
+  const { pool, products, units } = situation;
+  const owned = products.find(({ id }) => id === dose.productId);
+  const offered = amountUnits(dose.product, units, owned);
+  const form = useForm<TypedAmount>({
+    resolver: yupResolver(amountForm(offered, pool.volumeL)),
+    defaultValues: typedAmountOf(dose.amount, offered),
+  });
+  return (
+    <FormProvider {...form}>
+      <AmountFields offered={offered} />
+      <Button {...LOG_BUTTON} onPress={form.handleSubmit((typed) => onAmount(amountOf(typed, offered)))} />
+    </FormProvider>
+  );
+}
+
+const shareResolver = yupResolver(
+  object({ percent: typedNumber(rulesFor("The share", { min: 1, max: 100 }, "%")).required("Enter the share") }),
+);
+
+function ShareForm({ planned, onAmount }: { planned: number } & Pick<AmountSheetProps, "onAmount">) {
+  const { control, handleSubmit } = useForm({
+    resolver: shareResolver,
+    defaultValues: { percent: Math.round(planned * 100) },
+  });
+  return (
+    <>
+      <FormField control={control} name="percent" label="Water replaced" unit="%" keypad="decimal" selectTextOnFocus />
+      <Button {...LOG_BUTTON} onPress={handleSubmit(({ percent }) => onAmount(percent / 100))} />
+    </>
   );
 }

@@ -6,7 +6,7 @@ import { themedStyles } from "@/hooks/themedStyles";
 import { useIsCramped } from "@/hooks/useIsCramped";
 
 /** The most characters of an amount that fit at full size. */
-const FITS = { besideJug: 5, cramped: 7, roomy: 9 };
+const FITS = { besideJug: 5, cramped: 6, roomy: 8 };
 
 interface DoseHeroProps {
   step: Step;

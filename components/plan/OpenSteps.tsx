@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useCurrentPool } from "@/contexts/PoolsContext";
 import { formatClock } from "@/services/dates";
 import { numberOf, type PlanView } from "@/services/plan/view";
-import { callToAction } from "@/services/plan/wording";
+import { asRescueStep, callToAction } from "@/services/plan/wording";
 import { StepActions } from "./StepActions";
 import { StepCard } from "./StepCard";
 import { UpcomingSteps } from "./UpcomingSteps";
@@ -11,12 +11,12 @@ import { WhyButton } from "./WhyButton";
 
 interface OpenStepsProps {
   plan: PlanView;
-  /** In place of "Step 2 · pour now". */
-  kicker?: string;
+  /** In place of "Step 2". */
+  label?: string;
 }
 
 /** The current step, or the wait that holds it back, and then all that lies ahead. */
-export function OpenSteps({ plan, kicker }: OpenStepsProps) {
+export function OpenSteps({ plan, label }: OpenStepsProps) {
   const { wait, pending, retests } = plan;
   const { editable } = useCurrentPool();
   // Going on early holds for one step and one wait.
@@ -32,10 +32,11 @@ export function OpenSteps({ plan, kicker }: OpenStepsProps) {
       </>
     );
   }
+  const words = plan.situation.rescueRunning ? asRescueStep(step.detail) : step.detail;
   const timing = wait ? `safe from ${formatClock(wait.until)}` : callToAction(step.detail);
   return (
     <>
-      <StepCard key={step.id} step={step.detail} kicker={kicker ?? `Step ${numberOf(plan, step)} · ${timing}`}>
+      <StepCard key={step.id} step={words} kicker={`${label ?? `Step ${numberOf(plan, step)}`} · ${timing}`}>
         {editable ? <StepActions plan={plan} step={step} /> : <WhyButton step={step.detail} />}
       </StepCard>
       <UpcomingSteps plan={plan} steps={pending.slice(1)} retests={retests} />

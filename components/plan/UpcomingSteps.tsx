@@ -38,19 +38,16 @@ export function UpcomingSteps({ plan, steps, retests }: UpcomingStepsProps) {
       }
     />
   );
-  const waitRow = (step: DetailedStep) => (
-    <Row
-      key={`after ${step.id}`}
-      icon="hourglass-outline"
-      title={`Wait ${formatWait(step.waitMin)}`}
-      detail={step === plan.pending.at(-1) ? "For it to mix in" : null}
-    />
-  );
+  const waitRow = (step: DetailedStep) =>
+    step.waitMin > 0 &&
+    step !== plan.pending.at(-1) && (
+      <Row key={`after ${step.id}`} icon="hourglass-outline" title={`Wait ${formatWait(step.waitMin)}`} />
+    );
 
   return (
     <>
       <RowGroup>
-        {plan.pending.flatMap((step) => [steps.includes(step) && stepRow(step), step.waitMin > 0 && waitRow(step)])}
+        {plan.pending.flatMap((step) => [steps.includes(step) && stepRow(step), waitRow(step)])}
         {retests.map((retest) => (
           <Row
             key={retest.text}

@@ -1,5 +1,4 @@
 import { useController } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import { Tappable, Text } from "@/components/kit";
 import { READINGS } from "@/engine";
 import { FieldName } from "./FieldName";
@@ -18,7 +17,7 @@ export function CombinedChlorineRow({ facts, ...props }: ReadingFieldProps) {
       facts={asTotal ? { ...facts, earlier: null, aim: `FC + ${facts.aim}` } : facts}
       label={`${naming.name} (${naming.abbreviation})`}
       renderName={(caption) => (
-        <Tappable onPress={() => onChange(!asTotal)} style={styles.name}>
+        <Tappable onPress={() => onChange(!asTotal)}>
           <FieldName {...naming} />
           {caption}
           <Text variant="tag" tone="link">
@@ -29,5 +28,3 @@ export function CombinedChlorineRow({ facts, ...props }: ReadingFieldProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({ name: { flex: 1 } });

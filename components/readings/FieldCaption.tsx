@@ -21,7 +21,7 @@ export function FieldCaption({ facts: { reading, aim, verdict }, error }: { fact
       <Text variant="tag" tone={STATUS_TINTS[verdict.severity]}>
         {LEVELS[verdict.level]}
       </Text>
-      {verdict.level === "ok" && reading !== "fc" ? ` · ${aim}` : ` · aim ${aim}`}
+      {verdict.level === "ok" && reading !== "fc" ? ` · ${aim}` : ` · aim ${reading === "fc" ? "for " : ""}${aim}`}
     </Text>
   );
 }

@@ -13,7 +13,7 @@ import { useReadingField, type ReadingFieldProps } from "./useReadingField";
 export function MainReading({ autoFocus, ...props }: ReadingFieldProps & { autoFocus: boolean }) {
   const { facts } = props;
   const cramped = useIsCramped();
-  const { input, box, unit, error, keep } = useReadingField(props, TYPE[cramped ? "heading" : "title"].fontSize + 4);
+  const { input, box, unit, error, keep } = useReadingField(props, TYPE[cramped ? "title" : "figure"].fontSize);
   return (
     <Panel style={styles.card}>
       <Stack gap="none">

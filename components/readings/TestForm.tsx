@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ReadOnlyNotice } from "@/components/history/ReadOnlyNotice";
 import { Button, Screen, TopBar, useConfirm } from "@/components/kit";
 import { useCurrentPool } from "@/contexts/PoolsContext";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { useTestForm } from "@/hooks/useTestForm";
 import { useDeleteTest } from "@/hooks/useTests";
 import type { Test } from "@/records/schemas";
@@ -19,6 +20,7 @@ const DELETE_QUESTION = {
 export function TestForm({ entry, onSaved }: { entry: TestEntry; onSaved: () => void }) {
   const { test } = entry;
   const navigation = useNavigation();
+  const cramped = useIsCramped();
   const confirm = useConfirm();
   const { pool, editable } = useCurrentPool();
   const { control, submit, busy, leave } = useTestForm(pool, entry, onSaved);
@@ -32,7 +34,7 @@ export function TestForm({ entry, onSaved }: { entry: TestEntry; onSaved: () => 
     <TopBar
       close
       title={test ? "Edit test" : "Enter numbers"}
-      subtitle="Fill in only what you tested"
+      subtitle={cramped ? "Only what you tested" : "Fill in only what you tested"}
       action={<TestTime control={control} disabled={!editable} />}
     />
   );

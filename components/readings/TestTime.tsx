@@ -3,12 +3,14 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { Button, Sheet } from "@/components/kit";
 import { useDevice } from "@/contexts/DeviceContext";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import type { TestControl } from "@/hooks/useTestForm";
 import { formatClock, formatDay } from "@/services/dates";
 
 /** When the test was taken: "Now", unless the owner says otherwise. */
 export function TestTime({ control, disabled }: { control: TestControl; disabled: boolean }) {
   const { DateTimeField, clock } = useDevice();
+  const cramped = useIsCramped();
   const [open, setOpen] = useState(false);
   const { field, fieldState } = useController({ control, name: "takenAt" });
   const { value: takenAt, onChange } = field;
@@ -27,7 +29,7 @@ export function TestTime({ control, disabled }: { control: TestControl; disabled
         aria-label={`Time of test: ${label}`}
         variant="card"
         small
-        iconAfter="chevron-down"
+        iconAfter={cramped ? undefined : "chevron-down"}
         disabled={disabled}
         onPress={() => setOpen(true)}
       />

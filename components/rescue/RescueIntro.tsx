@@ -7,7 +7,7 @@ export function RescueIntro({ water }: { water: Water }) {
     <>
       <BobHero
         guide
-        mood="good"
+        mood="attention"
         title="Green water?"
         text="Five stages clear it, usually in a few days. Nobody swims until it ends."
       />

@@ -1,14 +1,14 @@
-import { Button, Notice, useConfirm } from "@/components/kit";
+import { Button, useConfirm } from "@/components/kit";
 import { AdviceList } from "@/components/plan/AdviceList";
 import { OpenSteps } from "@/components/plan/OpenSteps";
 import { SettledSteps } from "@/components/plan/SettledSteps";
 import { useCurrentPool } from "@/contexts/PoolsContext";
 import { useMoveRescue } from "@/hooks/useRescue";
 import type { Rescue } from "@/services/rescue/state";
-import { stageNames, stageNumber } from "@/services/rescue/wording";
+import { stageNumber } from "@/services/rescue/wording";
 import type { Water } from "@/services/water";
 import { StageCard } from "./StageCard";
-import { DoneStages, LaterStages } from "./StageRows";
+import { LastStage, LaterStages } from "./StageRows";
 
 const STOP_QUESTION = {
   title: "Stop the rescue?",
@@ -21,7 +21,6 @@ const STOP_QUESTION = {
 export function RunningRescue({ water, rescue }: { water: Water; rescue: Rescue }) {
   const { plan } = water;
   const { stage } = rescue;
-  const [newest] = rescue.events;
   const { editable } = useCurrentPool();
   const confirm = useConfirm();
   const move = useMoveRescue();
@@ -33,20 +32,12 @@ export function RunningRescue({ water, rescue }: { water: Water; rescue: Rescue 
 
   return (
     <>
-      <DoneStages water={water} />
-      {newest.rescueEvent === "night_failed" && (
-        <Notice tint="attention" icon="moon" title="Back to holding" detail={newest.text} />
-      )}
-      {newest.rescueEvent === "night_passed" && (
-        <Notice tint="good" icon="moon" title="A quiet night" detail={newest.text} />
-      )}
+      <LastStage water={water} rescue={rescue} />
       {plan && <SettledSteps plan={plan} />}
       {!plan?.pending.length && (
         <StageCard water={water} rescue={rescue} kicker={stage === "night" ? `${number} · overnight test` : number} />
       )}
-      {plan && (
-        <OpenSteps plan={plan} kicker={`${number} · ${stage === "hold" ? "top up" : stageNames(water)[stage].title}`} />
-      )}
+      {plan && <OpenSteps plan={plan} label={number} />}
       <LaterStages water={water} />
       {plan && <AdviceList plan={plan} />}
       {editable && <Button label="Stop the rescue" variant="link" onPress={askToStop} />}

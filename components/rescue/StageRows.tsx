@@ -1,20 +1,36 @@
-import { Disc, Row, RowGroup } from "@/components/kit";
+import { Disc, Icon, Notice, Row, RowGroup } from "@/components/kit";
+import type { ColorName } from "@/constants/colors";
 import { formatWhen } from "@/services/plan/wording";
-import { RESCUE_STAGES, endOfStage } from "@/services/rescue/state";
+import { RESCUE_STAGES, type Rescue, type RescueStage } from "@/services/rescue/state";
 import { stageNames, stageNumber } from "@/services/rescue/wording";
 import type { Water } from "@/services/water";
 
-const currentNumber = ({ rescue }: Water) => (rescue ? stageNumber(rescue.stage) : 0);
+/** The water clears from stage to stage. */
+const DROPS: Record<RescueStage, ColorName> = {
+  brush: "good",
+  raise: "good",
+  hold: "good",
+  night: "link",
+  finish: "accent",
+};
 
-export function DoneStages({ water }: { water: Water }) {
-  const names = stageNames(water);
+/** What led to the open stage: a night's result, or the stage before. */
+export function LastStage({ water, rescue }: { water: Water; rescue: Rescue }) {
+  const [{ rescueEvent, text, at }] = rescue.events;
+  if (rescueEvent === "night_failed")
+    return <Notice tint="attention" icon="moon" title="Back to holding" detail={text} />;
+  if (rescueEvent === "night_passed") return <Notice tint="good" icon="moon" title="A quiet night" detail={text} />;
+
+  const before = RESCUE_STAGES[RESCUE_STAGES.indexOf(rescue.stage) - 1];
+  if (!before) return null;
   return (
     <RowGroup>
-      {RESCUE_STAGES.filter((stage) => stageNumber(stage) < currentNumber(water)).map((stage) => {
-        const endedAt = water.rescue && endOfStage(water.rescue, stage);
-        const detail = endedAt && `Done ${formatWhen(endedAt, water.situation.now)}`;
-        return <Row key={stage} icon="checkmark" tint="good" title={names[stage].title} detail={detail} />;
-      })}
+      <Row
+        icon="checkmark"
+        tint="good"
+        title={stageNames(water)[before].title}
+        detail={`Done ${formatWhen(at, water.situation.now)}`}
+      />
     </RowGroup>
   );
 }
@@ -23,8 +39,13 @@ export function LaterStages({ water }: { water: Water }) {
   const names = stageNames(water);
   return (
     <RowGroup>
-      {RESCUE_STAGES.slice(currentNumber(water)).map((stage) => (
-        <Row key={stage} lead={<Disc text={stageNumber(stage)} />} {...names[stage]} />
+      {RESCUE_STAGES.slice(water.rescue ? stageNumber(water.rescue.stage) : 0).map((stage) => (
+        <Row
+          key={stage}
+          lead={<Disc text={stageNumber(stage)} />}
+          trailing={<Icon name="water" tone={DROPS[stage]} />}
+          {...names[stage]}
+        />
       ))}
     </RowGroup>
   );

@@ -1,5 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-import { readingLabel, type ReadingKey } from "@/engine";
+import { MINUTE_MS, readingLabel, type ReadingKey } from "@/engine";
 import { tap } from "./phone";
 
 export type TypedReadings = Partial<Record<ReadingKey, number | string>>;
@@ -37,9 +37,11 @@ export async function enterTest(page: Page, readings: TypedReadings) {
 /** Marks the current step done, having checked that it is the expected one. */
 export async function finishStep(page: Page, words: string | RegExp) {
   await expect(currentStep(page)).toContainText(words);
-  const card = await currentStep(page).elementHandle();
+  const shown = await currentStep(page).textContent();
   await tap(page, /^Done$/);
-  await card?.waitForElementState("hidden");
+  await expect(currentStep(page).filter({ hasText: `${shown}` })).toBeHidden();
 }
 
-export const phoneTime = (page: Page) => page.evaluate(() => Date.now());
+/** The time on the phone, some minutes from now. */
+export const minutesOn = async (page: Page, minutes: number) =>
+  (await page.evaluate(() => Date.now())) + minutes * MINUTE_MS;

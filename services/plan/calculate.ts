@@ -9,7 +9,7 @@ import { entryIdOf, isPending, productOf, type DetailedStep } from "./steps";
 /** What a step is about, whatever its amount. */
 const subjectOf = ({ dose, action, title }: Step) => dose?.product ?? (action === "drain" ? action : title);
 
-/** The engine counts what was added or drained. It knows nothing of what was skipped, or of a task that is done. */
+/** These never come back, whereas a dose or a drain that fell short leaves a remainder. */
 const closesSubject = ({ skipped, action }: DetailedStep) => skipped || action === "task";
 
 async function unusedStepId(tx: Transaction, planId: string, step: Step, taken: DetailedStep[]): Promise<string> {
@@ -76,7 +76,8 @@ function summaryWithDoneSteps({ situation, plan, steps }: CurrentPlan, left: Dos
 
 /** Keeps the steps that are done or skipped, and has the engine work out the rest again. */
 export async function calculate(tx: Transaction, current: CurrentPlan) {
-  const left = makePlan(current.situation, current.plan.kind);
+  const declined = current.steps.flatMap((step) => (step.skipped && productOf(step)) || []);
+  const left = makePlan({ ...current.situation, declined }, current.plan.kind);
   const closed = current.steps.filter((step) => !isPending(step) && closesSubject(step));
   const wanted = left.steps.filter((step) => closed.every(({ detail }) => subjectOf(detail) !== subjectOf(step)));
   const steps = await replacePendingSteps(tx, current, wanted);

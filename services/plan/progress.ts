@@ -1,6 +1,7 @@
 import { findRecord } from "@/database/records";
-import { PRODUCTS, describePortion, formatNumber, type Situation, type Step } from "@/engine";
+import { formatNumber, type Situation, type Step } from "@/engine";
 import { laterThan } from "@/records/conflict";
+import { additionInWords } from "../history/wording";
 import type { Logbook } from "../logbook";
 import { followUp } from "../rescue/stages";
 import type { CurrentPlan } from "./current";
@@ -15,9 +16,7 @@ function entryFor({ title, amountText, dose, drainShare }: Step, { products, uni
 
   const { product: type, productId, strengthPct } = dose;
   const amount = instead ?? dose.amount;
-  const poured =
-    instead === undefined ? amountText : describePortion({ type, strengthPct, amount }, products, units).amountText;
-  const text = `${poured} ${PRODUCTS[type].name.toLowerCase()}`;
+  const text = additionInWords({ type, strengthPct, amount }, products, units);
   return { kind: "chemical", text, productId, productType: type, strengthPct, amount } as const;
 }
 

@@ -38,12 +38,10 @@ const latest = (times: (string | null)[]) =>
 /** When a retest is due; null until the step that it follows is done. A step that is itself a test holds none back. */
 function retestDueAt({ plan, test, steps }: CurrentPlan, { product, afterMin }: Retest): string | null {
   const followed = steps.filter((step) => (product ? productOf(step) === product : step.action !== "test"));
-  // A rescue is retested even when it needed no top-up.
-  const from = latest([
-    plan.kind === "algae" && !product ? test.takenAt : null,
-    ...followed.map(({ doneAt }) => doneAt),
-  ]);
-  return from === undefined || followed.some(isPending) ? null : addMinutes(from, afterMin).toISOString();
+  // A rescue is retested whether or not its top-up goes in, as on the night that tests it.
+  const regardless = plan.kind === "algae" && !product;
+  const from = latest([regardless ? test.takenAt : null, ...followed.map(({ doneAt }) => doneAt)]);
+  return from && (regardless || !followed.some(isPending)) ? addMinutes(from, afterMin).toISOString() : null;
 }
 
 export type TimedRetest = Retest & { dueAt: string | null };

@@ -5,6 +5,7 @@ import {
   type Assessment,
   type PlanSummary,
   type RunningWait,
+  type Step,
 } from "@/engine";
 import type { CurrentPlan } from "./current";
 import { retestsOf, type TimedRetest } from "./reminders";
@@ -26,17 +27,20 @@ export interface PlanView extends CurrentPlan {
   stabilizerKnown: boolean;
 }
 
-/** The steps were solved together, so they all lapse with the first sanitizer or pH dose that is too old to pour. */
-function hasExpired({ situation, test }: CurrentPlan, open: DetailedStep[], { readings }: Assessment): boolean {
+/** Whether the reading behind a step has grown too old to act on. */
+function hasLapsed({ situation, test }: CurrentPlan, { readings }: Assessment, step?: Step): boolean {
   const sanitizer = sanitizerReading(situation.pool);
-  const isStale = (takenAt: string) => Date.parse(situation.now) - Date.parse(takenAt) >= freshForMs(sanitizer);
-  if (open.every(({ action }) => action === "task")) return isStale(test.takenAt);
+  const reading = step?.change?.reading ?? (step?.readings.includes("cya") ? "cya" : sanitizer);
+  // A sanitizer or pH dose may come from an earlier test than the plan's own.
+  const dosedFrom = step?.change && (reading === sanitizer || reading === "ph") ? readings[reading] : undefined;
+  return Date.parse(situation.now) - Date.parse((dosedFrom ?? test).takenAt) >= freshForMs(reading);
+}
 
-  return open.some(({ action, detail: { change } }) => {
-    if (action !== "add" && action !== "feed") return false;
-    if (!change) return isStale(test.takenAt);
-    return [sanitizer, "ph"].includes(change.reading) && isStale(readings[change.reading]?.takenAt ?? test.takenAt);
-  });
+/** The doses were solved together, so they all go with the first one that lapses. */
+function hasExpired(current: CurrentPlan, open: DetailedStep[], assessment: Assessment): boolean {
+  const lapsed = open.filter(({ detail }) => hasLapsed(current, assessment, detail));
+  if (lapsed.some(({ action }) => action === "add" || action === "feed")) return true;
+  return lapsed.length === open.length && hasLapsed(current, assessment);
 }
 
 export function viewPlan(current: CurrentPlan, assessment: Assessment): PlanView {

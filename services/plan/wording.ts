@@ -1,5 +1,14 @@
 import { isSameDay } from "date-fns/isSameDay";
-import { MINUTE_MS, everydayName, formatSpan, isLiquid, type Step } from "@/engine";
+import {
+  MINUTE_MS,
+  everydayName,
+  formatNumber,
+  formatReading,
+  formatSpan,
+  isLiquid,
+  readingUnit,
+  type Step,
+} from "@/engine";
 import { formatClock, formatMoment } from "../dates";
 import type { TimedRetest } from "./reminders";
 import type { DetailedStep } from "./steps";
@@ -21,6 +30,20 @@ export const formatCountdown = (ms: number) =>
 export function callToAction({ action, dose }: Step): string {
   if (action === "add") return dose && isLiquid(dose.product) ? "pour now" : "add now";
   return { feed: "slow feed", drain: "fresh water", test: "test", task: "to do" }[action];
+}
+
+export const NO_SWIMMING = "No swimming until the rescue ends.";
+
+/** A rescue has no before-and-after strip, so its doses say where they lead. */
+export function asRescueStep({ dose, safety, ...step }: Step): Step {
+  const { change } = step;
+  const aim = change && `From ${formatReading(change.reading, change.from)} to ${formatNumber(change.to, 1)}`;
+  const unit = change && (readingUnit(change.reading, "metric") || "pH");
+  return {
+    ...step,
+    dose: dose && aim ? { ...dose, productText: `${dose.productText}\n${aim} ${unit}` } : dose,
+    safety: safety ? `${safety}\n${NO_SWIMMING}` : NO_SWIMMING,
+  };
 }
 
 export const progressOf = ({ settled, steps }: PlanView) => `${settled.length} of ${steps.length} done`;

@@ -57,14 +57,6 @@ export async function loadRescue(logbook: Logbook, pool: Pool): Promise<Rescue |
   return { stage, events, night: start ? await loadNight(logbook, pool, start) : null };
 }
 
-/** When the stage after this one last began. */
-export function endOfStage({ events }: Rescue, stage: RescueStage): string | null {
-  const next = RESCUE_STAGES[RESCUE_STAGES.indexOf(stage) + 1];
-  const began = events.filter(({ rescueEvent }) => rescueEvent && STAGE_AFTER[rescueEvent] === next);
-  // Going back to Hold raises nothing anew.
-  return began.at(stage === "raise" ? -1 : 0)?.at ?? null;
-}
-
 /** Only the owner can say that the water is `clear`. Combined chlorine counts from the night on, and while it is fresh. */
 export function exitCriteria({ stage, night }: Rescue, { pool, tests, now }: Situation, clear: boolean) {
   const from = Math.max(Date.parse(night?.start.at ?? now), Date.parse(now) - freshForMs("cc"));

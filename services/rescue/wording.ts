@@ -11,7 +11,7 @@ import {
   type Step,
 } from "@/engine";
 import { plainStep } from "../plan/steps";
-import { formatWhen } from "../plan/wording";
+import { NO_SWIMMING, formatWhen } from "../plan/wording";
 import type { Water } from "../water";
 import { RESCUE_STAGES, type Rescue, type RescueStage } from "./state";
 
@@ -38,7 +38,7 @@ export function stageNames({
 }
 
 const line = (topic: HowToLine["topic"], text: string): HowToLine => ({ topic, text });
-const safety = "No swimming until the rescue ends.";
+const safety = NO_SWIMMING;
 
 const NIGHT_PAUSE: Record<Sanitizer, string> = {
   liquid: "Keep the pump running.",
@@ -99,9 +99,9 @@ export function stageStep(stage: RescueStage, water: Water): Step {
       );
     case "hold": {
       const howTo = [
-        line("test", `Test ${name} morning and evening, and top up.`),
-        line("pump", "Brush each day, and clean the filter as it clogs."),
-        line("time", "Once the water is clear, start the overnight test."),
+        line("test", "Test and top up, morning and evening."),
+        line("pump", "Brush daily, and keep the filter clean."),
+        line("time", "When the water is clear, test overnight."),
       ];
       return plainStep(
         { title, howTo, safety },

@@ -1,0 +1,130 @@
+import { HOUR_MS } from "@/engine";
+import {
+  currentStep,
+  enterTest,
+  expect,
+  expectAccessible,
+  finishStep,
+  hoursAgo,
+  minutesOn,
+  notificationsOn,
+  screenOf,
+  tap,
+  test,
+  typeInto,
+  waterStatus,
+} from "./support";
+
+const knownWater = () => ({ pools: [{ tests: [{ takenAt: hoursAgo(48), cya: 40, ta: 80 }] }] });
+
+test("FC 1 gives half a jug in two taps, and Why? shows the owner’s numbers", async ({ page, openApp }) => {
+  await openApp(knownWater());
+  await tap(page, "Enter numbers");
+  await expect(page.getByRole("textbox").first()).toBeFocused();
+  await page.keyboard.type("1");
+  await tap(page, "Save and see my plan");
+  await expect(currentStep(page)).toContainText(/½ jug.*Liquid chlorine.*2\.04 L/);
+  await expect(page.getByRole("group", { name: "Chlorine from 1.0 to 4.6" })).toBeVisible();
+  await expectAccessible(page);
+
+  await tap(page, "Why?");
+  const why = page.getByRole("dialog", { name: "Why ½ jug?" });
+  for (const figure of ["3.6 ppm", "56,780 L", "10", "= 2.04 L"]) {
+    await expect(why.getByText(figure, { exact: true })).toBeVisible();
+  }
+  await expectAccessible(page);
+});
+
+test("acid comes first, its wait survives a reload, and the last step sets the retest", async ({
+  page,
+  openApp,
+  moveClockTo,
+}) => {
+  const owner = await openApp(knownWater());
+  await enterTest(page, { fc: 1, ph: "8.0" });
+  await expect(screenOf(page)).toContainText(/Step 1.*Muriatic acid.*Must be bought.*Wait 30 min2Liquid chlorine/);
+  await tap(page, "Liquid chlorine: Why ½ jug?");
+  await tap(page, "Got it");
+
+  await finishStep(page, "Muriatic acid");
+  await expect(page.getByRole("timer")).toContainText(/(30|29):\d\d/);
+  await expect.poll(async () => JSON.stringify((await notificationsOn(page)).scheduled)).toContain("Next: ½ jug");
+  await moveClockTo(await minutesOn(page, 11));
+  await page.reload();
+  await tap(page, /Let the acid mix in Until .*, then ½ jug of chlorine/);
+  await expect(page.getByRole("timer")).toContainText(/1[5-8]:\d\d/);
+  await expectAccessible(page);
+
+  // The step opens by itself as the last seconds run out.
+  const { records } = await owner.pull();
+  await moveClockTo(Date.parse(records.logEntries[0].at) + HOUR_MS / 2 - 3000);
+  await finishStep(page, /Step 2 · pour now.*Liquid chlorine/);
+  await expect(screenOf(page)).toContainText(/2 of 2 done.*Test againDue/s);
+  await expect(async () => {
+    const { reminders, logEntries } = (await owner.pull()).records;
+    const { dueAt } = reminders.find(({ kind }) => kind === "retest");
+    const { at } = logEntries.find(({ productType }) => productType === "liquid_chlorine");
+    expect(Date.parse(dueAt) - Date.parse(at)).toBe(4 * HOUR_MS);
+  }).toPass();
+});
+
+test("going on early takes a confirmation, and a step can be changed, undone or skipped", async ({ page, openApp }) => {
+  await openApp(knownWater());
+  await enterTest(page, { fc: 1, ph: 8 });
+  await finishStep(page, "Muriatic acid");
+  await tap(page, "Go on early");
+  await expect(page.getByRole("dialog")).toContainText("toxic gas");
+  await tap(page, "Keep waiting");
+  await expect(currentStep(page)).toBeHidden();
+  await tap(page, "Go on early");
+  await tap(page, "Go on anyway");
+
+  await tap(page, "Change amount");
+  await typeInto(page, "Amount", "0,25");
+  await tap(page, "Log this amount");
+  await expect(screenOf(page)).toContainText(/2 of 3 done.*Liquid chlorine · ¼ jug/);
+  await tap(page, "Undo");
+  await expect(screenOf(page)).toContainText("1 of 2 done");
+  await tap(page, "Undo");
+  await tap(page, "Skip this step");
+  await expect(currentStep(page)).toContainText(/Step 2.*½ jug/);
+});
+
+test("with no CYA known, the plan says so and offers ways on", async ({ page, openApp }) => {
+  await openApp();
+  await expect(waterStatus(page)).toContainText("No test yet");
+  await enterTest(page, { fc: 0, ph: 7.5 });
+  await expect(currentStep(page)).toContainText("Test CYA first");
+  await tap(page, "Use the dose calculator");
+  await expect(page).toHaveURL(/Calculator/);
+  await tap(page, "Back");
+  await tap(page, "None was ever added");
+  await tap(page, "Record CYA 0");
+  await expect(screenOf(page)).toContainText(/Liquid chlorine.*Stabilizer/);
+});
+
+test("Today leads to the plan, until its test is too old to dose from", async ({ page, openApp, moveClockTo }) => {
+  await openApp({ pools: [{ tests: [{ fc: 1, ph: 7.5, cya: 40 }] }] });
+  await expect(waterStatus(page)).toContainText(/Act nowDon’t swim just yet.*1\.0Chlorine · low/);
+  await expectAccessible(page);
+  await tap(page, /Your plan · step 1 of 1 ½ jug of chlorine/);
+  await expect(currentStep(page)).toBeVisible();
+  await moveClockTo(await minutesOn(page, 24 * 60));
+  await expect(screenOf(page)).toContainText("too old to dose from");
+  await expect(screenOf(page)).not.toContainText("jug");
+});
+
+test("a read-only pool shows its plan, but takes nothing new", async ({ page, openApp }) => {
+  await openApp({ tier: "free", pools: [{}, { name: "Cabin", tests: [{ fc: 1, ph: 7.5, cya: 40 }] }] });
+  await tap(page, "Switch pool");
+  await page.getByRole("checkbox", { name: "Cabin" }).click();
+  const controls = page.getByRole("button", { name: /^(Enter numbers|Done|Skip this step|Start the rescue)$/ });
+  for (const screen of ["Your plan", "Algae rescue"]) {
+    await expect(screenOf(page)).toContainText("Upgrade to edit");
+    await expect(controls).toHaveCount(0);
+    await tap(page, screen);
+    await expect(screenOf(page)).toContainText(/Upgrade to edit.*(Step 1|Green water)/);
+    await expect(controls).toHaveCount(0);
+    await tap(page, "Back");
+  }
+});
