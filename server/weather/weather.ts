@@ -28,8 +28,6 @@ export interface Weather {
 /** For a server whose operator has set no weather source. */
 export const noWeather: Weather = { forecast: async () => null };
 
-export { localDate } from "@/records/localTime";
-
 export function splitAtToday(days: WeatherDay[], today: string): Forecast | null {
   const todayIndex = days.findIndex(({ date }) => date === today);
   return todayIndex < 0 ? null : { past: days.slice(0, todayIndex), coming: days.slice(todayIndex) };
