@@ -68,7 +68,8 @@ describeOnBothStores("Conflicts", (server) => {
     await phone.push({ tests: [fromFastClock] });
     assert.equal((await stored(fromFastClock, cursor)).fc, 5);
 
-    await phone.push({ tests: [edited(fromFastClock, 1, { fc: 2 })] });
+    // A new edit is no resend, even if the fast clock stood still.
+    await phone.push({ tests: [{ ...fromFastClock, fc: 2 }] });
     assert.equal((await stored(fromFastClock)).fc, 2);
 
     server.deps.clock.moveTo(new Date(minutesAfter(new Date(), 60)));

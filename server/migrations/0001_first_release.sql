@@ -260,8 +260,8 @@ CREATE TABLE photos (
 CREATE TABLE claims (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   id uuid NOT NULL,
-  updated_at timestamptz NOT NULL,
-  PRIMARY KEY (user_id, id, updated_at)
+  digest text NOT NULL,
+  PRIMARY KEY (user_id, id, digest)
 );
 
 -- Nothing is lost when a crash empties these two, so they skip the write-ahead log.

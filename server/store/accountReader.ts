@@ -28,8 +28,6 @@ const SELECT_CHANGES = `
 const selectByIds = (kind: RecordKind, ids: string) =>
   `SELECT found.* FROM unnest(${ids}::uuid[]) AS wanted, LATERAL (${SELECT[kind]} AND id = wanted LIMIT 1) AS found`;
 
-const SELECT_CLAIMS = `SELECT ${asObject(["id", "updatedAt"])} AS claim FROM claims WHERE user_id = $1 AND id = ANY($2)`;
-
 export function accountReader(sql: Sql, userId: string): AccountReader {
   async function live<Kind extends RecordKind>(kind: Kind, clauses: string, ...values: unknown[]) {
     const statement = `${SELECT[kind]} AND NOT deleted ${clauses}`;
@@ -85,9 +83,7 @@ export function accountReader(sql: Sql, userId: string): AccountReader {
       return toRecordSet(await sql<TaggedRecord>(statement, [userId, ...kinds.map((kind) => [...(ids[kind] ?? [])])]));
     },
 
-    async claims(ids) {
-      return (await sql<{ claim: Claim }>(SELECT_CLAIMS, [userId, ids])).map(({ claim }) => claim);
-    },
+    claims: (ids) => sql<Claim>("SELECT id, digest FROM claims WHERE user_id = $1 AND id = ANY($2)", [userId, ids]),
 
     async changes(afterRevision, limit) {
       const rows = await sql<TaggedRecord & { revision: string }>(SELECT_CHANGES, [userId, afterRevision, limit + 1]);

@@ -23,8 +23,8 @@ const UPSERT = byKind((kind) => {
 });
 
 const ADD_CLAIMS = `added_claims AS (
-  INSERT INTO claims (user_id, id, updated_at)
-  SELECT * FROM account, jsonb_to_recordset($4::jsonb -> 'claims') AS claim (id uuid, "updatedAt" timestamptz)
+  INSERT INTO claims (user_id, id, digest)
+  SELECT * FROM account, jsonb_to_recordset($4::jsonb -> 'claims') AS claim (id uuid, digest text)
   ON CONFLICT DO NOTHING
 )`;
 

@@ -1,6 +1,6 @@
 import type { IdentityProvider } from "@/records/api";
 import type { RecordKind, RecordOfKind, RecordSet } from "@/records/kinds";
-import type { CoachMessage, Pool, SyncFields, Warning } from "@/records/schemas";
+import type { CoachMessage, Pool, Warning } from "@/records/schemas";
 import type { PoolHistory } from "@/records/situation";
 import type { User } from "@/records/tiers";
 
@@ -25,8 +25,11 @@ export interface StoredPhoto {
   savedAt: Date;
 }
 
-/** A pushed record's id, with the `updatedAt` that its phone gave it. */
-export type Claim = Pick<SyncFields, "id" | "updatedAt">;
+/** Names one version of a record, exactly as a phone sent it. */
+export interface Claim {
+  id: string;
+  digest: string;
+}
 
 /** One account's rows. Deleted records are left out, except where a method says otherwise. */
 export interface AccountReader {

@@ -1,9 +1,12 @@
+import { hash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import { laterThan, settle } from "@/records/conflict";
+import { laterThan, settle, sortedJson } from "@/records/conflict";
 import type { RecordKind } from "@/records/kinds";
 import type { Pool } from "@/records/schemas";
 import { parentOf, toRecordSet, type AnyRecord, type TaggedRecord } from "@/server/store/recordSets";
 import type { Claim, PushWrites } from "@/server/store/types";
+
+export const digestOf = (record: AnyRecord) => hash("sha256", sortedJson(record));
 
 const isPool = (record: AnyRecord): record is Pool => parentOf(record) === null;
 
@@ -59,8 +62,8 @@ export class Draft {
     if (isDeepStrictEqual(offered, stored)) return;
 
     const winner = stored && isResend ? stored : settle(offered, stored, now);
-    const { id, updatedAt } = offered;
-    if (winner !== stored && winner.updatedAt !== updatedAt) this.claims.push({ id, updatedAt });
+    const isCapped = winner !== stored && winner.updatedAt !== offered.updatedAt;
+    if (isCapped) this.claims.push({ id: record.id, digest: digestOf(record) });
     this.put(kind, winner);
   }
 

@@ -1,7 +1,7 @@
 import { RECORD_KINDS } from "@/records/kinds";
 import { parentKindOf, parentOf, toTagged, type TaggedRecord } from "@/server/store/recordSets";
-import type { AccountReader, Claim, PushWrites, RecordIds } from "@/server/store/types";
-import { Draft } from "./draft";
+import type { AccountReader, PushWrites, RecordIds } from "@/server/store/types";
+import { Draft, digestOf } from "./draft";
 
 export interface Merge {
   writes: PushWrites;
@@ -9,8 +9,6 @@ export interface Merge {
   orphans: TaggedRecord[];
   hasWarnings: boolean;
 }
-
-const claimKey = ({ id, updatedAt }: Claim) => id + updatedAt;
 
 function idsWithParents(pushed: TaggedRecord[]): RecordIds {
   const ids: RecordIds = {};
@@ -27,7 +25,8 @@ export async function mergePush(account: AccountReader, pushed: TaggedRecord[], 
   const stored = await account.versionsAndWarnings(idsWithParents(pushed));
   const draft = new Draft(toTagged(stored));
   const knownIds = pushed.filter(({ kind, record }) => draft.get(kind, record.id)).map(({ record }) => record.id);
-  const seenClaims = new Set(knownIds.length > 0 ? (await account.claims(knownIds)).map(claimKey) : []);
+  const claims = knownIds.length > 0 ? await account.claims(knownIds) : [];
+  const seen = new Set(claims.map(({ digest }) => digest));
   const orphans: TaggedRecord[] = [];
 
   // Parents come first, so each kind meets its parents as the push leaves them.
@@ -38,7 +37,7 @@ export async function mergePush(account: AccountReader, pushed: TaggedRecord[], 
     }
     for (const tagged of pushed.filter((it) => it.kind === kind)) {
       if (kind !== "pools" && !draft.parent(tagged.record)) orphans.push(tagged);
-      else draft.offer(tagged, seenClaims.has(claimKey(tagged.record)), now);
+      else draft.offer(tagged, seen.size > 0 && seen.has(digestOf(tagged.record)), now);
     }
   }
   return { writes: draft.writes(), orphans, hasWarnings: stored.warnings !== undefined };
