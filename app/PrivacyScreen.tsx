@@ -24,14 +24,14 @@ const PROMISES = [
   {
     icon: "download-outline",
     title: "It stays yours",
-    text: "Export your records at any time, on any plan. Deleting your account removes everything from our server and this phone.",
+    text: "Export your records at any time, on any plan. Deleting your account removes everything from this phone and our server at once, and from backups within 30 days.",
   },
 ] as const;
 
 export function PrivacyScreen() {
   return (
     <Screen header={<TopBar title="Privacy" />}>
-      <Hero tabIndex={0}>
+      <Hero>
         <Text variant="title">Your pool data is never sold.</Text>
         <Text>There are no ads and no trackers.</Text>
       </Hero>

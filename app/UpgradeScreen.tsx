@@ -54,7 +54,7 @@ export function UpgradeScreen({ navigation }: ScreenProps<"Upgrade">) {
           <Bob mood="good" size={116} guide />
         </Inline>
       </Hero>
-      <RowGroup tabIndex={0}>
+      <RowGroup>
         {WHAT_PLUS_ADDS.map((benefit) => (
           <Row key={benefit.title} tint="link" {...benefit} />
         ))}
