@@ -14,6 +14,13 @@ export interface Database {
   close(): Promise<void>;
 }
 
+// Random ids scatter a sync's writes all over the indexes, so fewer and larger pages, held in memory, pay off.
+const SETTINGS = `
+  PRAGMA page_size = 16384;
+  PRAGMA cache_size = 1000;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA journal_mode = WAL;`;
+
 /** Migrates the database behind a connection, and readies it for queries. */
 export async function prepareDatabase(connection: SqlConnection): Promise<Database> {
   const db = drizzle(
@@ -41,6 +48,7 @@ export async function prepareDatabase(connection: SqlConnection): Promise<Databa
     });
 
   try {
+    await connection.exec(SETTINGS);
     await transaction(() => migrate(connection));
   } catch (error) {
     await connection.close();

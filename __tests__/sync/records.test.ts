@@ -114,12 +114,29 @@ test("a long backlog goes out in pages within the limits, and a lost reply resen
   assert.ok(phone.link.requests.every(({ bytes }) => bytes < MAX_PUSH_BYTES));
 });
 
-test("a pull that breaks off resumes after the last page that was stored", async (t) => {
+async function phoneBehindBy1200(t) {
   const [owner, phone] = await phonesOfOneOwner(t, server, {});
   const pool = aPool();
   for (let batch = 0; batch < 2; batch++) {
     await owner.push({ pools: [pool], tests: Array.from({ length: 600 }, () => aTest(pool)) });
   }
+  return phone;
+}
+
+test("a page that the phone fails to store is pulled again, though the next one had arrived", async (t) => {
+  const phone = await phoneBehindBy1200(t);
+  const { exec } = phone.logbook.db.connection;
+  await exec("CREATE TRIGGER no_room BEFORE INSERT ON pools BEGIN SELECT raise(ROLLBACK, 'disk is full'); END");
+  await assert.rejects(phone.sync(), /disk is full/);
+  assert.equal(phone.session.sync.status.get().problem, "phone");
+
+  await exec("DROP TRIGGER no_room");
+  await phone.sync();
+  assert.equal((await phone.records()).tests.length, 1200);
+});
+
+test("a pull that breaks off resumes after the last page that was stored", async (t) => {
+  const phone = await phoneBehindBy1200(t);
   let pulls = 0;
   phone.link.carry = (path, forward) => (path === "/sync/pull" && ++pulls === 2 ? null : forward());
   const announced = [];

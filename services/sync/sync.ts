@@ -58,8 +58,8 @@ export async function createSync({ device, database, logbook, api, profile, onCh
   async function pull() {
     const pulled = new Set<RecordKind>();
     try {
-      await pullRecords(database, api, (kinds, count) => {
-        kinds.forEach((kind) => pulled.add(kind));
+      await pullRecords(database, api, (kind, count) => {
+        pulled.add(kind);
         report({ received: status.get().received + count });
       });
     } finally {
