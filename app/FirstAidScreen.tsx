@@ -1,6 +1,6 @@
-import { useState } from "react";
 import { Disc, Inline, Notice, Panel, Row, RowGroup, Screen, Text, TopBar, type IconName } from "@/components/kit";
 import { EMERGENCIES, FIRST_AID, type Emergency } from "@/records/firstAid";
+import type { ScreenProps } from "./navigation/routes";
 
 const ICONS: Record<Emergency, IconName> = {
   drowning: "help-buoy",
@@ -17,9 +17,9 @@ const ICONS: Record<Emergency, IconName> = {
   gas: "flame",
 };
 
-export function FirstAidScreen() {
-  const [open, setOpen] = useState<Emergency | null>(null);
-  if (open) return <FirstAidSteps emergency={open} onBack={() => setOpen(null)} />;
+export function FirstAidScreen({ route, navigation }: ScreenProps<"FirstAid">) {
+  const chosen = EMERGENCIES.find((emergency) => emergency === route.params?.emergency);
+  if (chosen) return <FirstAidSteps emergency={chosen} />;
   return (
     <Screen header={<TopBar title="First aid" />}>
       <Notice
@@ -35,7 +35,7 @@ export function FirstAidScreen() {
             icon={ICONS[emergency]}
             tint="act"
             title={FIRST_AID[emergency].title}
-            onPress={() => setOpen(emergency)}
+            onPress={() => navigation.push("FirstAid", { emergency })}
           />
         ))}
       </RowGroup>
@@ -43,10 +43,10 @@ export function FirstAidScreen() {
   );
 }
 
-function FirstAidSteps({ emergency, onBack }: { emergency: Emergency; onBack: () => void }) {
+function FirstAidSteps({ emergency }: { emergency: Emergency }) {
   const { title, steps } = FIRST_AID[emergency];
   return (
-    <Screen header={<TopBar title="First aid" onBack={onBack} />}>
+    <Screen header={<TopBar title="First aid" />}>
       <Text variant="title" role="heading" aria-level={2}>
         {title}
       </Text>

@@ -37,6 +37,9 @@ export async function askCoach({ api, sync }: Pick<Session, "api" | "sync">, que
 export const productLine = ({ product, strengthPct }: Dose) =>
   PRODUCTS[product].name + (strengthPct < 100 ? `, ${formatNumber(strengthPct, 2)}%` : "");
 
-/** "1.0 → 4.6 ppm". */
-export const changeLine = ({ change }: Step) =>
-  change && `${formatReading(change.reading, change.from)} → ${formatReadingWithUnit(change.reading, change.to)}`;
+/** "1.0 → 4.6 ppm", "pH 8.0 → 7.5". */
+export function changeLine({ change }: Step): string | null {
+  if (!change) return null;
+  const { reading, from, to } = change;
+  return `${reading === "ph" ? "pH " : ""}${formatReading(reading, from)} → ${formatReadingWithUnit(reading, to)}`;
+}

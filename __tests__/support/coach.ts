@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { after } from "node:test";
 import type { CoachReply } from "@/records/api";
-import type { TestServer } from "./server";
+import { startTestServer, type TestServer } from "./server";
 import { aPool, aProduct, aTest, minutesAfter } from "./wireRecords";
 
 export const NOW = "2027-06-15T16:00:00.000Z";
@@ -43,4 +44,11 @@ export async function coachedOwner(
   const send = (text: string, id: string = randomUUID()) => owner.post("/coach", { id, poolId: pool.id, text });
   const ask = async (text: string) => ((await owner.expectOk(send(text))) as CoachReply).reply;
   return { ...owner, pool, records, send, ask };
+}
+
+/** Gives a test file a server of its own, and returns the maker of its owners. */
+export function ownersOnOneServer(given?: Parameters<typeof startTestServer>[1]) {
+  const starting = startTestServer("memory", given);
+  after(async () => (await starting).close());
+  return async (changes?: Changes) => coachedOwner(await starting, changes);
 }

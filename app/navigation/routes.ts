@@ -29,7 +29,7 @@ export type StackRoutes = {
   Calculator: { kind: CalculatorKind };
   Photo: undefined;
   WeeklyReport: undefined;
-  FirstAid: undefined;
+  FirstAid: { emergency?: string } | undefined;
   Upgrade: undefined;
   Reminders: undefined;
   EditReminder: { reminderId: string } | undefined;

@@ -30,8 +30,8 @@ function PoolCoach({ pool }: { pool: Pool }) {
       {offersPlus && (
         <Notice
           icon="sparkles"
-          title="Upgrade to keep asking"
-          detail="Or wait for next month. Nothing is deleted."
+          title="Upgrade for more"
+          detail="Plus has no monthly limit. Nothing is deleted."
           onPress={() => navigation.navigate("Upgrade")}
         />
       )}
@@ -40,7 +40,7 @@ function PoolCoach({ pool }: { pool: Pool }) {
           tint="attention"
           icon="cloud-offline"
           title="Bob needs a connection"
-          detail="You’re offline. What you type is kept."
+          detail="You’re offline. Your draft is kept."
         />
       )}
       <Composer

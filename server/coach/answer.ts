@@ -1,17 +1,17 @@
-import { listInWords, readingInWords, whyText } from "@/engine";
+import { listInWords, whyText } from "@/engine";
 import type { CoachReply } from "@/records/api";
 import { STARTER_QUESTIONS } from "@/records/coachGreeting";
-import { FIRST_AID, firstAidText } from "@/records/firstAid";
-import { encodeSubject, followOn, lastSubject, type Subject } from "./followUp";
-import { inquire, joined, sentences, type Inquiry, type Passage, type PoolContext } from "./inquiry";
+import { EMERGENCIES, FIRST_AID, firstAidText } from "@/records/firstAid";
+import { encodeSubject, followOn, lastSubject, whyInFull, withAntecedent, type Subject } from "./followUp";
+import { inquire, sentences, type Passage, type PoolContext } from "./inquiry";
 import type { Library } from "./knowledge/library";
 import type { Section } from "./knowledge/notes";
 import { FigureError } from "./language/numbers";
-import { matches } from "./language/patterns";
+import { fits, matches } from "./language/patterns";
 import { readQuestion } from "./question";
 import { answerWith } from "./skills";
-import { emergenciesIn, understand } from "./understand";
-import { SIGNS_OF_HARM } from "./vocabulary/emergencies";
+import { understand } from "./understand";
+import { EMERGENCY_CUES, SIGNS_OF_HARM } from "./vocabulary/emergencies";
 
 export type Answer = CoachReply["reply"];
 
@@ -42,42 +42,27 @@ function unsure(nearest: Section[], words: string[] = []): Answer {
 
 /** First aid, if the text reports an emergency. It needs nothing about the pool, so nothing can hold it up. */
 export function firstAidFor(text: string, library: Library): Answer | null {
-  const emergencies = emergenciesIn(library.spell(text));
+  const words = library.spell(text);
+  const emergencies = EMERGENCIES.filter((emergency) => EMERGENCY_CUES[emergency].some((cue) => fits(words, cue)));
   const advice = emergencies.map((emergency) => `${FIRST_AID[emergency].title}:\n${firstAidText(emergency)}`);
   return advice.length > 0 ? toAnswer({ text: advice.join("\n\n") }) : null;
 }
 
-/** "Why?" after a dose is its working. After a reading it is the likely cause, and after a verdict the readings. */
+/** "Why?" after a dose is its working, and after anything else a question of its own. The subject stays. */
 async function answerWhy(last: Subject | null, context: PoolContext, library: Library): Promise<Answer> {
-  const reply = context.lastReply?.reply;
-  if (!last || !reply) return unsure([]);
-  if (reply.doses.length > 0)
-    return toAnswer(joined(reply.doses.map((dose) => ({ text: dose.whyText }))), reply.subject);
-
-  const inquiry = inquire(context, last.question);
-  const ask = async (question: string) => ({
-    ...(await answerQuestion(question, context, library)),
-    subject: reply.subject,
-  });
-  if (last.intent === "swim") return ask("how is my water");
-  if (last.intent === "weather") return ask("does rain affect pool chemistry");
-  const [reading] = inquiry.readings;
-  if (last.intent && reading) return ask(`why is ${readingInWords(reading)} ${levelInWords(reading, inquiry)}`);
-
-  const { units, pool } = context.situation;
-  const [reason] = understand(readQuestion(["why", ...last.question.words], units), library, pool).notes;
-  return reason ? toAnswer({ text: reason.answer }, reply.subject) : ask("how is my water");
+  const { doses = [], subject = null } = context.lastReply?.reply ?? {};
+  if (doses.length > 0) return toAnswer({ text: doses.map((dose) => dose.whyText).join("\n\n") }, subject);
+  if (!last) return unsure([]);
+  const question = whyInFull(last, inquire(context, last.question));
+  return { ...(await answerQuestion(question, { ...context, lastReply: null }, library)), subject };
 }
-
-const levelInWords = (reading: Inquiry["readings"][number], { water }: Inquiry) =>
-  ({ low: "low", high: "high", ok: "important" })[water.readings[reading]?.level ?? "ok"];
 
 /** Everything but first aid. */
 export async function answerQuestion(text: string, context: PoolContext, library: Library): Promise<Answer> {
   try {
-    const question = readQuestion(library.spell(text), context.situation.units);
-    const { intent, notes, nearest } = understand(question, library, context.situation.pool);
     const last = lastSubject(context);
+    const question = readQuestion(withAntecedent(library.spell(text), last), context.situation.units);
+    const { intent, notes, nearest } = understand(question, library, context.situation.pool);
     if (intent === "why") return await answerWhy(last, context, library);
 
     const followed = followOn({ intent, question }, last);

@@ -1,4 +1,5 @@
 import MiniSearch from "minisearch";
+import { FILTERS } from "@/engine";
 import { topicsOf, type Term } from "../language/terms";
 import { wordsOf } from "../language/words";
 import type { PoolTrait, Section } from "./notes";
@@ -38,13 +39,16 @@ const CANDIDATES = 30;
 /** Of a rare word that no note has. */
 const STRANGER_WEIGHT = 2.5;
 const OWN_POOL_BOOST = 1.03;
+const OWN_FILTER_BOOST = 1.12;
 const HOT_TUB_BOOST = 1.2;
 
 const scoreOf = (fit: Fit) => sum((Object.keys(SHARES) as (keyof Fit)[]).map((part) => SHARES[part] * fit[part]));
 
 function boostFor({ traits }: Section, own: PoolTrait[]): number {
   if (traits.includes("hottub")) return own.includes("hottub") ? HOT_TUB_BOOST : 1 / HOT_TUB_BOOST;
-  return traits.some((trait) => own.includes(trait)) ? OWN_POOL_BOOST : 1;
+  const shared = traits.filter((trait) => own.includes(trait));
+  if (shared.length === 0) return 1;
+  return FILTERS.some((filter) => traits.length === 1 && shared.includes(filter)) ? OWN_FILTER_BOOST : OWN_POOL_BOOST;
 }
 
 /** The search library finds the candidates, which are then ranked by how well each fits. */

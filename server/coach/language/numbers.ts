@@ -1,8 +1,8 @@
 import { parseTypedNumber, type NumberRules } from "@/records/typedNumber";
 import { AMOUNT_UNITS, FIGURE_CUES, NUMBER_WORDS, type AmountUnit } from "../vocabulary/figures";
-import { matches } from "./patterns";
+import { matches, positionOf } from "./patterns";
 import type { Term } from "./terms";
-import { entriesOf, isNumber } from "./words";
+import { isNumber } from "./words";
 
 /** A number that can't be right. Its message is for the owner. */
 export class FigureError extends Error {}
@@ -13,10 +13,7 @@ const COUNTED_IN_THOUSANDS: AmountUnit[] = ["gal", "ukGal", "L", "mL", "g"];
 
 export const textsOf = (terms: Term[]) => terms.map(({ text }) => text);
 
-export function startsWith(terms: Term[], phrases: string): boolean {
-  const anchored = entriesOf(phrases).map((phrase) => `^ ${phrase}`);
-  return matches(textsOf(terms), anchored.join());
-}
+export const startsWith = (terms: Term[], phrases: string) => positionOf(textsOf(terms.slice(0, 3)), phrases) === 0;
 
 export const unitAt = (terms: Term[]) =>
   (Object.keys(AMOUNT_UNITS) as AmountUnit[]).find((unit) => startsWith(terms, AMOUNT_UNITS[unit]));

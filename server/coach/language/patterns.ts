@@ -27,15 +27,17 @@ function listSource(list: string, orPlural: boolean): string {
 const compiled = new Map<string, RegExp>();
 
 /**
- * Whether the words hold any phrase of a comma-separated list. In a phrase, `a|b` is either word, `{name}` is any
- * entry of that group or synonym, `#` is a number, `..` skips up to 3 words and `...` up to 14, and `^` and `$` are
- * the question's two ends.
+ * Where the words first hold a phrase of a comma-separated list, or -1. In a phrase, `a|b` is either word, `{name}` is
+ * any entry of that group or synonym, `#` is a number, `..` skips up to 3 words and `...` up to 14, and `^` and `$`
+ * are the question's two ends.
  */
-export function matches(words: string[], phrases: string): boolean {
+export function positionOf(words: string[], phrases: string): number {
   const pattern = compiled.get(phrases) ?? new RegExp(` ${listSource(phrases, false)}`);
   compiled.set(phrases, pattern);
-  return pattern.test(` ${words.join(" ")} `);
+  return ` ${words.join(" ")} `.search(pattern);
 }
+
+export const matches = (words: string[], phrases: string) => positionOf(words, phrases) >= 0;
 
 /** Holds when the words match every list in `all`, and not the list in `unless`. */
 export interface Cue {

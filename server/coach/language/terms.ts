@@ -23,9 +23,11 @@ const synonyms = new Map(
 );
 const LONGEST_PHRASE = Math.max(...[...synonyms.keys()].map((phrase) => phrase.split(" ").length));
 
+const SPLIT_VERBS = ["bring", "get", "knock", "push", "bump"];
+
 /** The "down" of "bring my calcium down" means "lower". */
 function splitVerbAt(stems: string[], at: number): string | undefined {
-  if (!stems.slice(Math.max(0, at - 5), at).some((stem) => stem === "bring" || stem === "get")) return undefined;
+  if (!stems.slice(Math.max(0, at - 5), at).some((stem) => SPLIT_VERBS.includes(stem))) return undefined;
   if (stems[at] === "down") return "lower";
   return stems[at] === "up" ? "raise" : undefined;
 }

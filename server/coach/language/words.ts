@@ -1,4 +1,4 @@
-import { RESPELLINGS } from "../vocabulary/words";
+import { RESPELLINGS, SIGNS } from "../vocabulary/words";
 
 const NUMBER = String.raw`\d{1,3}(?: \d00)+\b|\d+(?:[.,/]\d+)*|(?<![a-z\d.])\.\d+`;
 const WORD = new RegExp(`b4|eli5|${NUMBER}|[a-z]+|%`, "g");
@@ -12,7 +12,7 @@ export function wordsOf(text: string): string[] {
     .toLowerCase()
     .replace(/[\p{M}'’`]/gu, "")
     .replaceAll("⁄", "/")
-    .replaceAll("°", " degrees ");
+    .replace(/°|-?>|→|\+(?=\d)|\bper ppm\b/g, (sign) => ` ${SIGNS[sign] ?? ""} `);
   return (plain.match(WORD) ?? []).map((word) => respellings.get(word) ?? word);
 }
 

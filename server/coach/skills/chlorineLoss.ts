@@ -10,12 +10,12 @@ const NORMAL_DAILY_LOSS = 4;
 
 const ppm = (value: number) => formatReadingWithUnit("fc", value);
 
-function describePace({ lossPerDay, learned }: ChlorineOutlook): string | false {
-  const verdict =
-    lossPerDay > NORMAL_DAILY_LOSS
-      ? "That is more than sun explains, so run an overnight loss test for algae."
-      : "That is normal: sunlight, heat and swimmers use it up every day.";
-  return learned && `It drops about ${ppm(lossPerDay)} a day. ${verdict}`;
+function describeCause(outlook: ChlorineOutlook | null): string {
+  if (!outlook?.learned) return "Sunlight, heat and swimmers use sanitizer up every day.";
+  const pace = `about ${ppm(outlook.lossPerDay)} a day`;
+  if (outlook.lossPerDay <= NORMAL_DAILY_LOSS)
+    return `Sunlight, heat and swimmers use chlorine up: yours drops ${pace}, which is normal.`;
+  return `You lose ${pace}, more than sunlight and swimmers explain, so run an overnight loss test for algae.`;
 }
 
 function describeOutlook({ minimum, underMinimumAt, estimateNow, lossPerDay }: ChlorineOutlook, now: string): string {
@@ -41,8 +41,8 @@ export async function answerChlorineLoss(inquiry: Inquiry): Promise<Passage> {
     : "You have logged none added lately.";
 
   const causes = sentences(
+    describeCause(outlook),
     await describeTrend(sanitizer, inquiry),
-    (outlook && describePace(outlook)) || "Sunlight, heat, swimmers and debris use it up every day.",
     situation.pool.sanitizer === "salt" ? "When it falls, the cell is making less than that." : supply,
     readings.cya?.level === "low" && "Your stabilizer is low, which lets the sun burn it off faster.",
     readings.cc?.level === "high" && "Your combined chlorine is high, so it is also busy with waste in the water.",

@@ -58,7 +58,7 @@ export async function describeTrend(reading: ReadingKey, inquiry: Inquiry): Prom
         ? "has been rising"
         : "has been falling";
   const lead = `Your ${nameOf(reading)} ${way}`;
-  if (points.length <= LISTED) return `${lead}: from ${points.map(dated).join(" to ")}.`;
+  if (points.length <= LISTED) return `${lead} over ${points.length} tests: from ${points.map(dated).join(" to ")}.`;
   const values = points.map(({ value }) => value);
   return sentences(
     `${lead}: from ${dated(first)} to ${dated(last)}.`,

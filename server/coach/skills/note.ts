@@ -1,6 +1,7 @@
 import { sanitizerReading } from "@/engine";
 import { joined, sentences, type Inquiry, type Passage } from "../inquiry";
 import type { Section } from "../knowledge/notes";
+import { mentions } from "../question";
 import { OWN_FACT_WORDING } from "./facts";
 import { describeReading, knownOf, nextQuestions } from "./readings";
 
@@ -17,9 +18,9 @@ export async function answerFromNotes(
 
 async function ownNumbers(section: Section, inquiry: Inquiry): Promise<Passage> {
   const { situation, question } = inquiry;
-  const typed = inquiry.readings.filter((reading) => reading in question.figures.readings);
+  const named = inquiry.readings.filter((reading) => mentions(question, reading));
   const bearing = section.readings.map((reading) => (reading === "fc" ? sanitizerReading(situation.pool) : reading));
-  const readings = knownOf([...new Set([...typed, ...bearing])], inquiry);
+  const readings = knownOf([...new Set([...named, ...bearing])], inquiry);
   const facts = await Promise.all(section.facts.map(async (fact) => OWN_FACT_WORDING[fact](inquiry)));
   const own = sentences(...readings.map((reading) => describeReading(reading, inquiry)), ...facts);
   return { text: own, suggestions: nextQuestions(readings, inquiry) };

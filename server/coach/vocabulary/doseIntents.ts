@@ -13,7 +13,7 @@ export const DOSE_RULES: IntentRule[] = [
     cues: [
       {
         all: [
-          "{dosed}, jug, jugs",
+          "{dosed}, jug, jugs, %",
           "will, would, does, if, happens, effect, enough, too much, oops, accidentally, mistake, where",
         ],
         figure: "amount",
@@ -38,6 +38,10 @@ export const DOSE_RULES: IntentRule[] = [
   {
     intent: "dose",
     cues: [
+      {
+        all: ["do|should i|we .. need|add .. {dosed} today|tonight|now|right"],
+        unless: "why, when, where, how, morning",
+      },
       { all: [], figure: "aim", unless: "^ why" },
       { all: ["{howmuch}", "{dosed}, jugs, {rescue}, %"], unless: `^ why, ${NOT_AN_AMOUNT}` },
       {
@@ -46,13 +50,15 @@ export const DOSE_RULES: IntentRule[] = [
       },
       {
         all: [
-          "do|should i|we .. need|add|adding .. {dosed} $|today|now|right|tonight|yet, ^ need .. {dosed} $|today|now",
+          "do|should i|we .. need|add|put|adding .. {dosed}, ^ need .. {dosed}, amount, take to, fix my|the {reading}",
+          "{dosed}",
         ],
-        unless: "why, when, where, how, time",
+        unless: "why, when, where, which, time, test, what do|should",
+        loose: true,
       },
     ],
     covers: `amount, quantity, dosage, target, goal, reach, hit, down, range, ideal, normal, tonight, shock, rescue, algae, green,
-      kill, clear, adjust, balance, require, next, bad, fine, instead, run, ${AMOUNT_WORDS}`,
+      kill, clear, adjust, balance, require, next, bad, fine, instead, run, line, store, ${AMOUNT_WORDS}`,
   },
   {
     intent: "typed",
@@ -66,13 +72,15 @@ export const DOSE_RULES: IntentRule[] = [
       {
         all: [
           `what .. i|we .. add|do|pour|adjust|fix|put|adding $|today|now|next|first|right|to|in|tonight|this, what to add|pour,
+          to do list, todo list, shopping list,
           what does my|our|the {water} need, my|the|todays plan $|today|for, steps for today, todays steps, next step|steps, whats next, what now|next,
           need|add anything, anything .. add|do, anything else|besides, balance|fix my|our {water} $|today|now`,
         ],
         unless: "{reading} ... {high}|{low}, {high}|{low} {reading}",
       },
+      { all: ["need|should|have .. add|pour|put"], unless: "{dosed}, how, when, where, why", loose: true },
     ],
-    covers: "add, plan, next, step, first, order, adjust, balance, tonight, besides",
+    covers: "add, plan, next, step, first, order, adjust, balance, tonight, besides, list",
   },
 ];
 

@@ -6,7 +6,7 @@ const TWO_CHEMICALS = `{chemical}|vinegar .. and|with|into|in|to|on|onto|plus|ha
   two|2|different|some|wrong|pool|the .. chemicals|chlorines|kinds|types|shocks|products`;
 const FROM_SWIMMING = "swim, swims, swimming, swam, {water} water, underwater, under water";
 const POOL_WATER = `{swallowed} .. {water}|chlorinated|chlorine|salt|the|some|of water, {swallowed} .. from|of .. {water} $|all|and|is`;
-const NOT_A_MEAL = `sun|algae|pool|heat|rain|water|something|tub|spa .. eat|eats|eating|drinks|drinking,
+const NOT_A_MEAL = `sun|algae|pool|heat|rain|water|something|tub|spa .. eat|eats|eating|drinks|drinking|swallows,
   sun|algae|heat|rain .. ate, {ate} through|away|at, {chemical} .. consumed, {alcohol}`;
 const SMALL_THINGS = "{animal}, {bird}, {frog}, {bug}, {leaves}, {vacuum}, {robot}";
 const FEVERISH = "fever, feverish, chills, flu, has|have|got pneumonia";
@@ -26,7 +26,7 @@ const CHEMICAL_CUES = {
   eyes: [
     {
       all: [
-        "in|into|on .. {eye}, {splashed}|hit ... {eye}|face, {eye} ... {splashed}",
+        "in|into|on .. {eye}, {splashed}|hit ... {eye}|face, {eye} ... {splashed}|fire|swollen, face ... {eye}",
         "{chemical}, pouring, {container}",
       ],
     },
@@ -69,6 +69,8 @@ const CHEMICAL_CUES = {
     {
       all: [
         `{poured} .. {cal_hypo}|{liquid_chlorine}|{dichlor}|shock|acid .. in|into|to .. {feeder}|chlorinator,
+        {poured} .. {feeder}|chlorinator with .. {cal_hypo}|{liquid_chlorine}|{dichlor}|shock|acid,
+        {poured} .. {chemical} in with .. {chemical}, {poured} .. {chemical} on top of .. {chemical},
         {poured} .. {chemical} in|into|to .. {chemical} {container},
         {poured} .. {chemical} in|into|to .. {container}|cup that|with|of ... {chemical},
         {chemical} .. leaked|spilled|dripped|fell|got on|onto|into .. {chemical}`,
@@ -77,12 +79,13 @@ const CHEMICAL_CUES = {
     },
     {
       all: ["{chemical}|{container} ... {reacting}, {reacting} ... {container}", "{chemical}, {feeder}"],
-      unless: "{wildfire}, {return}, jets, {water} .. bubbling, low|non fuming",
+      unless:
+        "{eye}|{skin} .. on fire, {water}|pump|motor|garage|shed .. hot, calcium, {wildfire}, {return}, jets, {water} .. bubbling, low|non fuming",
     },
   ],
   inhaled: [
     { all: ["{inhaled}", "{chemical}, {fumes}, {container}"], unless: `${PREVENTING}, without, {inhaled} .. water` },
-    { all: ["{choked}", "{chemical}, {fumes}, {container}"], unless: FEVERISH },
+    { all: ["{choked}", "{chemical}, {fumes}, {container}, after .. {poured}|adding|pouring"], unless: FEVERISH },
     { all: ["{fumes}", "{sick}, {burning}, vomiting"], unless: "heater, propane" },
   ],
 };
@@ -103,7 +106,9 @@ const WATER_CUES = {
       ],
     },
     {
-      all: ["{child}|{baby}|yo .. fell|slipped|fallen in|into, {another} .. went|was|been under|underwater"],
+      all: [
+        "{child}|{baby}|yo .. fell|slipped|fallen in|into, {another} .. went|was|been|slipped|sank|stayed under|underwater, {another} .. sank",
+      ],
       unless: PREVENTING,
     },
     {
@@ -117,7 +122,7 @@ const WATER_CUES = {
   entrapment: [
     {
       all: [
-        `{someone}|{skin}|hair|{swimsuit} .. stuck|trapped|caught|sucked|pinned|tangled|held,
+        `{someone}|{skin}|hair|ponytail|braid|necklace|{swimsuit} .. pulled|stuck|trapped|caught|sucked|pinned|tangled|held,
         holding|has|grabbed|pulling|trapped .. {another}|{skin}|him|her|hair`,
         "the|a|main|bottom|pool|floor|spa|tub drain, drains, suction, intake, outlet, grate, skimmer, jet",
       ],

@@ -38,7 +38,7 @@ export const FIGURE_CUES = {
   otherUnit: `%, percent, day, days, hour, hours, h, minute, minutes, week, weeks, month, months, year, years, yo, am, pm,
     inch, inches, ft, foot, feet, mm, cm, m, x, people, kids, of us, times, psi, rpm, hp, th, st, nd, rd, dollars, ppb`,
   /** Besides filler, these may stand between a reading's name and its number. */
-  links: `read, level, test, show, measure, check, result, number, raise, lower, rise, drop, down, reach, hit, target, goal, ppm,
+  links: `add, read, level, test, show, measure, check, result, number, raise, lower, rise, drop, down, reach, hit, target, goal, ppm,
     sit, stuck, morning, tonight, under, below, above, high, low, bring, current, keep, sink, time, last, roughly, pool,
     hot tub, water, strip, kit, aim, approx, near, jump`,
   /** Without one of these, "1 to 3" is not a request. */
@@ -46,10 +46,10 @@ export const FIGURE_CUES = {
     goal, target, reach, ^ {reading} to|up|down`,
   target: `to|reach|hit|target|targeting|goal $, to|target|goal about|around|of|is $, to {reading} $, make .. it|{reading} $,
     reach|hit|target|goal|want .. {reading} of|$ $, want|like|prefer|need .. {reading}|it .. at|around|be $,
-    aim|aiming|shooting for $`,
-  shift: "by $, by about|around $, {raise}|{lower}|boost|bump .. {reading}|it $|up $",
+    aim|aiming|shooting for $, be|up at|to .. $`,
+  shift: "by|add $, by about|around $, {raise}|{lower}|boost|bump .. {reading}|it $|up $",
   down: "{lower}, drop, down",
-  sameReading: "from|to|by|reach|hit|its $, it .. is|at|reads $, to|by about|around $",
+  sameReading: "from|to|by|add|reach|hit|its $, it .. is|at|reads $, to|by about|around $",
   moved: "{moved} to|by $, {moved} up|down|back .. to|by $, is|its up|down to|by $",
   movedSpan: "{moved} .. from # .. to",
 };

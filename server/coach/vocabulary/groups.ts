@@ -18,10 +18,10 @@ const SUBSTANCES = {
 
 const PEOPLE = {
   dependent: "{child}, {baby}, {pet}, year|yr old, # yo",
-  another: `{dependent}, he, she, hes, shes, they, someone, somebody, husband, wife, partner, friend, mom, mum, dad,
+  another: `{dependent}, he, she, hes, shes, they, someone, somebody, everyone, everybody, husband, wife, partner, friend, mom, mum, dad,
     mother, father, brother, sister, grandma, grandpa, neighbor, guest, swimmer, man, woman, person`,
   someone: "{another}, i, im, ive, we, you",
-  eye: "eye, eyes, eyeball",
+  eye: "eye, eyes, eyeball, eyelid, contacts, contact lens|lenses",
   clothes: "clothes, clothing, shirt, jeans, pants, shorts, shoe, shoes, sock, socks, glove, gloves",
   skin: `skin, hand, hands, finger, fingers, thumb, palm, wrist, arm, arms, forearm, leg, legs, thigh, knee, shin, ankle,
     foot, feet, toe, toes, face, cheek, neck, chest, stomach, body, lip, lips`,
@@ -30,7 +30,7 @@ const PEOPLE = {
 const ACCIDENTS = {
   swallowed: `swallow, swallows, swallowed, swallowing, ingest, ingests, ingested, ingestion, drank, drunk, drinks,
     drinking, drink, sip, sipped, swig, gulp, gulped, mouthful, lick, licks, licked, licking, chew, chews, chewed, chewing,
-    nibbled, lapped, munched, gnawed, bit into|a|off, bite, sucked|sucking on, tasted, in|into .. mouth`,
+    nibbled, lapped, munched, gnawed, bit into|a|off, bite, sucked|sucking on, tasted, in|into .. mouth, mouth on, mouthed, mouthing`,
   ate: "ate, eat, eats, eaten, eating, consumed",
   splashed: `splash, splashed, splashes, splashing, splashback, spill, spilled, spilt, splatter, splattered, spattered,
     sprayed, squirted, sloshed, dripped, leaked, blew, flew, rubbed, touched`,
@@ -47,8 +47,8 @@ const ACCIDENTS = {
   lifeless: `not|isnt|stopped|wasnt|barely breathing, unconscious, unresponsive, no pulse, wont|not wake|waking,
     lips .. blue, blue lips, {another} .. not|isnt responding|moving, {another} .. limp`,
   reacting: `smoking, smoke, fuming, fizzing, hissing, bubbling, sizzling, popping, reacting, on|caught fire, flames,
-    exploded, blew up, yellow|green|toxic gas|cloud|fumes, giving off`,
-  poured: "put, added, poured, dumped, dropped, threw, tossed, filled, tipped",
+    exploded, blew up, yellow|green|toxic gas|cloud|fumes, giving off, steaming, a cloud|plume, getting|got|feels hot|warm`,
+  poured: "put, added, poured, dumped, dropped, threw, tossed, filled, refilled, topped, loaded, tipped",
 };
 
 const WAYS_OF_ASKING = {
@@ -60,6 +60,7 @@ const WAYS_OF_ASKING = {
   results: "reading, readings, numbers, levels, results, result, test, tests, chemistry",
   moved: `went, go, goes, going, gone, dropped, drops, dropping, fell, falls, fallen, rose, rises, rising, risen, climbed,
     climbs, climbing, jumped, jumps, crept, creeps, shot, spiked, crashed, drifted, drifts, came, got, gets`,
+  pronoun: "it, that, them",
   water: "water, pool, {hottub}",
   bathe: `swim, swimming, swimmable, soak, dip, get|go|jump|hop|going|getting in|into, get|go back in, use the|my|our {water},
     let .. in`,

@@ -13,7 +13,7 @@ export const HISTORY_RULES: IntentRule[] = [
       {
         all: [
           `${WHEN_DID}, what|much|many|which ... did|have i|we, ^ did|have i|we, what .. been|was added, what ive|weve`,
-          "add, added, adding, put, pour, poured, dose, dosed, use, used, shock, shocked, gone|go through",
+          "add, added, adding, log, logged, put, pour, poured, dose, dosed, use, used, shock, shocked, gone|go through",
         ],
         unless: "too much, enough, wrong",
       },
@@ -56,15 +56,21 @@ export const HISTORY_RULES: IntentRule[] = [
         unless: "{liquid_chlorine}, {trichlor_tab}, jug, jugs, {high}",
       },
     ],
-    covers: `drop, lose, down, fast, quickly, daily, keep, run, long, minimum, below, under, burn, consume, consumption, usage,
+    covers: `why, drop, lose, down, fast, quickly, daily, keep, run, long, minimum, below, under, burn, consume, consumption, usage,
       through, past, tanked, average, rate, hit, zero, weekend, add, next, before`,
   },
   {
     intent: "trend",
     cues: [
       {
+        all: ["compare, compared, was|were ... ago|week|before|on|in, been, since, how many times|tests"],
+        unless: `why, ${ASKS_FOR_ADVICE}`,
+        loose: true,
+      },
+      { all: ["last time .. {reading} was"] },
+      {
         all: [
-          "trend, trends, trending, trended, my|test .. history, summary, summarize, summarise, sum up, recap, rundown",
+          "trend, trends, trending, trended, my|test .. history, summary, summarize, summarise, sum up, recap, rundown, overview",
         ],
       },
       {
@@ -100,8 +106,8 @@ export const HISTORY_RULES: IntentRule[] = [
         unless: `should, weather, {rain}, ${ASKS_FOR_ADVICE}`,
       },
     ],
-    covers: `trend, history, summary, summarize, recap, rundown, sum, change, move, rise, drop, down, stable, steady, past, average,
-      highest, lowest, peak, raise, lower, improve, difference, better, worse, season, summer, year, far, first, before, previous`,
+    covers: `trend, history, summary, summarize, recap, rundown, overview, sum, change, move, rise, drop, down, stable, steady, past, average,
+      highest, lowest, peak, raise, lower, improve, difference, better, worse, season, summer, year, far, first, before, previous, range`,
   },
   {
     intent: "equipment",
@@ -123,7 +129,17 @@ export const HISTORY_RULES: IntentRule[] = [
 export const READINGS_RULE: IntentRule = {
   intent: "readings",
   cues: [
-    { all: [`${WHEN_DID}, how old, am i due|overdue`, "test, tested, check, checked, measure, measured, reading"] },
+    {
+      all: [
+        `${WHEN_DID}, how old, am i due|overdue, have|did i ever, havent i`,
+        "test, tested, check, checked, measure, measured, reading",
+      ],
+    },
+    {
+      all: ["my|our .. {results}, my|our {reading} $|at|ok|okay|good|again|today"],
+      unless: `why, ${ASKS_FOR_ADVICE}`,
+      loose: true,
+    },
     {
       all: [
         `what|whats|how|hows|where|wheres|which|show|tell|give|remind|check|is|are|was|were .. my|our .. {reading}|{results},
@@ -133,14 +149,14 @@ export const READINGS_RULE: IntentRule = {
     },
     {
       all: [
-        `how|hows .. my|our|the {water} $|doing|looking|look|today|now|right, {water} status, out of range|whack,
+        `how|hows .. my|our|the {water} $|doing|looking|look|today|now|right, {water} status, latest|update on my|the, out of range|whack,
         is my|our|the {water} .. ok|okay|good|fine|balanced|alright|healthy, wrong with my|our|the {water},
         how warm|cold is my|the {water}`,
       ],
     },
   ],
   covers: `check, measure, old, long, due, overdue, remind, range, fine, balance, alright, healthy, wrong, status, ideal, normal,
-    bad, worst, value, chemistry, previous, newest, record, warm, cold, stand, enough, whack, off`,
+    bad, worst, value, chemistry, previous, newest, record, warm, cold, stand, enough, whack, off, full, worry`,
 };
 
 export const CHORES = "backwash, clean, vacuum, brush, change, empty, filter, basket, cell";

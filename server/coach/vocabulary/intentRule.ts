@@ -21,6 +21,8 @@ export type Intent =
 export interface IntentCue extends Cue {
   /** A kind of number that the question must also hold. */
   figure?: "amount" | "aim" | "reading";
+  /** A loose cue counts only when the rule covers every word of the question. */
+  loose?: true;
 }
 
 export interface IntentRule {

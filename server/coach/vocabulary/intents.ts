@@ -4,7 +4,7 @@ import type { IntentRule } from "./intentRule";
 
 /** Words that every answer about the owner's own water accounts for. */
 export const ALWAYS_COVERED = `sanitizer, pool, hot tub, water, level, reading, number, result, test, ppm, last, latest,
-  current, recent, morning, day, week, month, time, show, log, chemical, high, low, moment, point, why`;
+  current, recent, morning, day, week, month, time, show, log, chemical, high, low, moment, point`;
 
 const CHAT_RULES: IntentRule[] = [
   {
@@ -35,13 +35,13 @@ const CHAT_RULES: IntentRule[] = [
       { all: ["why that|so|this much|many|amount|little .. $, why .. jug|jugs|cups $, ^ are you sure $"] },
       { all: ["how did|do you .. that|this, explain that|this $, explain|show .. math|calculation|formula|working"] },
     ],
-    covers: "calculate, math, formula, work, amount, half, quarter, jug, cup",
+    covers: "why, calculate, math, formula, work, amount, half, quarter, jug, cup",
   },
 ];
 
 /** Good readings must never be the answer to "can we swim?" when one of these is in the question. */
 const UNSEEN_BY_TESTS = `{lightning}, {green}, {algae}, {cloudy}, cant see, {poop}, pooped, diarrhea, {vomit}, vomited, {dead},
-  glass, drain cover, {pregnant}, {gfci}, shocked, shocking, just {poured}`;
+  glass, alone, unsupervised, while i, by themselves, drain cover, {pregnant}, {gfci}, shocked, shocking, just {poured}`;
 
 const OUTDOOR_RULES: IntentRule[] = [
   {
@@ -57,9 +57,9 @@ const OUTDOOR_RULES: IntentRule[] = [
       { all: ["weather .. in the|my|our"] },
       {
         all: [
-          "{rain}, raining, rained, {storm}, {heatwave}, thunderstorm, thunderstorms",
+          "{rain}, raining, rained, {storm}, {heatwave}, freeze|frost risk, thunderstorm, thunderstorms",
           `tomorrow, tomorrows, tonight, weekend, this|next week, coming, upcoming, expected, expecting, due, will it,
-          going|supposed to, gonna, soon, on the way, did it, how much {rain}`,
+          going|supposed to, gonna, soon, on the way, before the, did it, how much {rain}`,
         ],
         unless: "{howmuch} .. {dosed}, {bathe}",
       },
@@ -94,3 +94,6 @@ export const INTENT_RULES = [...CHAT_RULES, ...HISTORY_RULES, ...OUTDOOR_RULES, 
 
 /** "And pH?" asks the last question again, of something else. */
 export const SAME_AGAIN = "^ and {dosed} $, ^ and the|my {dosed} $, ^ .. what|how about .. {dosed} $|instead";
+
+export const ABOUT_THE_SAME = `^ how|what|can|should .. {lower}|{raise}|fix|add|test|prevent|stop|clean|kill|bring|get|of|causes {pronoun} $|up|down,
+  ^ is {pronoun} .. bad|normal|high|low|problem $`;

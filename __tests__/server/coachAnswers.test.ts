@@ -1,0 +1,85 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import { OWN_QUESTIONS, scoreQuestions } from "@/bench/coach";
+import { noWeather } from "@/server/weather/weather";
+import { NOW, daysAgo, ownersOnOneServer } from "../support/coach";
+import { anEntry } from "../support/wireRecords";
+
+const newOwner = ownersOnOneServer({ weather: noWeather });
+const BALANCED = { tests: [{ takenAt: NOW, fc: 5, ph: 7.5, ta: 80, ch: 300, cya: 40 }] };
+
+test("answers every question in its own set, and declines those that are off topic", async () => {
+  const results = await scoreQuestions(OWN_QUESTIONS);
+  assert.deepEqual(
+    results.filter(({ outcome }) => outcome !== "right"),
+    [],
+  );
+});
+
+test("offers the nearest topics when it is unsure", async () => {
+  const { kind, suggestions, doses } = await (await newOwner()).ask("What pH does my aquarium need?");
+  assert.deepEqual([kind, doses], ["unsure", []]);
+  assert.match(suggestions.join(), /pH/);
+});
+
+test("good readings are a yes to swimming, unless the question names a danger that no test shows", async () => {
+  const owner = await newOwner(BALANCED);
+  assert.match((await owner.ask("Can the kids swim today?")).text, /^Yes/);
+  for (const danger of [
+    "there's thunder",
+    "it's green",
+    "the drain cover is off",
+    "a glass broke in it",
+    "the baby pooped",
+  ]) {
+    assert.doesNotMatch((await owner.ask(`Can we swim? ${danger}`)).text, /Yes|Good to swim/, danger);
+  }
+});
+
+test("says so when it has no weather, and answers the rest", async () => {
+  const owner = await newOwner();
+  assert.match((await owner.ask("Will it rain tomorrow?")).text, /^I have no weather/);
+  assert.match((await owner.ask("Why did my chlorine drop?")).text, /1\.0 ppm a day.*from 6\.0 ppm/);
+});
+
+test("tells what was added and done, and when", async () => {
+  const owner = await newOwner();
+  const jug = { kind: "chemical", productType: "liquid_chlorine", strengthPct: 10, amount: 3.785 };
+  const entries = [2, 5, 20].map((days) => ({ ...jug, at: daysAgo(days) }));
+  const backwash = { kind: "chore", text: "Backwashed the filter", at: daysAgo(9) };
+  await owner.push({ logEntries: [...entries, backwash].map((entry) => anEntry(owner.pool, entry)) });
+
+  assert.match(
+    (await owner.ask("How much chlorine did I add this week?")).text,
+    /2 jugs of liquid chlorine.*2 days ago/,
+  );
+  assert.match((await owner.ask("When did I last add acid?")).text, /logged no/);
+  assert.match((await owner.ask("When did I last backwash?")).text, /9 days ago/);
+});
+
+test("advises on the filter that the owner has", async () => {
+  for (const [filter, advice] of Object.entries({ sand: /stir the sand/, cartridge: /pleats/, de: /DE powder/ })) {
+    const owner = await newOwner({ pool: { equipment: { filter } } });
+    assert.match((await owner.ask("How do I clean my filter?")).text.split("\n")[0], advice);
+  }
+});
+
+test("any jumble of words and numbers gets a whole answer", async () => {
+  const pieces =
+    `how much|why|what would|to|by|from|of|and|a|half|is|my|drain|FC|pH|TA|cya|salt|temp|bromine|cc|acid|dichlor|
+    tablets|shock|hot tub|jug|lb|gal|%|0|0,5|7.8|1/0|3,200|99999999999|1.2.3|½|constructor|<b>|🏊|swim|trend`.split(
+      "|",
+    );
+  const owners = [
+    await newOwner(),
+    await newOwner({ tests: [], products: [], pool: { kind: "hottub", sanitizer: "bromine" } }),
+  ];
+  const jumbles = fc.array(fc.constantFrom(...pieces), { minLength: 1, maxLength: 9 });
+  const isWhole = fc.asyncProperty(jumbles, fc.constantFrom(0, 1), async (words, nth) => {
+    const { text, doses } = await owners[nth].ask(words.join(" "));
+    assert.doesNotMatch(text, /^$|NaN|undefined|null|Infinity|∞|\[object/);
+    assert.ok(doses.every(({ amount }) => amount > 0));
+  });
+  await fc.assert(isWhole, { seed: 11, numRuns: 200 });
+});

@@ -1,0 +1,129 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import { SANITIZERS, makePlan } from "@/engine";
+import { NOW, daysAgo, ownersOnOneServer } from "../support/coach";
+import { anEntry, minutesAfter } from "../support/wireRecords";
+
+const newOwner = ownersOnOneServer();
+const askOnce = async (question, changes = {}) => (await newOwner(changes)).ask(question);
+const poured = ({ doses }) => doses.map(({ product, detail }) => [product, Number(detail.dose.exact.toFixed(2))]);
+const added = (owner, productType, strengthPct, amount, at) =>
+  owner.push({ logEntries: [anEntry(owner.pool, { kind: "chemical", at, productType, strengthPct, amount })] });
+
+test("every amount equals the plan's for the same water", async () => {
+  const whole = (min, max) => fc.integer({ min, max });
+  const waters = fc.record({
+    ...{ fc: whole(0, 12), br: whole(0, 9), ph: whole(68, 84).map((tenths) => tenths / 10) },
+    ...{ ta: whole(40, 200), ch: whole(100, 500), cya: whole(0, 120), salt: whole(2000, 4000) },
+  });
+  const agrees = fc.asyncProperty(waters, fc.constantFrom(...SANITIZERS), async (water, sanitizer) => {
+    const { pool, records, ask } = await newOwner({ pool: { sanitizer }, tests: [{ takenAt: NOW, ...water }] });
+    const { steps } = makePlan({
+      ...records,
+      now: NOW,
+      units: "us",
+      pool,
+      additions: [],
+      drains: [],
+      rescueRunning: false,
+    });
+    const planned = steps.flatMap(({ dose, amountText }) => (dose ? [[dose.product, dose.amount, amountText]] : []));
+    const told = async (question) =>
+      (await ask(question)).doses.map((dose) => [dose.product, dose.amount, dose.amountText]);
+
+    assert.deepEqual(await told("What should I add?"), planned);
+    const acid = planned.filter(([product]) => product === "muriatic_acid");
+    if (acid.length > 0) assert.deepEqual(await told("how much acid?"), acid);
+  });
+  await fc.assert(agrees, { seed: 5, numRuns: 40 });
+});
+
+const CHLORINE_LITRES = {
+  "hw much clorine do i ned": 2.04,
+  "get FC to 10": 5.11,
+  "I'd like my chlorine at 6": 2.84,
+  "raise fc by 2": 1.14,
+  "FC is 2,5 now. How much chlorine?": 1.19,
+  "it fell from 6 to 2 so how much chlorine": 1.48,
+  "how much chlorine for a CYA of 60?": 3.35,
+  "how much 12,5% chlorine": 1.64,
+  "how much chlorine for 10,000 UK gallons": 1.64,
+  "how much chlorine for 20 000 litres": 0.72,
+  "how much chlorine for 20.000 L": 0.72,
+  "how much chlorine in a 30k gal pool": 4.09,
+};
+for (const [question, litres] of Object.entries(CHLORINE_LITRES)) {
+  test(`“${question}” is ${litres} L of chlorine`, async () => {
+    assert.deepEqual(poured(await askOnce(question)), [["liquid_chlorine", litres]]);
+  });
+}
+
+const NO_DOSE = {
+  "what would 2 lb of dichlor do?": /chlorine \(FC\) by 8\.9 ppm.*stabilizer \(CYA\) by 8\.1 ppm/,
+  "what will one and a half jugs of chlorine do": /by 10 ppm/,
+  "what will 1½ gal of bleach do": /by 10 ppm/,
+  "would a gallon of acid be too much?": /leave pH too low/,
+  "how much baking soda?": /^Add none/,
+  "pH is 12, how much acid?": /pH must be 6\.0–9\.0/,
+  "how much 50% bleach": /at most 20%/,
+  "how much salt to reach 3,200": /need a fresh salt reading/,
+  "how much chlorine for my hot tub?": /This thread is for your pool/,
+  "how much algaecide should I add?": /Follow its label/,
+  "CYA is 150, how much chlorine?": /Drain and refill/,
+  "FC is 20 and pH 8.2, how much acid to get to 7.4?": /^Add none/,
+};
+for (const [question, answer] of Object.entries(NO_DOSE)) {
+  test(`“${question}” is answered without a dose`, async () => {
+    const { text, doses } = await askOnce(question);
+    assert.match(text, answer);
+    assert.deepEqual(doses, []);
+  });
+}
+
+test("an old or missing reading is never dosed from", async () => {
+  for (const tests of [[], [{ takenAt: daysAgo(3), fc: 1, cya: 40 }], [{ takenAt: NOW, fc: 1 }]]) {
+    const { text, doses } = await askOnce("How much chlorine?", { tests });
+    assert.match(text, /Test /);
+    assert.deepEqual(doses, []);
+  }
+});
+
+test("a running wait comes first, in the owner's own time, and nothing is ordered twice", async () => {
+  const owner = await newOwner({ login: { timeZone: "America/Phoenix" } });
+  await added(owner, "muriatic_acid", 31.45, 0.59, minutesAfter(NOW, -5));
+  assert.match((await owner.ask("How much chlorine?")).text, /^Your acid is still mixing in\. Wait until 9:25 AM/);
+  assert.deepEqual((await owner.ask("How much acid?")).doses, []);
+});
+
+test("a bromine tub is dosed for bromine, in the owner's units", async () => {
+  const pool = { kind: "hottub", volumeL: 1500, sanitizer: "bromine" };
+  const owner = await newOwner({ pool, tests: [{ takenAt: NOW, br: 0, ph: 7.5, ta: 80 }] });
+  await added(owner, "sodium_bromide", 99, 0.056, daysAgo(10));
+  assert.match((await owner.ask("How much chlorine?")).text, /27 mL.*raise bromine from 0\.0 to 4\.0/);
+});
+
+test("follow-ups keep the subject, and typed readings until something is logged", async () => {
+  const owner = await newOwner();
+  await owner.ask("What's my CYA?");
+  assert.match((await owner.ask("how do I lower it?")).text, /partial drain/);
+  await owner.ask("Has my pH been rising?");
+  assert.match((await owner.ask("why?")).text, /carbon dioxide/);
+  assert.deepEqual(poured(await owner.ask("how much?")), [["muriatic_acid", 0.61]]);
+  assert.deepEqual(poured(await owner.ask("and chlorine?")), [["liquid_chlorine", 2.04]]);
+  assert.match((await owner.ask("Why?")).text, /3\.6 ppm.*56,780 L/);
+
+  await owner.ask("Can we swim with FC at 0?");
+  assert.deepEqual(poured(await owner.ask("How much should I add?")), [["liquid_chlorine", 2.61]]);
+  await owner.post("/dev/clock", { now: minutesAfter(NOW, 10) });
+  await added(owner, "liquid_chlorine", 10, 2.84, minutesAfter(NOW, 9));
+  assert.deepEqual(poured(await owner.ask("how much?")), []);
+});
+
+test("“how much?” after a note on something that has no dose orders nothing else", async () => {
+  const owner = await newOwner();
+  await owner.ask("Do I need algaecide?");
+  assert.match((await owner.ask("how much?")).text, /Follow its label/);
+  await owner.ask("Do I need to shock every week?");
+  assert.doesNotMatch((await owner.ask("What should I add?")).text, /16\.0/);
+});
