@@ -1,4 +1,4 @@
-const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+const { transform, transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 const ES_MODULES = ["uuid", "d3-.*", "internmap"].join("|");
 
@@ -8,5 +8,6 @@ module.exports = {
   testMatch: ["<rootDir>/__tests__/phone/*.test.{ts,tsx}"],
   resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
+  transform: { ...transform, "\\.mjs$": transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace("(?!(", `(?!(${ES_MODULES}|`)),
 };

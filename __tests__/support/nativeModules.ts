@@ -8,9 +8,8 @@ export function nativeModule(name: string, members = {}) {
   return Object.assign(modules.get(name), members);
 }
 
-core.requireNativeModule = (name: string) => nativeModule(name);
-core.requireOptionalNativeModule = (name: string) =>
-  name !== "ExpoGo" && presetMockOf(name) ? nativeModule(name) : null;
+core.requireNativeModule = (name: string) => (name === "ExpoGo" ? null : nativeModule(name));
+core.requireOptionalNativeModule = (name: string) => presetMockOf(name) && nativeModule(name);
 
 /** A native function that records its calls. */
 export const answering = (answer?: unknown) => jest.fn(async () => answer);
