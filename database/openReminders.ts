@@ -1,8 +1,7 @@
 import { and, asc, gte, inArray, isNotNull, isNull, or, type SQL } from "drizzle-orm";
 import type { Reminder } from "@/records/schemas";
 import type { Db } from "./database";
-import { selectRecords } from "./records";
-import { liveInPool, reminders, warnings } from "./schema";
+import { liveInPool, reminders } from "./schema";
 
 const MOST_READ = 100;
 
@@ -21,6 +20,3 @@ export const remindersToDo = (db: Db, poolId: string) =>
 /** Those of any kind that repeat, or fall due at or after `since`. */
 export const remindersToNotify = (db: Db, poolId: string, since: string) =>
   soonestOpen(db, poolId, or(isNotNull(reminders.repeatDays), gte(reminders.dueAt, since)));
-
-export const warningsToNotify = (db: Db, poolId: string, since: string) =>
-  selectRecords(db, "warnings", and(liveInPool(warnings, poolId), gte(warnings.forAt, since)), MOST_READ);

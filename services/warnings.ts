@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { startOfDay } from "date-fns/startOfDay";
-import { warningsToNotify } from "@/database/openReminders";
+import { warningsSince } from "@/database/warnings";
 import type { Warning } from "@/records/schemas";
 import type { Logbook } from "./logbook";
 
@@ -19,7 +19,7 @@ export function warningTitle({ kind, forAt }: Pick<Warning, "kind" | "forAt">, n
 
 /** Soonest first. A warning whose day is over goes, even if the phone has not synced since. */
 export async function currentWarnings({ db, now }: Logbook, poolId: string): Promise<Warning[]> {
-  const warnings = await warningsToNotify(db, poolId, startOfDay(now()).toISOString());
+  const warnings = await warningsSince(db, poolId, startOfDay(now()).toISOString());
   return warnings.sort((one, other) => Date.parse(one.forAt) - Date.parse(other.forAt));
 }
 
