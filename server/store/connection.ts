@@ -30,12 +30,11 @@ export function openPool(databaseUrl: string, onConnectionLost: (error: Error) =
   const pool = new Pool({
     ...connectionSettings(databaseUrl),
     query_timeout: QUERY_TIMEOUT_MS,
-    onConnect: (client) => client.query(SESSION_SETTINGS),
     keepAlive: true,
     pipeline: true,
+    // The pool replaces a lost connection, but an "error" event without a listener would end the process.
+    onConnect: (client) => client.on("error", onConnectionLost).query(SESSION_SETTINGS),
   });
-  // The pool replaces a lost connection, but an "error" event without a listener would end the process.
-  pool.on("connect", (client) => client.on("error", onConnectionLost));
   pool.on("error", () => {});
   return pool;
 }
