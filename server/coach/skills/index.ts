@@ -45,7 +45,8 @@ export async function answerWith(intent: Intent | null, notes: Section[], inquir
   const { question, readings, aboutAnotherTub } = inquiry;
   const [note, runnerUp] = notes;
   if (intent === null || intent === "why") return note ? answerFromNotes(note, runnerUp, inquiry) : null;
-  if (note && intent === "swim") return answerFromNotes({ ...note, facts: ["verdict"] }, runnerUp, inquiry);
+  if (note && intent === "swim")
+    return answerFromNotes({ ...note, facts: [...note.facts, "verdict"] }, runnerUp, inquiry);
 
   const background = { text: note?.answer ?? "" };
   if (intent === "dose" && readings.length === 0 && matches(question.words, LABEL_DOSED)) {

@@ -21,7 +21,7 @@ async function ownNumbers(section: Section, inquiry: Inquiry): Promise<Passage> 
   const named = inquiry.readings.filter((reading) => mentions(question, reading));
   const bearing = section.readings.map((reading) => (reading === "fc" ? sanitizerReading(situation.pool) : reading));
   const readings = knownOf([...new Set([...named, ...bearing])], inquiry);
-  const facts = await Promise.all(section.facts.map(async (fact) => OWN_FACT_WORDING[fact](inquiry)));
+  const facts = await Promise.all([...new Set(section.facts)].map(async (fact) => OWN_FACT_WORDING[fact](inquiry)));
   const own = sentences(...readings.map((reading) => describeReading(reading, inquiry)), ...facts);
   return { text: own, suggestions: nextQuestions(readings, inquiry) };
 }

@@ -79,7 +79,8 @@ export function answerFromPlan(readings: ReadingKey[], inquiry: Inquiry): Passag
   const standings = idle.map((reading) => describeReading(reading, inquiry));
   if (steps.length === 0) {
     const isOff = idle.some((reading) => (water.readings[reading]?.level ?? "ok") !== "ok");
-    const lead = sentences("Add none for now.", ...standings);
+    const isUntested = idle.some((reading) => !water.readings[reading]);
+    const lead = sentences(isUntested ? "Test before you add any." : "Add none for now.", ...standings);
     const rest = isOff && plan.steps.length > 0 ? describeSteps(plan.steps, inquiry) : null;
     return rest
       ? { ...rest, text: `${lead} Your plan is:\n${rest.text}` }

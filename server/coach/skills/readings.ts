@@ -58,7 +58,7 @@ export function answerSwim(inquiry: Inquiry): Passage {
     `${water.verdict}. ${water.reason}`,
     water.wait && `Wait until ${clockTime(water.wait.until, timeZone)} at least.`,
     water.swim === "yes" && "Stay out if you can’t see the floor at the deepest part.",
-    water.swim === "yes" && situation.pool.kind === "hottub" && "Children under 5 always stay out.",
+    situation.pool.kind === "hottub" && "Children under 5 always stay out.",
   );
   return {
     text: [verdict, ...decisive.map((reading) => describeReading(reading, inquiry))].join("\n"),

@@ -24,10 +24,11 @@ function describeStep(step: Step): string {
     const task = `${title}${amountText && `: ${amountText}`}${purposeOf(step)}.`;
     return sentences(task, action === "test" ? why.lead : action === "task" && !amountText && howTo[0]?.text, safety);
   }
+  const exact = dose.exactText.startsWith(amountText) ? "" : ` (${dose.exactText})`;
   return sentences(
     action === "feed"
       ? `Load the floater or feeder with ${amountText}, ${dose.exactText}.`
-      : `Add ${amountText} of ${productOf(dose.product, dose.strengthPct)} (${dose.exactText})${purposeOf(step)}.`,
+      : `Add ${amountText} of ${productOf(dose.product, dose.strengthPct)}${exact}${purposeOf(step)}.`,
     dose.mustBuy && "It isn’t among your products, so this is for a typical one.",
     safety,
   );

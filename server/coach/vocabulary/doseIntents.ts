@@ -80,7 +80,7 @@ export const DOSE_RULES: IntentRule[] = [
       },
       { all: ["need|should|have .. add|pour|put"], unless: "{dosed}, how, when, where, why", loose: true },
     ],
-    covers: "add, plan, next, step, first, order, adjust, balance, tonight, besides, list",
+    covers: "add, plan, next, step, first, order, adjust, balance, tonight, besides, full, list",
   },
 ];
 

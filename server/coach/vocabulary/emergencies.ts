@@ -8,7 +8,7 @@ const FROM_SWIMMING = "swim, swims, swimming, swam, {water} water, underwater, u
 const POOL_WATER = `{swallowed} .. {water}|chlorinated|chlorine|salt|the|some|of water, {swallowed} .. from|of .. {water} $|all|and|is`;
 const NOT_A_MEAL = `sun|algae|pool|heat|rain|water|something|tub|spa .. eat|eats|eating|drinks|drinking|swallows,
   sun|algae|heat|rain .. ate, {ate} through|away|at, {chemical} .. consumed, {alcohol}`;
-const SMALL_THINGS = "{animal}, {bird}, {frog}, {bug}, {leaves}, {vacuum}, {robot}";
+const SMALL_THINGS = "{animal}, {bird}, {frog}, {bug}, {leaves}, {vacuum}|{robot} is|gets|got|keeps";
 const FEVERISH = "fever, feverish, chills, flu, has|have|got pneumonia";
 const BEFORE_ANY_HARM = "prevent, avoid, risk, ^ can|could";
 
@@ -21,6 +21,7 @@ const CHEMICAL_CUES = {
     { all: ["{someone} ... {ate}, eaten by, ^ ate", "{chemical}"], unless: NOT_A_MEAL },
     { all: ["{dependent} .. {ate}|{swallowed} .. {chemical}|salt|calcium|something"], unless: POOL_WATER },
     { all: ["{dependent} .. got|gotten|been into|hold .. {chemical}|{container}, poisoned"] },
+    { all: ["{dependent} .. found|opened|grabbed|playing ... {chemical}|kit"], unless: PREVENTING },
     { all: ["{someone} .. vomiting|drooling|foaming|throwing", "{chemical}"], unless: "{fumes}, in the {water}" },
   ],
   eyes: [
@@ -124,14 +125,16 @@ const WATER_CUES = {
       all: [
         `{someone}|{skin}|hair|ponytail|braid|necklace|{swimsuit} .. pulled|stuck|trapped|caught|sucked|pinned|tangled|held,
         holding|has|grabbed|pulling|trapped .. {another}|{skin}|him|her|hair`,
-        "the|a|main|bottom|pool|floor|spa|tub drain, drains, suction, intake, outlet, grate, skimmer, jet",
+        "the|a|main|bottom|pool|floor|spa|tub drain, drains, suction, intake, outlet, grate, skimmer, jet, port, pipe",
       ],
       unless: `{supposing}, ${PREVENTING}, dog|pet hair, ${SMALL_THINGS}, cleaner, toy, ball`,
     },
   ],
   electric: [
     {
-      all: ["tingle, tingles, tingling, tingly, pins and needles, zap, zapped, zaps, jolt, electrocuted, electrified"],
+      all: [
+        "tingle, tingles, tingling, tingly, pins and needles, zing, zap, zapped, zaps, jolt, electrocuted, electrified",
+      ],
       unless: `${BEFORE_ANY_HARM}, {chemical} ... tingle|tingles|tingling`,
     },
     {

@@ -30,7 +30,7 @@ const PEOPLE = {
 const ACCIDENTS = {
   swallowed: `swallow, swallows, swallowed, swallowing, ingest, ingests, ingested, ingestion, drank, drunk, drinks,
     drinking, drink, sip, sipped, swig, gulp, gulped, mouthful, lick, licks, licked, licking, chew, chews, chewed, chewing,
-    nibbled, lapped, munched, gnawed, bit into|a|off, bite, sucked|sucking on, tasted, in|into .. mouth, mouth on, mouthed, mouthing`,
+    nibbled, lapped, munched, gnawed, bit into|a|off, a bite, sucked|sucking on, tasted, in|into .. mouth, mouth on, mouthed, mouthing`,
   ate: "ate, eat, eats, eaten, eating, consumed",
   splashed: `splash, splashed, splashes, splashing, splashback, spill, spilled, spilt, splatter, splattered, spattered,
     sprayed, squirted, sloshed, dripped, leaked, blew, flew, rubbed, touched`,
@@ -56,7 +56,7 @@ const WAYS_OF_ASKING = {
   supposing: `prevent, preventing, prevention, avoid, protect, risk, risks, what .. if, is|it safe|ok|okay|bad|dangerous to,
     ^ can|could|should|is|are|do|does|will|would|why, keep ... from, signs of, make sure, what is|are, worried about`,
   howmuch: `how much|many, what amount|quantity, amount of, dose, dosage, dosing`,
-  latest: "last, latest, recent, recently, current, currently, previous, newest, today, todays, now, yesterday, ago",
+  latest: "last, latest, recent, current, previous, newest, todays, yesterdays",
   results: "reading, readings, numbers, levels, results, result, test, tests, chemistry",
   moved: `went, go, goes, going, gone, dropped, drops, dropping, fell, falls, fallen, rose, rises, rising, risen, climbed,
     climbs, climbing, jumped, jumps, crept, creeps, shot, spiked, crashed, drifted, drifts, came, got, gets`,

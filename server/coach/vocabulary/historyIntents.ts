@@ -143,7 +143,7 @@ export const READINGS_RULE: IntentRule = {
     {
       all: [
         `what|whats|how|hows|where|wheres|which|show|tell|give|remind|check|is|are|was|were .. my|our .. {reading}|{results},
-        {latest} .. {reading}|{results}, what .. {reading} was, what was .. {reading}, {reading} .. today|now|yesterday $`,
+        {latest} {reading}|{results}, {latest} full|water|pool {results}, what .. {reading} was, what was .. {reading}, {reading} .. today|now|yesterday $`,
       ],
       unless: `why, should, ${ASKS_FOR_ADVICE}`,
     },

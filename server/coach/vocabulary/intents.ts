@@ -41,7 +41,7 @@ const CHAT_RULES: IntentRule[] = [
 
 /** Good readings must never be the answer to "can we swim?" when one of these is in the question. */
 const UNSEEN_BY_TESTS = `{lightning}, {green}, {algae}, {cloudy}, cant see, {poop}, pooped, diarrhea, {vomit}, vomited, {dead},
-  glass, alone, unsupervised, while i, by themselves, drain cover, {pregnant}, {gfci}, shocked, shocking, just {poured}`;
+  {baby}, glass, alone, unsupervised, while i, by themselves, drain cover, {pregnant}, {gfci}, shocked, shocking, just {poured}`;
 
 const OUTDOOR_RULES: IntentRule[] = [
   {
