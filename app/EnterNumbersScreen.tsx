@@ -5,13 +5,14 @@ import { useTestEntry } from "@/hooks/useTests";
 import type { ScreenProps } from "./navigation/routes";
 
 export function EnterNumbersScreen({ navigation, route }: ScreenProps<"EnterNumbers">) {
-  const testId = route.params?.testId;
+  const { testId, startAt } = route.params ?? {};
   const query = useTestEntry(useCurrentPool().pool, testId);
   const entry = query.data;
 
   if (entry && (!testId || entry.test)) {
     const next = entry.situation.rescueRunning ? "Rescue" : "Plan";
-    return <TestForm key={testId} entry={entry} onSaved={testId ? navigation.goBack : () => navigation.popTo(next)} />;
+    const onSaved = testId ? navigation.goBack : () => navigation.popTo(next);
+    return <TestForm key={testId} entry={entry} startAt={startAt} onSaved={onSaved} />;
   }
   return (
     <Screen header={<TopBar close title={testId ? "Edit test" : "Enter numbers"} />}>

@@ -1,5 +1,5 @@
 import { ReadOnlyNotice } from "@/components/history/ReadOnlyNotice";
-import { Badge, Button, EmptyState, QueryView, Screen, TopBar } from "@/components/kit";
+import { Badge, Button, EmptyState, Notice, QueryView, Screen, TopBar } from "@/components/kit";
 import { AdviceList } from "@/components/plan/AdviceList";
 import { BeforeAfter } from "@/components/plan/BeforeAfter";
 import { BobHero } from "@/components/plan/BobHero";
@@ -13,7 +13,7 @@ import type { Water } from "@/services/water";
 import type { ScreenProps } from "./navigation/routes";
 import { RescueScreen } from "./RescueScreen";
 
-const TOO_OLD = "Your readings are over a day old, which is too old to dose from.";
+const TOO_OLD = "After a day, a test is too old to dose from.";
 
 export function PlanScreen({ navigation }: ScreenProps<"Plan">) {
   const { pool, editable } = useCurrentPool();
@@ -25,7 +25,7 @@ export function PlanScreen({ navigation }: ScreenProps<"Plan">) {
   const plan = water.data?.plan;
   const tested = plan && !cramped && formatWhen(plan.test.takenAt, plan.situation.now);
   const subtitle = tested ? `${pool.name} · tested ${tested}` : pool.name;
-  const progress = plan && plan.steps.length > 0 && <Badge plain label={progressOf(plan)} />;
+  const progress = plan && !plan.expired && plan.steps.length > 0 && <Badge plain label={progressOf(plan)} />;
   const needsTest = editable && (plan === null || plan?.expired);
   return (
     <Screen
@@ -40,11 +40,13 @@ export function PlanScreen({ navigation }: ScreenProps<"Plan">) {
   );
 }
 
-function PlanBody({ plan, assessment: { status, verdict, reason } }: Water) {
+function PlanBody({ plan, assessment: { status, swim, verdict, reason } }: Water) {
   if (!plan)
     return <EmptyState title="No plan yet" message="Enter a water test to see what to add, and in which order." />;
+  const cannotBeDosed = plan.pending.length > 0 && plan.pending.every(({ action }) => action !== "add");
   return (
     <>
+      {swim === "no" && cannotBeDosed && <Notice tint="act" title={verdict} detail={reason} />}
       {!plan.expired && <BeforeAfter changes={plan.changes} />}
       <SettledSteps plan={plan} />
       {plan.pending.length === 0 && !plan.wait && (

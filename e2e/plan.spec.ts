@@ -5,60 +5,51 @@ import {
   expect,
   expectAccessible,
   finishStep,
-  hoursAgo,
+  lastTested,
   minutesOn,
   notificationsOn,
+  readingField,
   screenOf,
   tap,
   test,
   typeInto,
+  typeReadings,
   waterStatus,
 } from "./support";
 
-const knownWater = () => ({ pools: [{ tests: [{ takenAt: hoursAgo(48), cya: 40, ta: 80 }] }] });
-
-test("FC 1 gives half a jug in two taps, and Why? shows the owner’s numbers", async ({ page, openApp }) => {
-  await openApp(knownWater());
+test("check 2: FC 1 at CYA 40 takes half a jug, two taps from Today", async ({ page, openApp }) => {
+  await openApp({ pools: [lastTested({ cya: 40 })] });
   await tap(page, "Enter numbers");
-  await expect(page.getByRole("textbox").first()).toBeFocused();
+  await expect(readingField(page, "fc")).toBeFocused();
   await page.keyboard.type("1");
   await tap(page, "Save and see my plan");
   await expect(currentStep(page)).toContainText(/½ jug.*Liquid chlorine.*2\.04 L/);
   await expect(page.getByRole("group", { name: "Chlorine from 1.0 to 4.6" })).toBeVisible();
   await expectAccessible(page);
+});
 
-  await tap(page, "Why?");
-  const why = page.getByRole("dialog", { name: "Why ½ jug?" });
+test("check 3: acid is step 1 with a 30-minute wait, and chlorine is step 2", async ({ page, openApp }) => {
+  await openApp({ pools: [lastTested({ cya: 40 })] });
+  await enterTest(page, { fc: 1, ph: "8.0" });
+  await expect(screenOf(page)).toContainText(/Step 1.*Muriatic acid.*Must be bought.*Wait 30 min2Liquid chlorine/);
+});
+
+test("check 4: Why? fills the formula with the owner’s numbers", async ({ page, openApp }) => {
+  await openApp({ pools: [lastTested({ cya: 40 })] });
+  await enterTest(page, { fc: 1, ph: "8.0" });
+  await tap(page, "Liquid chlorine: Why ½ jug?");
   for (const figure of ["3.6 ppm", "56,780 L", "10", "= 2.04 L"]) {
-    await expect(why.getByText(figure, { exact: true })).toBeVisible();
+    await expect(page.getByRole("dialog").getByText(figure, { exact: true })).toBeVisible();
   }
   await expectAccessible(page);
 });
 
-test("acid comes first, its wait survives a reload, and the last step sets the retest", async ({
-  page,
-  openApp,
-  moveClockTo,
-}) => {
-  const owner = await openApp(knownWater());
+test("check 5: the last step sets a retest 4 hours later", async ({ page, openApp, moveClockTo }) => {
+  const owner = await openApp({ pools: [lastTested({ cya: 40 })] });
   await enterTest(page, { fc: 1, ph: "8.0" });
-  await expect(screenOf(page)).toContainText(/Step 1.*Muriatic acid.*Must be bought.*Wait 30 min2Liquid chlorine/);
-  await tap(page, "Liquid chlorine: Why ½ jug?");
-  await tap(page, "Got it");
-
   await finishStep(page, "Muriatic acid");
-  await expect(page.getByRole("timer")).toContainText(/(30|29):\d\d/);
-  await expect.poll(async () => JSON.stringify((await notificationsOn(page)).scheduled)).toContain("Next: ½ jug");
-  await moveClockTo(await minutesOn(page, 11));
-  await page.reload();
-  await tap(page, /Let the acid mix in Until .*, then ½ jug of chlorine/);
-  await expect(page.getByRole("timer")).toContainText(/1[5-8]:\d\d/);
-  await expectAccessible(page);
-
-  // The step opens by itself as the last seconds run out.
-  const { records } = await owner.pull();
-  await moveClockTo(Date.parse(records.logEntries[0].at) + HOUR_MS / 2 - 3000);
-  await finishStep(page, /Step 2 · pour now.*Liquid chlorine/);
+  await moveClockTo(await minutesOn(page, 30));
+  await finishStep(page, "Liquid chlorine");
   await expect(screenOf(page)).toContainText(/2 of 2 done.*Test againDue/s);
   await expect(async () => {
     const { reminders, logEntries } = (await owner.pull()).records;
@@ -68,8 +59,45 @@ test("acid comes first, its wait survives a reload, and the last step sets the r
   }).toPass();
 });
 
+test("check 12: pH 12 blocks Save and shows the range", async ({ page, openApp }) => {
+  await openApp();
+  await tap(page, "Enter numbers");
+  await typeReadings(page, { ph: 12 });
+  await tap(page, "Save and see my plan");
+  await expect(page.getByText("pH must be 6.0–9.0")).toBeVisible();
+  await tap(page, "Close");
+  await tap(page, "Discard");
+  await expect(waterStatus(page)).toContainText("No test yet");
+});
+
+test("double taps count once, and a wait notifies, survives a reload and ends by itself", async ({
+  page,
+  openApp,
+  moveClockTo,
+}) => {
+  const owner = await openApp({ pools: [lastTested({ cya: 40 })] });
+  await tap(page, "Enter numbers");
+  await typeReadings(page, { fc: 1, ph: 8 });
+  await page.getByRole("button", { name: "Save and see my plan" }).dblclick();
+  await page.getByRole("button", { name: "Done" }).dblclick();
+  await expect(page.getByRole("timer")).toContainText(/(30|29):\d\d/);
+  await expect.poll(async () => JSON.stringify((await notificationsOn(page)).scheduled)).toContain("Next: ½ jug");
+
+  await moveClockTo(await minutesOn(page, 11));
+  await page.reload();
+  await tap(page, /Let the acid mix in Until .*, then ½ jug of chlorine/);
+  await expect(page.getByRole("timer")).toContainText(/1[5-8]:\d\d/);
+  await expectAccessible(page);
+
+  await expect.poll(async () => (await owner.pull()).records.logEntries).toHaveLength(1);
+  const { tests, logEntries } = (await owner.pull()).records;
+  expect(tests).toHaveLength(2);
+  await moveClockTo(Date.parse(logEntries[0].at) + HOUR_MS / 2 - 3000);
+  await expect(currentStep(page)).toContainText(/Step 2 · pour now.*Liquid chlorine/);
+});
+
 test("going on early takes a confirmation, and a step can be changed, undone or skipped", async ({ page, openApp }) => {
-  await openApp(knownWater());
+  await openApp({ pools: [lastTested({ cya: 40, ta: 80 })] });
   await enterTest(page, { fc: 1, ph: 8 });
   await finishStep(page, "Muriatic acid");
   await tap(page, "Go on early");
@@ -94,7 +122,10 @@ test("with no CYA known, the plan says so and offers ways on", async ({ page, op
   await openApp();
   await expect(waterStatus(page)).toContainText("No test yet");
   await enterTest(page, { fc: 0, ph: 7.5 });
-  await expect(currentStep(page)).toContainText("Test CYA first");
+  await expect(screenOf(page)).toContainText(/Don’t swim just yet.*Test CYA first/);
+  await tap(page, "Enter the test");
+  await expect(readingField(page, "cya")).toBeFocused();
+  await tap(page, "Close");
   await tap(page, "Use the dose calculator");
   await expect(page).toHaveURL(/Calculator/);
   await tap(page, "Back");
@@ -117,7 +148,7 @@ test("Today leads to the plan, until its test is too old to dose from", async ({
 test("a read-only pool shows its plan, but takes nothing new", async ({ page, openApp }) => {
   await openApp({ tier: "free", pools: [{}, { name: "Cabin", tests: [{ fc: 1, ph: 7.5, cya: 40 }] }] });
   await tap(page, "Switch pool");
-  await page.getByRole("checkbox", { name: "Cabin" }).click();
+  await page.getByRole("radio", { name: "Cabin" }).click();
   const controls = page.getByRole("button", { name: /^(Enter numbers|Done|Skip this step|Start the rescue)$/ });
   for (const screen of ["Your plan", "Algae rescue"]) {
     await expect(screenOf(page)).toContainText("Upgrade to edit");

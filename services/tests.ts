@@ -1,5 +1,5 @@
 import { localValue, readLocal } from "@/database/localValues";
-import { plansOfTest, remindersOfPlan } from "@/database/plans";
+import { plansOfTest } from "@/database/plans";
 import { findRecord } from "@/database/records";
 import { READING_KEYS, assessWater, doubtsAbout, type Assessment, type Readings, type Situation } from "@/engine";
 import type { Pool, Test } from "@/records/schemas";
@@ -63,13 +63,10 @@ export const saveTest = (logbook: Logbook, poolId: string, { id, takenAt, readin
     return test;
   });
 
-/** Its plan goes with it. What was poured by that plan stays in the history. */
+/** Its plan goes with it. What was poured by that plan stays in the history, and keeps its own retest. */
 export const deleteTest = (logbook: Logbook, test: Test) =>
   logbook.write(async (tx) => {
-    for (const plan of await plansOfTest(tx.db, test.id)) {
-      for (const { id } of await remindersOfPlan(tx.db, plan.id)) await tx.remove("reminders", id);
-      await tx.remove("plans", plan.id);
-    }
+    for (const { id } of await plansOfTest(tx.db, test.id)) await tx.remove("plans", id);
     await tx.remove("tests", test.id);
     await followUp(tx, test.poolId, { edited: true });
   });

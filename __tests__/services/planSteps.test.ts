@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { finishStep } from "@/services/plan/progress";
+import { deleteTest } from "@/services/tests";
 import { assertNear } from "../support/near";
 import { BALANCED, tendedPool } from "../support/plans";
 
@@ -140,12 +141,22 @@ test("stabilizer's own retest outlives the daily tests, until stabilizer is test
   assert.deepEqual(await owner.reminders(), []);
 });
 
-test("after a day, a plan offers no sanitizer or pH dose, but still its slow ones", async () => {
+test("a slow product keeps its retest when the test that ordered it is deleted", async () => {
+  const owner = await tendedPool(BALANCED);
+  const low = await owner.test({ fc: 5, ph: 7.7, cya: 25 });
+  await owner.done();
+  await deleteTest(owner.logbook, low);
+  assert.deepEqual(await owner.reminders(), ["wait 30", `retest ${7 * DAY}`]);
+});
+
+test("after a day, a plan offers no sanitizer or pH dose, and its slow ones last for weeks", async () => {
   const quick = await tendedPool(ACID_THEN_CHLORINE);
   const slow = await tendedPool({ ...BALANCED, ch: 150 });
   for (const owner of [quick, slow]) owner.pass(DAY);
   assert.deepEqual([(await quick.plan()).expired, await quick.toDo()], [true, []]);
   assert.equal((await slow.toDo())[0], "calcium_chloride");
+  slow.pass(60 * DAY);
+  assert.deepEqual(await slow.toDo(), []);
 });
 
 test("a dose lapses with the reading that it came from, not with a later test of something else", async () => {

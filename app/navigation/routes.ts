@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ReadingKey } from "@/engine";
 import type { CalculatorKind } from "@/components/calculators/catalog";
 import type { EntryKind, EntryStart } from "@/services/entries/entryForm";
 import type { PoolPart } from "@/services/pools/poolForm";
@@ -19,7 +20,7 @@ export type StackRoutes = {
   Setup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   EditPool: { poolId: string; part?: PoolPart };
-  EnterNumbers: { testId?: string } | undefined;
+  EnterNumbers: { testId?: string; startAt?: ReadingKey } | undefined;
   Plan: undefined;
   Rescue: undefined;
   /** `start` fills in a new entry. */

@@ -1,12 +1,11 @@
 import { useState, type ReactNode, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
-import { RADIUS, SIZE, SPACE } from "@/constants/layout";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { SIZE, SPACE } from "@/constants/layout";
 import { TYPE } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
-import { themedStyles } from "@/hooks/themedStyles";
 import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
+import { useFieldStyles } from "./fieldStyles";
 import { Icon, type IconName } from "./Icon";
-import { ring } from "./ring";
 import { Text } from "./Text";
 
 const KEYPADS = {
@@ -29,17 +28,18 @@ export interface TextFieldProps extends TextInputProps, FieldFrameProps {
 
 export function TextField(props: TextFieldProps) {
   const { label, hideLabel, hint, error, grow, unit, icon, keypad = "text", large, trailing, style, ...input } = props;
-  const styles = useStyles();
+  const field = useFieldStyles();
   const { colors, mode } = useTheme();
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame {...{ label, hideLabel, hint, error, grow }}>
       <View
         style={[
+          field.box,
           styles.box,
-          input.editable === false && styles.locked,
-          focused && styles.focus,
-          !!error && styles.error,
+          input.editable === false && field.quiet,
+          focused && field.focus,
+          !!error && field.error,
         ]}
       >
         {icon && <Icon name={icon} tone="muted" />}
@@ -53,7 +53,7 @@ export function TextField(props: TextFieldProps) {
           maxFontSizeMultiplier={2}
           {...KEYPADS[keypad]}
           {...input}
-          style={[styles.input, large && styles.large, input.multiline && styles.paragraph, style]}
+          style={[field.input, styles.input, large && styles.large, input.multiline && styles.paragraph, style]}
           onFocus={(event) => {
             setFocused(true);
             input.onFocus?.(event);
@@ -74,32 +74,21 @@ export function TextField(props: TextFieldProps) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   box: {
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
-    borderRadius: RADIUS.field,
-    borderWidth: SIZE.outline,
-    borderColor: colors.edge,
-    backgroundColor: colors.card,
   },
-  locked: { borderColor: colors.well, backgroundColor: colors.well },
-  focus: { ...ring(colors.link), boxShadow: `0 0 0 3px ${colors.wash}` },
-  error: ring(colors.act),
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: SIZE.control - 2 * SIZE.outline,
     fontFamily: TYPE.chat.fontFamily,
     fontSize: TYPE.button.fontSize,
-    color: colors.ink,
-    // The box shows the focus.
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   large: { minHeight: SIZE.row, fontFamily: TYPE.title.fontFamily, fontSize: TYPE.title.fontSize },
   paragraph: { minHeight: 2 * SIZE.control, paddingVertical: 14, textAlignVertical: "top" },
   unit: { flexShrink: 0 },
-}));
+});

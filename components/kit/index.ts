@@ -12,6 +12,7 @@ export { EmptyState } from "./EmptyState";
 export { ErrorState } from "./ErrorState";
 export { FeedbackProvider } from "./FeedbackProvider";
 export { FieldFrame } from "./FieldFrame";
+export { useFieldStyles } from "./fieldStyles";
 export { FormChoice } from "./FormChoice";
 export { FormField } from "./FormField";
 export { Heading } from "./Heading";

@@ -28,11 +28,11 @@ export function BeforeAfter({ changes }: Pick<PlanSummary, "changes">) {
               {cramped ? name : `${name} · before, after`}
             </Text>
             <Inline wrap style={styles.levels}>
-              <Text variant="heading" reading tone={STATUS_TINTS[fromSeverity]}>
+              <Text variant={cramped ? "button" : "heading"} reading tone={STATUS_TINTS[fromSeverity]}>
                 {from}
               </Text>
               <Icon name="arrow-forward" size={16} tone="muted" />
-              <Text variant="heading" reading tone={STATUS_TINTS[toSeverity]}>
+              <Text variant={cramped ? "button" : "heading"} reading tone={STATUS_TINTS[toSeverity]}>
                 {to}
               </Text>
             </Inline>

@@ -3,6 +3,7 @@ import { useCurrentPool } from "@/contexts/PoolsContext";
 import { formatClock } from "@/services/dates";
 import { numberOf, type PlanView } from "@/services/plan/view";
 import { asRescueStep, callToAction } from "@/services/plan/wording";
+import { Arriving } from "./Arriving";
 import { StepActions } from "./StepActions";
 import { StepCard } from "./StepCard";
 import { UpcomingSteps } from "./UpcomingSteps";
@@ -27,7 +28,11 @@ export function OpenSteps({ plan, label }: OpenStepsProps) {
   if (!step || (wait && waived !== hold)) {
     return (
       <>
-        {wait && <WaitCard wait={wait} onGoOnEarly={step && editable ? () => setWaived(hold) : undefined} />}
+        {wait && (
+          <Arriving>
+            <WaitCard wait={wait} onGoOnEarly={step && editable ? () => setWaived(hold) : undefined} />
+          </Arriving>
+        )}
         <UpcomingSteps plan={plan} steps={pending} retests={retests} />
       </>
     );
@@ -36,9 +41,11 @@ export function OpenSteps({ plan, label }: OpenStepsProps) {
   const timing = wait ? `safe from ${formatClock(wait.until)}` : callToAction(step.detail);
   return (
     <>
-      <StepCard key={step.id} step={words} kicker={`${label ?? `Step ${numberOf(plan, step)}`} · ${timing}`}>
-        {editable ? <StepActions plan={plan} step={step} /> : <WhyButton step={step.detail} />}
-      </StepCard>
+      <Arriving key={step.id}>
+        <StepCard step={words} kicker={`${label ?? `Step ${numberOf(plan, step)}`} · ${timing}`}>
+          {editable ? <StepActions plan={plan} step={step} /> : <WhyButton step={step.detail} />}
+        </StepCard>
+      </Arriving>
       <UpcomingSteps plan={plan} steps={pending.slice(1)} retests={retests} />
     </>
   );

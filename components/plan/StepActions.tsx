@@ -1,8 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button, Inline, Stack } from "@/components/kit";
 import { SPACE } from "@/constants/layout";
-import { useNavigation } from "@react-navigation/native";
 import { useFinishStep, useSkipStep } from "@/hooks/usePlanActions";
 import type { DetailedStep } from "@/services/plan/steps";
 import { holdsBackChlorine, type PlanView } from "@/services/plan/view";
@@ -25,7 +25,12 @@ export function StepActions({ plan, step }: { plan: PlanView; step: DetailedStep
       <Inline>
         <WhyButton step={detail} />
         {action === "test" ? (
-          <Button label="Enter the test" variant="ink" grow onPress={() => navigation.navigate("EnterNumbers")} />
+          <Button
+            label="Enter the test"
+            variant="ink"
+            grow
+            onPress={() => navigation.navigate("EnterNumbers", { startAt: detail.readings[0] })}
+          />
         ) : (
           <Button
             label="Done"

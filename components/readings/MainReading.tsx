@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from "react-native";
 import { Button, Panel, Stack, Text } from "@/components/kit";
-import { RADIUS, SPACE } from "@/constants/layout";
+import { SPACE } from "@/constants/layout";
 import { TYPE } from "@/constants/typography";
 import { READINGS } from "@/engine";
 import { useIsCramped } from "@/hooks/useIsCramped";
@@ -10,7 +10,7 @@ import { RangeBar } from "./RangeBar";
 import { useReadingField, type ReadingFieldProps } from "./useReadingField";
 
 /** The sanitizer or pH, which nearly every test has. */
-export function MainReading({ autoFocus, ...props }: ReadingFieldProps & { autoFocus: boolean }) {
+export function MainReading(props: ReadingFieldProps) {
   const { facts } = props;
   const cramped = useIsCramped();
   const { input, box, unit, error, keep } = useReadingField(props, TYPE[cramped ? "title" : "figure"].fontSize);
@@ -26,7 +26,7 @@ export function MainReading({ autoFocus, ...props }: ReadingFieldProps & { autoF
         )}
       </Stack>
       <View style={[box, styles.box]}>
-        <TextInput {...input} autoFocus={autoFocus} style={[input.style, styles.input]} />
+        <TextInput {...input} style={[input.style, styles.input]} />
         <View style={[styles.end, !keep && styles.untouchable]}>
           {keep ? <Button label="Same" variant="link" onPress={keep} /> : <Text variant="hint">{unit}</Text>}
         </View>
@@ -39,8 +39,8 @@ export function MainReading({ autoFocus, ...props }: ReadingFieldProps & { autoF
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: SPACE.sm, padding: SPACE.md, paddingVertical: 14 },
-  box: { borderRadius: RADIUS.field },
-  input: { height: 61, paddingHorizontal: SPACE.md },
+  box: { justifyContent: "center" },
+  input: { width: "100%", height: 61, paddingHorizontal: SPACE.md },
   end: { position: "absolute", right: 6, minWidth: 34 },
   untouchable: { pointerEvents: "none" },
 });

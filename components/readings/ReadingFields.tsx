@@ -13,13 +13,21 @@ import { ReadingRow } from "./ReadingRow";
 
 const MAIN_READINGS = 2;
 
-export function ReadingFields({ control, entry }: { control: TestControl; entry: TestEntry }) {
+interface ReadingFieldsProps {
+  control: TestControl;
+  entry: TestEntry;
+  /** The field that a new test starts in, if not the first. */
+  startAt?: ReadingKey;
+}
+
+export function ReadingFields({ control, entry, startAt }: ReadingFieldsProps) {
   const { pool, units } = entry.situation;
   const [active, setActive] = useState<ReadingKey | null>(null);
   const typed = useWatch({ control, compute: (values) => readingsSoFar(values, units) });
-  const fields = fieldsFor(pool, entry.test).map((reading) => ({
+  const fields = fieldsFor(pool, entry.test).map((reading, index) => ({
     control,
     facts: fieldFacts(reading, entry, typed),
+    autoFocus: !entry.test && (startAt ? reading === startAt : index === 0),
     active: reading === active,
     onActivate: setActive,
   }));
@@ -27,8 +35,8 @@ export function ReadingFields({ control, entry }: { control: TestControl; entry:
   return (
     <>
       <Inline style={styles.pair}>
-        {fields.slice(0, MAIN_READINGS).map((field, index) => (
-          <MainReading key={field.facts.reading} {...field} autoFocus={index === 0 && !entry.test} />
+        {fields.slice(0, MAIN_READINGS).map((field) => (
+          <MainReading key={field.facts.reading} {...field} />
         ))}
       </Inline>
       <RowGroup>

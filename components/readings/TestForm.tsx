@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ReadOnlyNotice } from "@/components/history/ReadOnlyNotice";
 import { Button, Screen, TopBar, useConfirm } from "@/components/kit";
 import { useCurrentPool } from "@/contexts/PoolsContext";
+import type { ReadingKey } from "@/engine";
 import { useIsCramped } from "@/hooks/useIsCramped";
 import { useTestForm } from "@/hooks/useTestForm";
 import { useDeleteTest } from "@/hooks/useTests";
@@ -17,7 +18,13 @@ const DELETE_QUESTION = {
   danger: true,
 };
 
-export function TestForm({ entry, onSaved }: { entry: TestEntry; onSaved: () => void }) {
+interface TestFormProps {
+  entry: TestEntry;
+  startAt?: ReadingKey;
+  onSaved: () => void;
+}
+
+export function TestForm({ entry, startAt, onSaved }: TestFormProps) {
   const { test } = entry;
   const navigation = useNavigation();
   const cramped = useIsCramped();
@@ -45,7 +52,7 @@ export function TestForm({ entry, onSaved }: { entry: TestEntry; onSaved: () => 
   );
   return (
     <Screen header={header} dock={editable ? save : <ReadOnlyNotice />}>
-      <ReadingFields control={control} entry={entry} />
+      <ReadingFields control={control} entry={entry} startAt={startAt} />
       {test && editable && (
         <Button
           label="Delete test"

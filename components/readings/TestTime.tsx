@@ -2,6 +2,7 @@ import { isSameDay } from "date-fns/isSameDay";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { Button, Sheet } from "@/components/kit";
+import { SPACE } from "@/constants/layout";
 import { useDevice } from "@/contexts/DeviceContext";
 import { useIsCramped } from "@/hooks/useIsCramped";
 import type { TestControl } from "@/hooks/useTestForm";
@@ -30,6 +31,7 @@ export function TestTime({ control, disabled }: { control: TestControl; disabled
         variant="card"
         small
         iconAfter={cramped ? undefined : "chevron-down"}
+        style={cramped && { paddingHorizontal: SPACE.md }}
         disabled={disabled}
         onPress={() => setOpen(true)}
       />

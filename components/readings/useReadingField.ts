@@ -1,19 +1,19 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import type { TextInputProps } from "react-native";
+import { useFieldStyles } from "@/components/kit";
+import { FONTS, READING_TRACKING } from "@/constants/typography";
 import { useAccount } from "@/contexts/AccountContext";
 import { useCurrentPool } from "@/contexts/PoolsContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { readingLabel, readingUnit, type ReadingKey } from "@/engine";
-import { themedStyles } from "@/hooks/themedStyles";
-import { SIZE } from "@/constants/layout";
-import { FONTS, READING_TRACKING } from "@/constants/typography";
 import type { TestControl } from "@/hooks/useTestForm";
 import type { FieldFacts } from "@/services/readingFields";
 
 export interface ReadingFieldProps {
   control: TestControl;
   facts: FieldFacts;
+  autoFocus: boolean;
   /** The field that was focused last. It outlasts the focus, which a tap on "Same" takes away. */
   active: boolean;
   onActivate: (reading: ReadingKey) => void;
@@ -21,10 +21,10 @@ export interface ReadingFieldProps {
 
 /** What the large and the small reading field share: the input's props, the look of its box, and its error. */
 export function useReadingField(
-  { control, facts: { reading, earlier }, active, onActivate }: ReadingFieldProps,
+  { control, facts: { reading, earlier }, autoFocus, active, onActivate }: ReadingFieldProps,
   fontSize: number,
 ) {
-  const styles = useStyles();
+  const styles = useFieldStyles();
   const { colors, mode } = useTheme();
   const { units } = useAccount();
   const { editable } = useCurrentPool();
@@ -51,6 +51,7 @@ export function useReadingField(
       field.onBlur();
     },
     editable,
+    autoFocus: autoFocus && editable,
     placeholder: hint?.shown,
     placeholderTextColor: colors.muted,
     "aria-label": readingLabel(reading),
@@ -61,12 +62,12 @@ export function useReadingField(
     selectionColor: colors.link,
     keyboardAppearance: mode,
     maxFontSizeMultiplier: 1.2,
-    style: [styles.input, { fontSize, letterSpacing: fontSize * READING_TRACKING }],
+    style: [styles.input, { fontFamily: FONTS.display, fontSize, letterSpacing: fontSize * READING_TRACKING }],
   } satisfies TextInputProps & Record<string, unknown>;
 
   return {
     input,
-    box: [styles.box, hint && !focused && styles.hinted, focused && styles.focus, !!error && styles.error],
+    box: [styles.box, hint && !focused && styles.quiet, focused && styles.focus, !!error && styles.error],
     unit,
     hint,
     error,
@@ -74,11 +75,3 @@ export function useReadingField(
     keep: active && hint ? () => field.onChange(hint.typed) : undefined,
   };
 }
-
-const useStyles = themedStyles((colors) => ({
-  box: { justifyContent: "center", borderWidth: SIZE.outline, borderColor: colors.edge, backgroundColor: colors.card },
-  hinted: { borderColor: colors.well, backgroundColor: colors.well },
-  focus: { borderColor: colors.link, boxShadow: `inset 0 0 0 1px ${colors.link}, 0 0 0 3px ${colors.wash}` },
-  error: { borderColor: colors.act, boxShadow: `inset 0 0 0 1px ${colors.act}` },
-  input: { width: "100%", fontFamily: FONTS.display, color: colors.ink, outlineStyle: "solid", outlineWidth: 0 },
-}));

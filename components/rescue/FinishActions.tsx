@@ -18,9 +18,9 @@ export function FinishActions({ rescue, situation, step }: { rescue: Rescue; sit
   });
 
   function controlFor({ kind, met }: ExitCriterion) {
-    if (kind === "clear") return { checked: clear, detail: "Look, then tick", onPress: () => setClear(!clear) };
+    if (kind === "clear") return { checked: clear, detail: "Tap once you can see it", onPress: () => setClear(!clear) };
     if (met) return { detail: "Passed", trailing: <Tick checked /> };
-    return { detail: "Not yet. Enter a test", onPress: () => navigation.navigate("EnterNumbers") };
+    return { detail: "Not yet. Enter a test", onPress: () => navigation.navigate("EnterNumbers", { startAt: "cc" }) };
   }
 
   return (

@@ -24,7 +24,7 @@ export function PoolSwitcher() {
     <>
       <IconButton icon="swap-horizontal" label="Switch pool" onPress={() => setOpen(true)} />
       <Sheet visible={open} title="Switch pool" onClose={() => setOpen(false)}>
-        <RowGroup>
+        <RowGroup role="radiogroup" aria-label="Pool">
           {inUse.map(({ id, name, kind, volumeL }) => (
             <Row
               key={id}
@@ -32,6 +32,7 @@ export function PoolSwitcher() {
               tint="link"
               title={name}
               detail={formatVolume(volumeL, units) + (canEdit(id) ? "" : " · Upgrade to edit")}
+              role="radio"
               checked={id === current?.id}
               onPress={closeAnd(() => select(id))}
             />

@@ -1,7 +1,16 @@
 import { View } from "react-native";
 import { Text } from "@/components/kit";
 import { RADIUS, SPACE } from "@/constants/layout";
-import { MINUTE_MS, READINGS, formatReading, formatSpan, sanitizerReading, type Figure, type Level } from "@/engine";
+import {
+  DAY_MS,
+  MINUTE_MS,
+  READINGS,
+  formatReading,
+  formatSpan,
+  sanitizerReading,
+  type Figure,
+  type Level,
+} from "@/engine";
 import { themedStyles } from "@/hooks/themedStyles";
 import { useIsCramped } from "@/hooks/useIsCramped";
 import type { Water } from "@/services/water";
@@ -11,6 +20,8 @@ const LEVELS: Record<Level, string> = { low: "low", ok: "OK", high: "high" };
 function figuresOf({ situation: { pool, now }, assessment: { readings, lastTestAt } }: Water): Figure[] {
   if (lastTestAt === null) return [];
   const sanitizer = sanitizerReading(pool);
+  const ageOf = (takenAt: string) => Date.parse(now) - Date.parse(takenAt);
+  const ageMs = ageOf((readings[sanitizer] ?? readings.ph)?.takenAt ?? lastTestAt);
   const levels = ([sanitizer, "ph"] as const).map((reading): Figure => {
     const known = readings[reading];
     const name = READINGS[reading].shortName;
@@ -18,9 +29,9 @@ function figuresOf({ situation: { pool, now }, assessment: { readings, lastTestA
     const value = formatReading(reading, known.value);
     // After a dose, the level is worked out instead of measured.
     if (value !== formatReading(reading, known.measured)) return { value: `≈${value}`, label: `${name} · est.` };
-    return { value, label: `${name} · ${LEVELS[known.level]}` };
+    const isOlder = ageOf(known.takenAt) - ageMs >= DAY_MS;
+    return { value, label: `${name} · ${isOlder ? formatSpan(ageOf(known.takenAt)) : LEVELS[known.level]}` };
   });
-  const ageMs = Date.parse(now) - Date.parse((readings[sanitizer] ?? readings.ph)?.takenAt ?? lastTestAt);
   const isNew = ageMs < MINUTE_MS;
   return [
     ...levels,

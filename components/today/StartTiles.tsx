@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Icon, Inline, Tappable, Text } from "@/components/kit";
 import { RADIUS, SPACE } from "@/constants/layout";
 import { themedStyles } from "@/hooks/themedStyles";
+import { useIsCramped } from "@/hooks/useIsCramped";
 
 const STARTS = [
   { route: "Photo", label: "Photo", icon: "camera-outline" },
@@ -13,6 +14,7 @@ const STARTS = [
 export function StartTiles() {
   const navigation = useNavigation();
   const styles = useStyles();
+  const cramped = useIsCramped();
   return (
     <Inline style={styles.row}>
       {STARTS.map(({ route, label, icon }) => {
@@ -21,7 +23,7 @@ export function StartTiles() {
         return (
           <Tappable key={route} onPress={() => navigation.navigate(route)} style={[styles.tile, isMain && styles.main]}>
             <Icon name={icon} size={24} tone={tone} />
-            <Text variant="strong" tone={tone} center maxFontSizeMultiplier={1.2}>
+            <Text variant={cramped ? "tag" : "strong"} tone={tone} center maxFontSizeMultiplier={1.2}>
               {label}
             </Text>
           </Tappable>

@@ -12,7 +12,7 @@ export function StatusHero({ water }: { water: Water }) {
   return (
     <Hero ripples="none" role="group" aria-label="Water status" style={styles.hero}>
       <Inline gap="none">
-        <Stack grow style={styles.words}>
+        <Stack grow style={[styles.words, !cramped && styles.intoHalo]}>
           <StatusBadge status={status} />
           <Text variant={cramped ? "heading" : "title"}>{verdict}</Text>
           <Text variant="kicker">{reason}</Text>
@@ -26,6 +26,6 @@ export function StatusHero({ water }: { water: Water }) {
 
 const styles = StyleSheet.create({
   hero: { gap: SPACE.xs, padding: 6 },
-  // The words may reach into Bob's halo.
-  words: { gap: 6, paddingLeft: SPACE.md, paddingVertical: SPACE.md, marginRight: -SPACE.md },
+  words: { gap: 6, paddingLeft: SPACE.md, paddingVertical: SPACE.md },
+  intoHalo: { marginRight: -SPACE.sm },
 });

@@ -1,8 +1,12 @@
 import { expect, type Page } from "@playwright/test";
-import { MINUTE_MS, readingLabel, type ReadingKey } from "@/engine";
+import { MINUTE_MS, readingLabel, type ReadingKey, type Readings } from "@/engine";
 import { tap } from "./phone";
+import { hoursAgo, type PoolSeed } from "./pools";
 
 export type TypedReadings = Partial<Record<ReadingKey, number | string>>;
+
+/** A pool with one test, from two days ago. */
+export const lastTested = (readings: Readings): PoolSeed => ({ tests: [{ takenAt: hoursAgo(48), ...readings }] });
 
 export const readingField = (page: Page, reading: ReadingKey) =>
   page.getByRole("textbox", { name: readingLabel(reading), exact: true });

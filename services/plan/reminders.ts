@@ -86,12 +86,13 @@ function fateOf(
 ): "keep" | "complete" | "cancel" {
   if (reminder.kind === "wait") return "cancel";
   const slow = SLOW_PRODUCTS.find(([product]) => reminder.id === retestId(reminder.planId, product));
+  const isReplaced = wanted.some(({ id }) => id === retestId(plan.id, slow?.[0] ?? null));
   if (!slow) {
     if (test[sanitizerReading(situation.pool)] !== null || test.ph !== null) return "complete";
-    return wanted.some(({ id }) => id === retestId(plan.id, null)) ? "cancel" : "keep";
+    return isReplaced ? "cancel" : "keep";
   }
   const [product, reading] = slow;
-  if (situation.additions.every(({ type }) => type !== product)) return "cancel";
+  if (isReplaced || situation.additions.every(({ type }) => type !== product)) return "cancel";
   const from = Date.parse(reminder.dueAt) - NEAR_ENOUGH_MS;
   const retested = situation.tests.some((later) => later[reading] != null && Date.parse(later.takenAt) >= from);
   return retested ? "complete" : "keep";

@@ -54,7 +54,9 @@ export function viewPlan(current: CurrentPlan, assessment: Assessment): PlanView
     pending,
     wait: waitBefore(current.situation, productOf(pending[0])),
     changes: (current.plan.summary?.changes ?? []).filter(({ reading }) => moved.includes(reading)),
-    retests: retestsOf(current).filter(({ dueAt }) => dueAt !== null || pending.length > 0),
+    retests: retestsOf(current).filter(
+      ({ dueAt }) => dueAt !== null || pending.some(({ action }) => action !== "test"),
+    ),
     expired,
     stabilizerKnown: assessment.readings.cya !== undefined,
   };

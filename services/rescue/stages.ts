@@ -1,8 +1,8 @@
+import { poolHistory } from "@/database/poolHistory";
 import { findRecord } from "@/database/records";
-import { overnightLoss, sanitizerReading } from "@/engine";
+import { freshForMs, overnightLoss, sanitizerReading } from "@/engine";
 import { laterThan } from "@/records/conflict";
 import type { Pool, RescueEvent } from "@/records/schemas";
-import { poolHistory } from "@/database/poolHistory";
 import { amend, derivedId } from "../derivedRecords";
 import { situationOf, type Logbook, type Transaction } from "../logbook";
 import type { CurrentPlan } from "../plan/current";
@@ -39,8 +39,10 @@ async function logMove(tx: Transaction, poolId: string, { event, text }: Move) {
 }
 
 /** The sanitizer has all gone in or, where the engine asked for none, nothing stands in its way. */
-function hasReachedLevel({ situation, steps }: CurrentPlan): boolean {
-  const raising = steps.filter(({ detail }) => detail.change?.reading === sanitizerReading(situation.pool));
+function hasReachedLevel({ situation, test, steps }: CurrentPlan): boolean {
+  const sanitizer = sanitizerReading(situation.pool);
+  if (Date.parse(situation.now) - Date.parse(test.takenAt) >= freshForMs(sanitizer)) return false;
+  const raising = steps.filter(({ detail }) => detail.change?.reading === sanitizer);
   if (raising.length > 0) return raising.every(({ doneAt }) => doneAt !== null);
   return steps.every(({ action }) => action !== "test");
 }

@@ -79,7 +79,7 @@ export function stageStep(stage: RescueStage, water: Water): Step {
       const howTo = [
         line("info", "Net out leaves and empty the baskets."),
         line("pour", "Brush every wall, step and corner."),
-        line("pump", "Clean the filter, then run the pump day and night."),
+        line("pump", "Clean the filter. Run the pump nonstop."),
       ];
       return plainStep(
         { title, howTo, safety },

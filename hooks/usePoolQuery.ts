@@ -1,0 +1,20 @@
+import type { UseQueryOptions } from "@tanstack/react-query";
+import { MINUTE_MS } from "@/engine";
+import type { Pool } from "@/records/schemas";
+import type { Logbook } from "@/services/logbook";
+import { useLogbookQuery } from "./useLogbook";
+import { useNow } from "./useNow";
+
+/** Something about a pool that ages: read again on each change, each minute, and when the app comes to the front. */
+export function usePoolQuery<Data>(
+  name: string,
+  pool: Pool,
+  read: (logbook: Logbook, pool: Pool) => Promise<Data>,
+  options: Pick<UseQueryOptions<Data>, "refetchInterval"> = {},
+) {
+  const minute = Math.floor(useNow(MINUTE_MS).getTime() / MINUTE_MS);
+  return useLogbookQuery([name, pool.id, pool.updatedAt, minute], (logbook) => read(logbook, pool), {
+    placeholderData: (previous, query) => (query?.queryKey.includes(pool.id) ? previous : undefined),
+    ...options,
+  });
+}
