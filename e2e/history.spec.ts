@@ -104,7 +104,7 @@ test("a chemical logged by hand changes the plan, and so does correcting it", as
 
   await startEntry(page, "Chemical");
   await tap(page, /Liquid chlorine.*Change/);
-  await tap(page, /^Cal-hypo/);
+  await page.getByRole("radio", { name: "Cal-hypo" }).click();
   await expect(field(page, "Strength on the label")).toHaveValue("65");
   await field(page, "Amount").fill("1");
   await tap(page, /^Save$/);

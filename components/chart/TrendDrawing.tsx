@@ -8,7 +8,7 @@ import { formatMoment } from "@/services/dates";
 import type { Trend } from "@/services/trend";
 import { FLAG_HEIGHT, placeFlags } from "./flags";
 import { CHART_HEIGHT, DIGIT_WIDTH, PLOT_BOTTOM, PLOT_TOP, axisDates, type Dot, type Plot } from "./plot";
-import { bandText, flagText, hasTarget } from "./words";
+import { bandText, flagTexts, hasTarget } from "./words";
 
 interface DrawingProps {
   trend: Trend;
@@ -30,6 +30,8 @@ export const TrendDrawing = memo(function TrendDrawing(props: DrawingProps) {
   const { colors } = useTheme();
   const rounded = useId();
   const { range } = current.point;
+  const legend = bandText(trend, range);
+  const legendLeft = plot.left + legend.length * DIGIT_WIDTH > plot.right ? 0 : plot.left + 2;
   const crowded = plot.dots.length > MOST_DOTS;
   return (
     <Svg width={plot.right} height={CHART_HEIGHT}>
@@ -41,8 +43,8 @@ export const TrendDrawing = memo(function TrendDrawing(props: DrawingProps) {
       <Path d={plot.paths.band} fill={colors.goodWash} clipPath={`url(#${rounded})`} />
       <Line x1={plot.left} x2={plot.right} y1={PLOT_BOTTOM} y2={PLOT_BOTTOM} stroke={colors.line} />
       {hasTarget(trend, range) && <Path d={plot.paths.target} fill="none" stroke={colors.good} strokeDasharray="3 4" />}
-      <SvgText {...TAG_FONT} x={plot.left + 2} y={PLOT_TOP - 10} fill={colors.good}>
-        {bandText(trend, range)}
+      <SvgText {...TAG_FONT} x={legendLeft} y={PLOT_TOP - 10} fill={colors.good}>
+        {legend}
       </SvgText>
       <G {...AXIS_FONT} fill={colors.muted}>
         {plot.ticks.map(({ text, y }) => (
@@ -95,7 +97,7 @@ function PickedTime({ plot, current: { x, point } }: DrawingProps) {
 
 function Flags({ trend, plot }: DrawingProps) {
   const { colors } = useTheme();
-  return placeFlags(plot, (point) => flagText(trend, point)).map(
+  return placeFlags(plot, (point) => flagTexts(trend, point)).map(
     ({ point, text, left, top, width, overLine }, index) => (
       <Fragment key={index}>
         {overLine && <Rect x={left} y={top} width={width} height={FLAG_HEIGHT} rx={8} fill={colors.card} />}

@@ -36,8 +36,8 @@ function placesAround({ point, x, y }: Dot, text: string, plot: Plot): Flag[] {
 const overlap = (a: Flag, b: Flag) =>
   a.left < b.left + b.width + GAP && b.left < a.left + a.width + GAP && Math.abs(a.top - b.top) < FLAG_HEIGHT;
 
-/** A word for each point out of range that has room for one. The lowest and the highest always get theirs. */
-export function placeFlags(plot: Plot, textOf: (point: TrendPoint) => string): Flag[] {
+/** A word for each point out of range that has room for one. The lowest, highest and newest always get theirs. */
+export function placeFlags(plot: Plot, textsOf: (point: TrendPoint) => string[]): Flag[] {
   const { dots } = plot;
   const lineAt = scaleLinear(
     dots.map(({ x }) => x),
@@ -53,15 +53,17 @@ export function placeFlags(plot: Plot, textOf: (point: TrendPoint) => string): F
     return Math.min(...heights) < top + FLAG_HEIGHT + 2 && Math.max(...heights) > top - 2;
   }
 
+  const outside = dots.filter(({ point }) => point.level !== "ok");
+  const newest = outside.at(-1);
   const flags: Flag[] = [];
-  for (const dot of dots.filter(({ point }) => point.level !== "ok").sort((a, b) => excess(b) - excess(a))) {
-    const places = placesAround(dot, textOf(dot.point), plot).filter(
-      (place) => !flags.some((flag) => overlap(flag, place)),
-    );
-    const isFurthest = flags.every(({ point }) => point.level !== dot.point.level);
+  for (const dot of outside.sort((a, b) => excess(b) - excess(a))) {
+    const places = textsOf(dot.point)
+      .flatMap((text) => placesAround(dot, text, plot))
+      .filter((place) => !flags.some((flag) => overlap(flag, place)));
+    const mustShow = dot === newest || flags.every(({ point }) => point.level !== dot.point.level);
     const clear = places.find((place) => !hidesLine(place));
     if (clear) flags.push(clear);
-    else if (isFurthest && places[0]) flags.push({ ...places[0], overLine: true });
+    else if (mustShow && places[0]) flags.push({ ...places[0], overLine: true });
   }
   return flags;
 }

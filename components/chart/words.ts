@@ -3,9 +3,11 @@ import type { Trend, TrendPoint } from "@/services/trend";
 
 export const LEVEL_WORDS: Record<Level, string> = { low: "Low", ok: "OK", high: "High" };
 
-/** "Low 1.0". */
-export const flagText = ({ reading, units }: Trend, { level, value }: TrendPoint) =>
-  `${LEVEL_WORDS[level]} ${formatReading(reading, value, units)}`;
+/** "Low 1.0" and, for a tight spot, "Low". */
+export const flagTexts = ({ reading, units }: Trend, { level, value }: TrendPoint) => [
+  `${LEVEL_WORDS[level]} ${formatReading(reading, value, units)}`,
+  LEVEL_WORDS[level],
+];
 
 /** Temperature is a matter of taste, and some readings are simply best at none. */
 export const hasTarget = ({ reading }: Trend, range: Range) => reading !== "tempC" && range.target > 0;

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
-import { FormField, Icon, Row, RowGroup, SectionLabel, Sheet } from "@/components/kit";
+import { FormField, Row, RowGroup, SectionLabel, Sheet } from "@/components/kit";
 import { PRODUCTS, PRODUCT_TYPES, formatNumber, isLiquid, type ProductType, type ShelfProduct } from "@/engine";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { ownedProduct, type ProductChoice, type Shelf } from "@/services/entries/portionForm";
 import { PACKAGING, productName } from "@/services/pools/presets";
 
@@ -20,6 +21,8 @@ export function ProductPicker({ shelf, types = PRODUCT_TYPES, onChoose }: Produc
   const { control, setValues } = useFormContext<ProductChoice>();
   const [type, productId] = useWatch({ control, name: ["type", "productId"] });
   const [open, setOpen] = useState(false);
+  const cramped = useIsCramped();
+  const icon = isLiquid(type) ? "water-outline" : "cube-outline";
   const owned = ownedProduct(shelf, { productId });
   const onShelf = types.flatMap((offered) => shelf.products.filter((product) => product.type === offered));
 
@@ -28,7 +31,8 @@ export function ProductPicker({ shelf, types = PRODUCT_TYPES, onChoose }: Produc
       key={choice.productId ?? choice.type}
       title={productName(choice.type)}
       detail={detail}
-      trailing={choice.type === type && choice.productId === productId ? <Icon name="checkmark" tone="link" /> : null}
+      role="radio"
+      checked={choice.type === type && choice.productId === productId}
       onPress={() => {
         setValues(choice, { shouldDirty: true, shouldValidate: true });
         onChoose?.(choice);
@@ -40,7 +44,7 @@ export function ProductPicker({ shelf, types = PRODUCT_TYPES, onChoose }: Produc
     <>
       <RowGroup>
         <Row
-          icon={isLiquid(type) ? "water-outline" : "cube-outline"}
+          icon={cramped ? undefined : icon}
           tint="link"
           title={productName(type)}
           detail={owned ? packaging(owned) : "Not on your shelf"}

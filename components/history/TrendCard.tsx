@@ -3,20 +3,18 @@ import { TrendChart } from "@/components/chart/TrendChart";
 import { Button, ChoiceGroup, ErrorState, Panel, Sheet } from "@/components/kit";
 import { READINGS, readingLabel, readingsFor, sanitizerReading, type ReadingKey } from "@/engine";
 import { useTrend } from "@/hooks/useHistory";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { useToday } from "@/hooks/useToday";
 import type { HistorySetting } from "@/services/history/wording";
 
-const PERIODS = [
-  { value: 7, label: "7 days" },
-  { value: 30, label: "30 days" },
-  { value: 90, label: "90 days" },
-  { value: null, label: "All" },
-];
+const periodsIn = (unit: string) =>
+  [7, 30, 90, null].map((value) => ({ value, label: value ? `${value} ${unit}` : "All" }));
 
 export function TrendCard({ pool, newest }: Pick<HistorySetting, "pool" | "newest">) {
   const [days, setDays] = useState<number | null>(30);
   const [chosen, setChosen] = useState<ReadingKey>();
   const [choosing, setChoosing] = useState(false);
+  const periods = periodsIn(useIsCramped() ? "d" : "days");
   const readings = readingsFor(pool);
   const reading = chosen && readings.includes(chosen) ? chosen : sanitizerReading(pool);
   const trend = useTrend(pool, { reading, days, today: useToday(), newest });
@@ -34,7 +32,7 @@ export function TrendCard({ pool, newest }: Pick<HistorySetting, "pool" | "newes
   return (
     <Panel>
       {trend.isError ? <ErrorState onRetry={trend.refetch} /> : <TrendChart trend={trend.data} action={picker} />}
-      <ChoiceGroup label="Period" hideLabel options={PERIODS} value={days} onChange={setDays} />
+      <ChoiceGroup label="Period" hideLabel options={periods} value={days} onChange={setDays} />
       <Sheet visible={choosing} title="Chart a reading" onClose={() => setChoosing(false)}>
         <ChoiceGroup
           label="Reading"
