@@ -69,6 +69,15 @@ for (const [lead, skewMs] of Object.entries({ "a year": 365 * DAY_MS, "ten minut
   });
 }
 
+test("two edits that a fast clock gives the same time are not taken for one sent twice", async (t) => {
+  const { first, edit, settledText } = await sharedNote(t, DAY_MS);
+  await edit(first, "Once");
+  assert.equal(await settledText(), "Once");
+  clock.advance(-1000);
+  await edit(first, "Again");
+  assert.equal(await settledText(), "Again");
+});
+
 test("a deleted pool takes along what another phone logged in it meanwhile", async (t) => {
   const { first, second, pool, settledText } = await sharedNote(t);
   await second.logbook.write((tx) => tx.remove("pools", pool.id));
