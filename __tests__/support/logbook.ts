@@ -4,10 +4,11 @@ import { createLogbook } from "@/services/logbook";
 import { openSqlite } from "./sqlite";
 import { steppedClock } from "./steppedClock";
 
-/** An empty logbook on a real SQLite. `changes` collects what it announces. */
-export async function openLogbook({ now = undefined, units = "us" } = {}) {
+/** A logbook on a real SQLite, empty or restored from a dump. `changes` collects what it announces. */
+export async function openLogbook({ now = undefined, units = "us", dump = "" } = {}) {
   const clock = steppedClock(now);
   const connection = await openSqlite();
+  await connection.exec(dump);
   const database = await prepareDatabase(connection);
   const changes = [];
   const onChange = (change) => changes.push(change);

@@ -3,14 +3,13 @@ import type { SqlConnection } from "@/database/connection";
 
 const loading = initSqlJs();
 
-/** A real SQLite in memory, empty or holding a file's bytes. Closing it keeps its data, as closing a file does. */
-export async function openSqlite(bytes?: Uint8Array) {
-  const sqlite = new (await loading).Database(bytes);
+/** A real SQLite in memory. Closing it keeps its data, as closing a file does. */
+export async function openSqlite() {
+  const sqlite = new (await loading).Database();
   return {
     query: async (sql: string, params: unknown[]) => sqlite.exec(sql, params as SqlValue[])[0]?.values ?? [],
     exec: async (sql: string) => void sqlite.exec(sql),
     close: async () => {},
-    bytes: () => sqlite.export(),
     destroy: () => sqlite.close(),
   };
 }
