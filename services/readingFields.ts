@@ -18,7 +18,12 @@ import type { TestEntry } from "./tests";
 export interface FieldFacts {
   reading: ReadingKey;
   /** The last value, which is only a hint until the owner keeps it. */
-  earlier: { shown: string; typed: string; age: string } | null;
+  earlier: {
+    shown: string;
+    age: string;
+    /** What keeping it types. Null once a dose or a drain has moved the level, since that would order it again. */
+    kept: string | null;
+  } | null;
   /** "7.2–7.8", "0.5 or less"; null where there is none to give. */
   aim: string | null;
   range: Range | null;
@@ -29,9 +34,11 @@ export interface FieldFacts {
 function earlierValue(reading: ReadingKey, { test, situation, known }: TestEntry): FieldFacts["earlier"] {
   const last = known[reading];
   if (test || !last) return null;
+  const shown = formatReading(reading, last.measured, situation.units);
+  const hasMoved = shown !== formatReading(reading, last.value, situation.units);
   return {
-    shown: formatReading(reading, last.measured, situation.units),
-    typed: asTyped(reading, last.measured, situation.units),
+    shown,
+    kept: hasMoved ? null : asTyped(reading, last.measured, situation.units),
     age: formatAge(Date.parse(situation.now) - Date.parse(last.takenAt)),
   };
 }

@@ -159,7 +159,7 @@ test("saving a test, following its plan and a rescue walk no table", async () =>
   });
   assert.ok(lines.some((line) => line.includes("log_entries_by_step")));
   assert.deepEqual(
-    lines.filter((line) => /^SCAN (?!json_each)/.test(line)),
+    lines.filter((line) => /^SCAN (?!.*VIRTUAL TABLE)/.test(line)),
     [],
   );
 });

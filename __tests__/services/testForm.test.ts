@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { fieldFacts } from "@/services/readingFields";
 import { draftOf, fieldsFor, testFormSchema, typedTestOf } from "@/services/testForm";
-import { doubtsAboutTest } from "@/services/tests";
+import { doubtsAboutTest, loadTestEntry } from "@/services/tests";
 import { tendedPool } from "../support/plans";
 
 const NOW = new Date("2027-06-01T16:00:00Z");
@@ -46,6 +47,14 @@ test("total chlorine is stored as combined", () => {
 test("an old test keeps the fields of its sanitizer when it is edited", () => {
   assert.ok(!fieldsFor({ sanitizer: "liquid" }, null).includes("salt"));
   assert.ok(fieldsFor({ sanitizer: "liquid" }, { salt: 3200 }).includes("salt"));
+});
+
+test("a gray number can't be kept once a dose has moved it", async () => {
+  const owner = await tendedPool({ fc: 1, cya: 40 });
+  await owner.done();
+  const entry = await loadTestEntry(owner.logbook, owner.pool);
+  assert.deepEqual(fieldFacts("fc", entry, {}).earlier, { shown: "1.0", age: "1 min ago", kept: null });
+  assert.equal(fieldFacts("cya", entry, {}).earlier.kept, "40");
 });
 
 test("a surprise is judged against earlier tests, and not against the test's own old value", async () => {

@@ -47,7 +47,7 @@ export function ReadingFields({ control, entry, startAt }: ReadingFieldsProps) {
       </RowGroup>
       {fields.some(({ facts }) => facts.earlier) && (
         <Text variant="hint" center>
-          Gray numbers are from earlier tests, and aren’t saved again. Tap one to replace or keep it.
+          Gray numbers are from earlier tests, and aren’t saved again. Tap to replace.
         </Text>
       )}
     </>

@@ -72,6 +72,6 @@ export function useReadingField(
     hint,
     error,
     /** Takes the earlier value as today's. */
-    keep: active && hint ? () => field.onChange(hint.typed) : undefined,
+    keep: active && hint?.kept ? () => field.onChange(hint.kept) : undefined,
   };
 }
