@@ -1,8 +1,35 @@
-import { and, desc, eq, gte, inArray, isNotNull, isNull, type Column, type SQL } from "drizzle-orm";
+import { and, desc, eq, gte, isNotNull, sql, type Column, type SQL } from "drizzle-orm";
+import type { AdditionSpan } from "@/records/additionSpans";
 import type { PoolHistory } from "@/records/situation";
 import type { Db } from "./database";
 import { selectRecords } from "./records";
 import { liveInPool, logEntries, products, tests } from "./schema";
+
+/** One index range for each span and product type. Null stands for the entries that name no type. */
+function additionTotals(db: Db, poolId: string, spans: AdditionSpan[]) {
+  const { id, kind, at, productId, productType, strengthPct, amount } = logEntries;
+  const json = JSON.stringify(spans.map((span) => ({ ...span, types: [...span.types, null] })));
+  return db
+    .select({
+      productId,
+      productType,
+      strengthPct,
+      amount: sql<number | null>`sum(${amount})`,
+      firstAt: sql<string>`min(${at})`,
+      at: sql<string>`max(${at})`,
+    })
+    .from(sql`json_each(${json}) as span cross join json_each(span.value, '$.types') as wanted`)
+    .crossJoin(logEntries)
+    .where(
+      and(
+        liveInPool(logEntries, poolId),
+        eq(kind, "chemical"),
+        sql`${productType} is wanted.value and ${at} >= span.value ->> 'since' and ${at} < span.value ->> 'until'`,
+        sql`(${productType} is not null or instr(span.value ->> 'productIds', ${productId}))`,
+      ),
+    )
+    .groupBy(sql`iif(span.value ->> 'itemized', ${id}, span.key)`, productId, productType, strengthPct);
+}
 
 export function poolHistory(db: Db, poolId: string): PoolHistory {
   const entries = (...conditions: SQL[]) =>
@@ -24,17 +51,13 @@ export function poolHistory(db: Db, poolId: string): PoolHistory {
         .orderBy(desc(tests.takenAt), desc(tests[having ?? "id"]))
         .limit(limit),
 
-    async additions({ since, types }) {
-      const added = [eq(logEntries.kind, "chemical"), gte(logEntries.at, since)];
-      // Asked for in two halves and sorted here, since an OR or an ORDER BY would have SQLite walk every addition.
-      const found = await (types
-        ? entries(...added, inArray(logEntries.productType, types)).unionAll(
-            entries(...added, isNull(logEntries.productType)),
-          )
-        : entries(...added));
-      return found.sort((a, b) => (a.at + a.id < b.at + b.id ? 1 : -1));
-    },
+    additions: ({ since }) =>
+      entries(eq(logEntries.kind, "chemical"), gte(logEntries.at, since)).orderBy(
+        desc(logEntries.at),
+        desc(logEntries.id),
+      ),
 
+    additionTotals: (spans) => additionTotals(db, poolId, spans),
     drains: (limit) => newestWith(logEntries.drainShare, limit),
     rescueEvents: (limit) => newestWith(logEntries.rescueEvent, limit),
   };

@@ -42,9 +42,9 @@ const PATHS = {
 };
 
 /** Each query on a path, with SQLite's plan for it and the number of rows that it gave. */
-async function queriesOn(path, entries) {
+async function queriesOn(path, entries, shape = "thousands of old plans") {
   const { logbook, connection } = await openLogbook();
-  const history = byKind(longHistory("thousands of old plans", entries, logbook.now()));
+  const history = byKind(longHistory(shape, entries, logbook.now()));
   for (const [kind, records] of Object.entries(history)) {
     const defaults = PUSHED_SCHEMAS[kind].getDefault();
     await putRecords(
@@ -72,6 +72,8 @@ const WALKS_A_GROWING_TABLE =
   /SCAN (tests|earlier|log_entries|plans|plan_steps|warnings|reminders(?! USING INDEX reminders_open))\b/;
 const SORTS_A_WHOLE_POOL = /SEARCH (tests|log_entries|plans) .*\(pool_id=\?( AND kind=\?)?\)\nUSE TEMP B-TREE/;
 
+const rowsOf = (queries) => queries.reduce((sum, { rows }) => sum + rows, 0);
+
 for (const [name, path] of Object.entries(PATHS)) {
   test(`${name} reads through indexes, and about as many rows from three times the history`, async () => {
     const [shorter, longer] = [await queriesOn(path, 1000), await queriesOn(path, 3000)];
@@ -79,10 +81,15 @@ for (const [name, path] of Object.entries(PATHS)) {
       assert.doesNotMatch(plan, WALKS_A_GROWING_TABLE, `${sql}\n${plan}`);
       assert.doesNotMatch(plan, SORTS_A_WHOLE_POOL, `${sql}\n${plan}`);
     }
-    const rowsOf = (queries) => queries.reduce((sum, { rows }) => sum + rows, 0);
     assert.ok(
       rowsOf(shorter) > 0 && rowsOf(longer) <= 1.25 * rowsOf(shorter),
       `${rowsOf(longer)} rows against ${rowsOf(shorter)}`,
     );
+  });
+}
+
+for (const shape of ["stabilizer tested once", "packed into three weeks"]) {
+  test(`Today reads the same few rows however long the history: ${shape}`, async () => {
+    assert.equal(rowsOf(await queriesOn(PATHS.Today, 3000, shape)), rowsOf(await queriesOn(PATHS.Today, 300, shape)));
   });
 }

@@ -1,5 +1,5 @@
 import { RECORD_KINDS, type RecordKind, type RecordOfKind } from "@/records/kinds";
-import type { PoolHistory } from "@/records/situation";
+import type { AdditionTotal, PoolHistory } from "@/records/situation";
 import { FIELDS, asObject, sqlName } from "./columns";
 import type { Sql } from "./connection";
 import { byKind, parentKindOf, toRecordSet, type TaggedRecord } from "./recordSets";
@@ -28,6 +28,18 @@ const SELECT_CHANGES = `
 const selectByIds = (kind: RecordKind, ids: string) =>
   `SELECT found.* FROM unnest(${ids}::uuid[]) AS wanted, LATERAL (${SELECT[kind]} AND id = wanted LIMIT 1) AS found`;
 
+const SELECT_ADDITION_TOTALS = `
+  SELECT ${asObject(["productId", "productType", "strengthPct", "amount", "firstAt", "at"])} AS total
+  FROM jsonb_to_recordset($3)
+    AS span (since timestamptz, until timestamptz, types text[], "productIds" uuid[], itemized boolean),
+  LATERAL (
+    SELECT product_id, product_type, strength_pct, sum(amount) AS amount, min(at) AS first_at, max(at) AS at
+    FROM log_entries
+    WHERE user_id = $1 AND pool_id = $2 AND kind = 'chemical' AND NOT deleted AND at >= since AND at < until
+      AND coalesce(product_type = ANY(types), product_id = ANY("productIds"))
+    GROUP BY product_id, product_type, strength_pct, CASE WHEN itemized THEN id END
+  ) AS totals`;
+
 export function accountReader(sql: Sql, userId: string): AccountReader {
   async function live<Kind extends RecordKind>(kind: Kind, clauses: string, ...values: unknown[]) {
     const statement = `${SELECT[kind]} AND NOT deleted ${clauses}`;
@@ -43,12 +55,16 @@ export function accountReader(sql: Sql, userId: string): AccountReader {
       const hasReading = having ? `AND ${sqlName(having)} IS NOT NULL` : "";
       return live("tests", `AND pool_id = $2 ${hasReading} ORDER BY taken_at DESC, id DESC LIMIT $3`, poolId, limit);
     },
-    additions({ since, types }) {
-      const clauses = `
-        AND pool_id = $2 AND kind = 'chemical' AND at >= $3
-        AND ($4::text[] IS NULL OR product_type IS NULL OR product_type = ANY($4))
-        ORDER BY at DESC, id DESC`;
-      return live("logEntries", clauses, poolId, since, types);
+    additions: ({ since }) =>
+      live(
+        "logEntries",
+        "AND pool_id = $2 AND kind = 'chemical' AND at >= $3 ORDER BY at DESC, id DESC",
+        poolId,
+        since,
+      ),
+    async additionTotals(spans) {
+      const rows = await sql<{ total: AdditionTotal }>(SELECT_ADDITION_TOTALS, [userId, poolId, JSON.stringify(spans)]);
+      return rows.map(({ total }) => total);
     },
     drains: (limit) => newestEntries("drain_share", poolId, limit),
     rescueEvents: (limit) => newestEntries("rescue_event", poolId, limit),

@@ -1,6 +1,7 @@
+import type { AdditionSpan } from "@/records/additionSpans";
 import type { RecordKind, RecordOfKind, RecordSet } from "@/records/kinds";
 import type { LogEntry } from "@/records/schemas";
-import type { PoolHistory } from "@/records/situation";
+import type { AdditionTotal, PoolHistory } from "@/records/situation";
 import { parentOf, toRecordSet, toTagged, type TaggedRecord } from "@/server/store/recordSets";
 import type { AccountReader, AccountWriter, Claim, StoredPhoto, StoredUser } from "@/server/store/types";
 
@@ -10,6 +11,18 @@ export interface AccountRows {
   records: Map<string, TaggedRecord & { revision: number }>;
   photos: Map<string, StoredPhoto>;
   claims: Claim[];
+}
+
+function totalsIn({ since, until, types, productIds, itemized }: AdditionSpan, newestFirst: LogEntry[]) {
+  const totals = new Map<string, AdditionTotal>();
+  for (const { id, at, productId, productType, strengthPct, amount } of newestFirst) {
+    const isWanted = productType ? types.includes(productType) : productIds.includes(productId ?? "");
+    if (!isWanted || at < since || at >= until) continue;
+    const key = itemized ? id : [productId, productType, strengthPct].join();
+    const total = totals.get(key) ?? { at, productId, productType, strengthPct, amount: 0 };
+    totals.set(key, { ...total, firstAt: at, amount: (total.amount ?? 0) + (amount ?? 0) });
+  }
+  return [...totals.values()];
 }
 
 /** `rowsOf` gives nothing once the account is deleted. */
@@ -39,11 +52,11 @@ export function accountReader(rowsOf: () => AccountRows | undefined): AccountRea
           .sort((a, b) => a.takenAt.localeCompare(b.takenAt))
           .reverse()
           .slice(0, limit),
-      additions: async ({ since, types }) =>
-        newestEntries(
-          ({ kind, at, productType }) =>
-            kind === "chemical" && at >= since && (!types || !productType || types.includes(productType)),
-        ),
+      additions: async ({ since }) => newestEntries(({ kind, at }) => kind === "chemical" && at >= since),
+      async additionTotals(spans) {
+        const added = newestEntries(({ kind }) => kind === "chemical");
+        return spans.flatMap((span) => totalsIn(span, added));
+      },
       drains: async (limit) => newestEntries((entry) => entry.drainShare !== null).slice(0, limit),
       rescueEvents: async (limit) => newestEntries((entry) => entry.rescueEvent !== null).slice(0, limit),
     };
