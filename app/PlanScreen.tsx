@@ -5,6 +5,7 @@ import { BeforeAfter } from "@/components/plan/BeforeAfter";
 import { BobHero } from "@/components/plan/BobHero";
 import { OpenSteps } from "@/components/plan/OpenSteps";
 import { SettledSteps } from "@/components/plan/SettledSteps";
+import { STATUS_TINTS } from "@/constants/colors";
 import { useCurrentPool } from "@/contexts/PoolsContext";
 import { useIsCramped } from "@/hooks/useIsCramped";
 import { useWater } from "@/hooks/useWater";
@@ -46,7 +47,7 @@ function PlanBody({ plan, assessment: { status, swim, verdict, reason } }: Water
   const cannotBeDosed = plan.pending.length > 0 && plan.pending.every(({ action }) => action !== "add");
   return (
     <>
-      {swim === "no" && cannotBeDosed && <Notice tint="act" title={verdict} detail={reason} />}
+      {swim !== "yes" && cannotBeDosed && <Notice tint={STATUS_TINTS[status]} title={verdict} detail={reason} />}
       {!plan.expired && <BeforeAfter changes={plan.changes} />}
       <SettledSteps plan={plan} />
       {plan.pending.length === 0 && !plan.wait && (

@@ -10,23 +10,24 @@ import { RangeBar } from "./RangeBar";
 import { useReadingField, type ReadingFieldProps } from "./useReadingField";
 
 /** The sanitizer or pH, which nearly every test has. */
-export function MainReading(props: ReadingFieldProps) {
+export function MainReading({ showsEarlier, ...props }: ReadingFieldProps & { showsEarlier: boolean }) {
   const { facts } = props;
+  const { earlier } = facts;
   const cramped = useIsCramped();
   const { input, box, unit, error, keep } = useReadingField(props, TYPE[cramped ? "title" : "figure"].fontSize);
+  const besideSame = keep && { fontSize: TYPE[cramped ? "heading" : "title"].fontSize };
   return (
     <Panel style={styles.card}>
       <Stack gap="none">
         <FieldName {...READINGS[facts.reading]} {...(cramped && { name: READINGS[facts.reading].shortName })} />
-        {facts.earlier && (
+        {showsEarlier && (
           <Text variant="hint" numberOfLines={1}>
-            {cramped ? "" : "Was "}
-            {facts.earlier.shown}, {facts.earlier.age}
+            {earlier ? `${cramped ? "" : "Was "}${earlier.shown}, ${earlier.age}` : "Not tested yet"}
           </Text>
         )}
       </Stack>
       <View style={[box, styles.box]}>
-        <TextInput {...input} style={[input.style, styles.input]} />
+        <TextInput {...input} style={[input.style, styles.input, besideSame]} />
         <View style={[styles.end, !keep && styles.untouchable]}>
           {keep ? <Button label="Same" variant="link" onPress={keep} /> : <Text variant="hint">{unit}</Text>}
         </View>

@@ -31,12 +31,13 @@ export function ReadingFields({ control, entry, startAt }: ReadingFieldsProps) {
     active: reading === active,
     onActivate: setActive,
   }));
+  const main = fields.slice(0, MAIN_READINGS);
 
   return (
     <>
       <Inline style={styles.pair}>
-        {fields.slice(0, MAIN_READINGS).map((field) => (
-          <MainReading key={field.facts.reading} {...field} />
+        {main.map((field) => (
+          <MainReading key={field.facts.reading} {...field} showsEarlier={main.some(({ facts }) => facts.earlier)} />
         ))}
       </Inline>
       <RowGroup>

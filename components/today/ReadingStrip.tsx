@@ -29,8 +29,11 @@ function figuresOf({ situation: { pool, now }, assessment: { readings, lastTestA
     const value = formatReading(reading, known.value);
     // After a dose, the level is worked out instead of measured.
     if (value !== formatReading(reading, known.measured)) return { value: `≈${value}`, label: `${name} · est.` };
-    const isOlder = ageOf(known.takenAt) - ageMs >= DAY_MS;
-    return { value, label: `${name} · ${isOlder ? formatSpan(ageOf(known.takenAt)) : LEVELS[known.level]}` };
+    if (ageOf(known.takenAt) - ageMs >= DAY_MS)
+      return { value, label: `${name} · ${formatSpan(ageOf(known.takenAt))}` };
+    // Whether chlorine is enough depends on the stabilizer.
+    const isUnsure = reading === "fc" && known.level === "ok" && !readings.cya;
+    return { value, label: isUnsure ? name : `${name} · ${LEVELS[known.level]}` };
   });
   const isNew = ageMs < MINUTE_MS;
   return [
