@@ -32,6 +32,10 @@ function splitVerbAt(stems: string[], at: number): string | undefined {
   return stems[at] === "up" ? "raise" : undefined;
 }
 
+/** "Hazy, not green" is not about green water. */
+const isDenied = (name: string, wordBefore = "") =>
+  ["high", "low", "green", "cloudy"].includes(name) && ["not", "never", "isnt"].includes(wordBefore);
+
 /** Reads words from left to right, taking the longest known phrase each time. */
 export function termsOf(words: string[]): Term[] {
   const stems = words.map(stemOf);
@@ -45,7 +49,7 @@ export function termsOf(words: string[]): Term[] {
     terms.push({
       name: synonym ?? stem,
       text: words.slice(at, at + length).join(" "),
-      topical: synonym !== undefined || !(filler.has(stem) || isNumber(stem) || stem.length < 2),
+      topical: synonym ? !isDenied(synonym, words[at - 1]) : !(filler.has(stem) || isNumber(stem) || stem.length < 2),
     });
     at += length;
   }

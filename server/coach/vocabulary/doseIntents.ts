@@ -1,8 +1,9 @@
 import type { Units } from "@/engine";
 import type { IntentRule } from "./intentRule";
 
-export const AMOUNT_WORDS = `gallon, gal, liter, ml, jug, bottle, bag, cup, pound, lb, oz, ounce, fl, kg, gram, quart, scoop,
-  tablespoon, teaspoon, half, quarter, percent, strength, metric, measure, add, raise, lower, drop, bring, boost, bump`;
+export const AMOUNT_WORDS = `gallon, gal, liter, ml, jug, bottle, bag, cup, pound, lb, oz, ounce, fl, kg, gram, quart,
+  scoop, tablespoon, teaspoon, half, quarter, percent, strength, metric, measure, add, raise, lower, drop, bring,
+  boost, bump`;
 
 const NOT_AN_AMOUNT =
   "cost, costs, price, is too much, how many hours|days|minutes|times|people|years|weeks, how much time|longer";
@@ -57,8 +58,8 @@ export const DOSE_RULES: IntentRule[] = [
         loose: true,
       },
     ],
-    covers: `amount, quantity, dosage, target, goal, reach, hit, down, range, ideal, normal, tonight, shock, rescue, algae, green,
-      kill, clear, adjust, balance, require, next, bad, fine, instead, run, line, store, ${AMOUNT_WORDS}`,
+    covers: `amount, quantity, dosage, target, goal, reach, hit, down, range, ideal, normal, tonight, shock, rescue,
+      algae, green, kill, clear, adjust, balance, require, next, bad, fine, instead, run, line, store, ${AMOUNT_WORDS}`,
   },
   {
     intent: "typed",
@@ -71,10 +72,11 @@ export const DOSE_RULES: IntentRule[] = [
     cues: [
       {
         all: [
-          `what .. i|we .. add|do|pour|adjust|fix|put|adding $|today|now|next|first|right|to|in|tonight|this, what to add|pour,
-          to do list, todo list, shopping list,
-          what does my|our|the {water} need, my|the|todays plan $|today|for, steps for today, todays steps, next step|steps, whats next, what now|next,
-          need|add anything, anything .. add|do, anything else|besides, balance|fix my|our {water} $|today|now`,
+          `what .. i|we .. add|do|pour|adjust|fix|put|adding $|today|now|next|first|right|to|in|tonight|this,
+          what to add|pour, what to do today|now|next, to do list, todo list, shopping list,
+          what does my|our|the {water} need, my|the|todays plan $|today|for, steps for today, todays steps,
+          next step|steps, whats next, what now|next, need|add anything, anything .. add|do, anything else|besides,
+          balance|fix my|our {water} $|today|now`,
         ],
         unless: "{reading} ... {high}|{low}, {high}|{low} {reading}",
       },

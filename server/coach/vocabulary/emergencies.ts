@@ -139,9 +139,11 @@ const WATER_CUES = {
     },
     {
       all: [
-        `electric|electrical shock|shocks, {someone} got|was|get|gets|getting shocked, shocked|shocks|shocking me|him|her|us,
+        `electric|electrical shock|shocks, {someone} got|was|get|gets|getting shocked,
+        shocked|shocks|shocking me|him|her|us,
         shocked|shock|shocks by|from|off .. ladder|rail|handrail|light|pump|water, getting shocked,
-        got|get|gets|getting|feel|feels|felt|me|him|her a shock, small|mild|slight|tiny|little shock|shocks ... touch|touched|touching,
+        got|get|gets|getting|feel|feels|felt|me|him|her a shock,
+        small|mild|slight|tiny|little shock|shocks ... touch|touched|touching,
         feel|feels|felt|feeling .. shock|shocks|current|electricity|buzz|buzzing,
         cord|cable|wire|radio|dryer .. fell|fallen|dropped in|into, power line ... {water}`,
       ],
@@ -170,8 +172,8 @@ const WATER_CUES = {
   injury: [
     {
       all: [
-        `hit|banged|cracked|hurt|broke .. his|her|my|their head|neck|spine, seizure, heart attack, anaphylaxis, ambulance,
-        bleeding badly|heavily, cant move|feel .. legs|arms`,
+        `hit|banged|cracked|hurt|broke .. his|her|my|their head|neck|spine, seizure, heart attack, anaphylaxis,
+        ambulance, bleeding badly|heavily, cant move|feel .. legs|arms`,
       ],
     },
     {

@@ -3,8 +3,9 @@ import type { IntentRule } from "./intentRule";
 
 const WHEN_DID = "when did|have i|we, when was, last time, how long ago|since, long has it been, days since";
 const ASKS_FOR_ADVICE = "{howmuch} ... add|need|pour, how do|can|to|should|often, what do|should|can";
-const LOSING = `drop, drops, dropped, dropping, fall, fell, fallen, falling, lose, loses, losing, lost, loss, go|gone|going|went down,
-  is|has|all gone, disappear, disappeared, disappearing, vanished, crashed, plummeted, tanked, tanking, why ... low`;
+const LOSING = `drop, drops, dropped, dropping, fall, fell, fallen, falling, lose, loses, losing, lost, loss,
+  go|gone|going|went down, is|has|all gone, disappear, disappeared, disappearing, vanished, crashed, plummeted, tanked,
+  tanking, why ... low`;
 
 export const HISTORY_RULES: IntentRule[] = [
   {
@@ -56,18 +57,18 @@ export const HISTORY_RULES: IntentRule[] = [
         unless: "{liquid_chlorine}, {trichlor_tab}, jug, jugs, {high}",
       },
     ],
-    covers: `why, drop, lose, down, fast, quickly, daily, keep, run, long, minimum, below, under, burn, consume, consumption, usage,
-      through, past, tanked, average, rate, hit, zero, weekend, add, next, before`,
+    covers: `why, drop, lose, down, fast, quickly, daily, keep, run, long, minimum, below, under, burn, consume,
+      consumption, usage, through, past, tanked, average, rate, hit, zero, weekend, add, next, before`,
   },
   {
     intent: "trend",
     cues: [
       {
-        all: ["compare, compared, was|were ... ago|week|before|on|in, been, since, how many times|tests"],
+        all: ["compare, compared, was|were ... ago|week|before|on|in, been, done, since, how many times|tests"],
         unless: `why, ${ASKS_FOR_ADVICE}`,
         loose: true,
       },
-      { all: ["last time .. {reading} was"] },
+      { all: ["last time .. {reading} was, previous|prior|earlier {results}, last|past few|two|three|# {results}"] },
       {
         all: [
           "trend, trends, trending, trended, my|test .. history, summary, summarize, summarise, sum up, recap, rundown, overview",
@@ -79,8 +80,9 @@ export const HISTORY_RULES: IntentRule[] = [
       },
       {
         all: [
-          `{reading}|{results} .. been|changed|moved|compare|compared|risen|climbed, did|has ... {reading} .. change|move|rise|gone|go,
-          {reading} .. up or down, rising or falling|dropping, better or worse, whats|has changed, compared to|with, first test`,
+          `{reading}|{results} .. been|changed|moved|compare|compared|risen|climbed,
+          did|has ... {reading} .. change|move|rise|gone|go, {reading} .. up or down, rising or falling|dropping,
+          better or worse, whats|what changed, what has changed, compared to|with, first test`,
         ],
         unless: `why, does, hasnt, ${ASKS_FOR_ADVICE}`,
       },
@@ -92,7 +94,7 @@ export const HISTORY_RULES: IntentRule[] = [
       },
       {
         all: [
-          "what|how|where .. was|were",
+          "what|how|where .. was|were, what did i|we",
           "{reading}, {results}",
           "ago, yesterday, before, earlier, previous, week, month",
         ],
@@ -106,8 +108,9 @@ export const HISTORY_RULES: IntentRule[] = [
         unless: `should, weather, {rain}, ${ASKS_FOR_ADVICE}`,
       },
     ],
-    covers: `trend, history, summary, summarize, recap, rundown, overview, sum, change, move, rise, drop, down, stable, steady, past, average,
-      highest, lowest, peak, raise, lower, improve, difference, better, worse, season, summer, year, far, first, before, previous, range`,
+    covers: `trend, history, summary, summarize, recap, rundown, overview, sum, change, move, rise, drop, down, stable,
+      steady, past, average, highest, lowest, peak, raise, lower, improve, difference, better, worse, season, summer,
+      year, far, first, before, previous, range`,
   },
   {
     intent: "equipment",
@@ -120,8 +123,8 @@ export const HISTORY_RULES: IntentRule[] = [
         unless: "calculate, work|figure .. out, find, measure",
       },
     ],
-    covers: `filter, type, big, volume, size, setup, equipment, gallon, liter, hold, product, shelf, surface, own, enter, set,
-      strength, heater, cover, cell, hand`,
+    covers: `filter, type, big, volume, size, setup, equipment, gallon, liter, hold, product, shelf, surface, own,
+      enter, set, strength, heater, cover, cell, hand`,
   },
 ];
 
@@ -143,20 +146,23 @@ export const READINGS_RULE: IntentRule = {
     {
       all: [
         `what|whats|how|hows|where|wheres|which|show|tell|give|remind|check|is|are|was|were .. my|our .. {reading}|{results},
-        {latest} {reading}|{results}, {latest} full|water|pool {results}, what .. {reading} was, what was .. {reading}, {reading} .. today|now|yesterday $`,
+        {latest} {reading}|{results}, {latest} full|water|pool {results}, what .. {reading} was, what was .. {reading},
+        ^ .. {reading} .. today|now|yesterday $`,
       ],
       unless: `why, should, ${ASKS_FOR_ADVICE}`,
     },
     {
       all: [
-        `how|hows .. my|our|the {water} $|doing|looking|look|today|now|right, {water} status, latest|update on my|the, out of range|whack,
-        is my|our|the {water} .. ok|okay|good|fine|balanced|alright|healthy, wrong with my|our|the {water},
-        how warm|cold is my|the {water}`,
+        `how|hows .. my|our|the {water} $|doing|looking|look|today|now|right, {water} status,
+        how|hows .. it|things|everything looking|look, latest|update on my|the, state|status|condition of my|the,
+        out of range|whack, is my|our|the {water} .. ok|okay|good|fine|balanced|alright|healthy,
+        wrong with my|our|the {water}, how warm|cold is my|the {water}`,
       ],
     },
   ],
-  covers: `check, measure, old, long, due, overdue, remind, range, fine, balance, alright, healthy, wrong, status, ideal, normal,
-    bad, worst, value, chemistry, previous, newest, record, warm, cold, stand, enough, whack, off, full, worry`,
+  covers: `check, measure, old, long, due, overdue, remind, range, fine, balance, alright, healthy, wrong, status,
+    ideal, normal, bad, worst, value, chemistry, previous, newest, record, warm, cold, stand, enough, whack, off,
+    state, condition, full, worry`,
 };
 
 export const CHORES = "backwash, clean, vacuum, brush, change, empty, filter, basket, cell";

@@ -3,8 +3,8 @@ import { HISTORY_RULES, READINGS_RULE } from "./historyIntents";
 import type { IntentRule } from "./intentRule";
 
 /** Words that every answer about the owner's own water accounts for. */
-export const ALWAYS_COVERED = `sanitizer, pool, hot tub, water, level, reading, number, result, test, ppm, last, latest,
-  current, recent, morning, day, week, month, time, show, log, chemical, high, low, moment, point`;
+export const ALWAYS_COVERED = `sanitizer, pool, hot tub, water, level, reading, number, result, test, ppm, last,
+  latest, current, recent, morning, day, week, month, time, show, log, chemical, high, low, moment, point`;
 
 const CHAT_RULES: IntentRule[] = [
   {
@@ -40,8 +40,9 @@ const CHAT_RULES: IntentRule[] = [
 ];
 
 /** Good readings must never be the answer to "can we swim?" when one of these is in the question. */
-const UNSEEN_BY_TESTS = `{lightning}, {green}, {algae}, {cloudy}, cant see, {poop}, pooped, diarrhea, {vomit}, vomited, {dead},
-  {baby}, glass, alone, unsupervised, while i, by themselves, drain cover, {pregnant}, {gfci}, shocked, shocking, just {poured}`;
+const UNSEEN_BY_TESTS = `{lightning}, {green}, {algae}, {cloudy}, cant see, {poop}, pooped, diarrhea, {vomit}, vomited,
+  {dead}, {baby}, glass, alone, unsupervised, while i, by themselves, drain cover, {pregnant}, {gfci}, shocked,
+  shocking, just {poured}`;
 
 const OUTDOOR_RULES: IntentRule[] = [
   {
@@ -69,8 +70,9 @@ const OUTDOOR_RULES: IntentRule[] = [
         ],
       },
     ],
-    covers: `weather, forecast, rain, storm, thunderstorm, heat wave, hot, warm, cold, sunny, tomorrow, tonight, weekend, next, upcoming,
-      expect, due, soon, affect, mean, before, prepare, heavy, big, ahead, worry, care, warning, add, extra, chemistry, mess`,
+    covers: `weather, forecast, rain, storm, thunderstorm, heat wave, hot, warm, cold, sunny, tomorrow, tonight,
+      weekend, next, upcoming, expect, due, soon, affect, mean, before, prepare, heavy, big, ahead, worry, care,
+      warning, add, extra, chemistry, mess`,
   },
   {
     intent: "swim",
@@ -79,13 +81,14 @@ const OUTDOOR_RULES: IntentRule[] = [
         all: [
           "can|could|may|should|ok|okay|safe|unsafe|ready|good|fine|alright|allowed|want|wants|begging ... {bathe}, swimmable",
         ],
-        unless: `${UNSEEN_BY_TESTS}, {dependent} ... {hottub}, use .. {water} water, ^ what|whats|which ... level|levels, how high|low|long|soon,
-          soak .. filter|cartridge|cell, {product}|salt|filter|chemicals|things .. go|get in|into`,
+        unless: `${UNSEEN_BY_TESTS}, {dependent} ... {hottub}, use .. {water} water,
+          ^ what|whats|which ... level|levels, how high|low|long|soon, soak .. filter|cartridge|cell,
+          {product}|salt|filter|chemicals|things .. go|get in|into`,
       },
       { all: ["is my|our|the|it {water} .. safe|unsafe|ready|usable, is it safe $|now|today|yet"] },
     ],
-    covers: `swim, swimmable, soak, dip, safe, ready, fine, alright, allow, child, family, people, jump, hop, tonight, later,
-      usable, evening, begging`,
+    covers: `swim, swimmable, soak, dip, safe, ready, fine, alright, allow, child, family, people, jump, hop, tonight,
+      later, usable, evening, begging`,
   },
 ];
 

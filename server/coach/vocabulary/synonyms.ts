@@ -103,7 +103,7 @@ const SYMPTOMS = {
 };
 
 const EVENTS = {
-  rain: "rain, rainy, rainfall, rainwater, rainstorm, downpour, deluge, monsoon, it poured",
+  rain: "rain, rainy, rainfall, rainwater, rainstorm, downpour, deluge, monsoon, it poured, supposed to pour, going to pour tomorrow, pouring rain",
   storm: "storm, stormy, hurricane, cyclone, tornado",
   lightning: "lightning, lightening, thunder, thunderstorm, electrical storm",
   freeze: "freeze, froze, frozen, frost, cold snap, sub zero",
