@@ -53,7 +53,7 @@ test("the trial counts down, and ends with no connection", async ({ page, contex
   await moveClockTo(Date.now() + 29.5 * DAY_MS);
   await expect(screenOf(page)).toContainText("1 day left");
   await moveClockTo(Date.now() + 30 * DAY_MS);
-  await expect(screenOf(page)).toContainText(/Your plan\s*Free/);
+  await expect(screenOf(page)).toContainText(/Subscription\s*Free/);
 });
 
 test("Plus is bought, canceled and left to lapse", async ({ page, openApp }) => {
@@ -73,7 +73,7 @@ test("Plus is bought, canceled and left to lapse", async ({ page, openApp }) => 
   await flipInDevPanel(page, "Cancel");
   await expect(screenOf(page)).toContainText("Ends on");
   await flipInDevPanel(page, "Lapse");
-  await expect(screenOf(page)).toContainText(/Your plan\s*Free/);
+  await expect(screenOf(page)).toContainText(/Subscription\s*Free/);
 });
 
 test("a purchase that fails says so, and can be tried again", async ({ page, context, openApp }) => {

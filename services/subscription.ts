@@ -18,10 +18,14 @@ function paidNote(until: string, renews: boolean | undefined): string {
 export function summarizeSubscription(user: User, now: Date, renews: boolean | undefined): SubscriptionSummary {
   const tier = tierAt(user, now);
   if (tier === "paid" && user.subscribedUntil) {
-    return { name: "Your plan", headline: "Plus", note: paidNote(user.subscribedUntil, renews) };
+    return { name: "Subscription", headline: "Plus", note: paidNote(user.subscribedUntil, renews) };
   }
   if (tier === "free") {
-    return { name: "Your plan", headline: "Free", note: "One pool, with every dose. Nothing is deleted on any plan." };
+    return {
+      name: "Subscription",
+      headline: "Free",
+      note: "One pool, with every dose. Nothing is deleted on any plan.",
+    };
   }
   const days = trialDaysLeft(user, now);
   return {

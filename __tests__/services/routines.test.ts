@@ -75,7 +75,7 @@ test("Today lists what is due by tonight, and a single retest whenever it is due
   ].filter((reminder) => belongsOnToday(reminder, now));
   assert.deepEqual(
     listed.map((reminder) => reminderDetail(reminder, now)),
-    ["Weekly · was due yesterday, 9:00 AM", "Reminder · due today, 11:30 PM", "Retest · due Tue, Jun 8, 10:00 AM"],
+    ["Weekly · due yesterday", "Reminder · due today, 11:30 PM", "Retest · due Tue, Jun 8, 10:00 AM"],
   );
 });
 

@@ -55,7 +55,13 @@ export function ReminderForm({ pool, reminder }: { pool: Pool; reminder: Reminde
           placeholder={isTest ? reminderTitle({ kind: "retest", text: "" }) : "Empty the baskets"}
           hint={isTest ? "Logging a test ticks it off." : undefined}
         />
-        <FormChoice control={control} name="repeatDays" label="Repeat" options={repeatOptions(reminder?.repeatDays)} />
+        <FormChoice
+          control={control}
+          name="repeatDays"
+          label="Repeat"
+          columns={2}
+          options={repeatOptions(reminder?.repeatDays)}
+        />
         <Controller
           control={control}
           name="dueAt"

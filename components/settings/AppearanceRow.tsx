@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ChoiceGroup, Row, Sheet } from "@/components/kit";
+import { Row, Sheet, Stack } from "@/components/kit";
 import { useAppearance } from "@/hooks/useAppearance";
 
 const APPEARANCES = [
@@ -21,7 +21,18 @@ export function AppearanceRow() {
         title="Appearance"
         lead="Light is easiest to read in the sun."
       >
-        <ChoiceGroup label="Appearance" hideLabel options={APPEARANCES} value={appearance} onChange={setAppearance} />
+        <Stack gap="none" role="radiogroup" aria-label="Appearance">
+          {APPEARANCES.map(({ value, label }) => (
+            <Row
+              key={value}
+              compact
+              role="radio"
+              title={label}
+              checked={value === appearance}
+              onPress={() => setAppearance(value)}
+            />
+          ))}
+        </Stack>
       </Sheet>
     </>
   );

@@ -1,5 +1,5 @@
 import type { Reminder } from "@/records/schemas";
-import { formatMoment } from "../dates";
+import { formatDay, formatMoment } from "../dates";
 
 const USUAL_TITLES: Record<Reminder["kind"], string> = {
   retest: "Test the water",
@@ -17,9 +17,9 @@ export function repeatInWords(days: number | null): string {
   return days % 7 === 0 ? `Every ${days / 7} weeks` : `Every ${days} days`;
 }
 
-/** "Retest · due today, 1:42 PM". */
+/** "Retest · due today, 1:42 PM". Once it is due, the time of day no longer matters. */
 export function reminderDetail({ kind, dueAt, repeatDays }: Reminder, now: Date): string {
   const sort = repeatDays ? repeatInWords(repeatDays) : kind === "retest" ? "Retest" : "Reminder";
-  const moment = formatMoment(dueAt, now).replace(/^(Yesterday|Today|Tomorrow)/, (day) => day.toLowerCase());
-  return `${sort} · ${new Date(dueAt) < now ? "was due" : "due"} ${moment}`;
+  const when = new Date(dueAt) <= now ? formatDay(dueAt, now) : formatMoment(dueAt, now);
+  return `${sort} · due ${when.replace(/^(Yesterday|Today|Tomorrow)/, (day) => day.toLowerCase())}`;
 }
