@@ -50,8 +50,9 @@ describe("photo files", () => {
     picked.write(jpeg);
     await photoFiles.save("first", picked.uri);
     picked.delete();
-    expect(await photoFiles.uri("first")).toContain(Paths.document.uri);
-    expect(await photoFiles.bytes("first")).toEqual(jpeg);
+    const kept = await photoFiles.uri("first");
+    expect(kept).toContain(Paths.document.uri);
+    expect(await new File(kept).bytes()).toEqual(jpeg);
 
     await photoFiles.remove("first");
     await photoFiles.remove("first");

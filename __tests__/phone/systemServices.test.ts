@@ -48,6 +48,12 @@ test("the network is checked against our own server, and counts as online until 
   expect(changes).toEqual([false, true]);
 });
 
+test("a finished step is felt as a success", () => {
+  const { notificationAsync } = nativeModule("ExpoHaptics", { notificationAsync: answering() });
+  device.haptics.success();
+  expect(notificationAsync).toHaveBeenCalledWith("success");
+});
+
 describe("location", () => {
   const fix = answering({ coords: { latitude: 33.448376, longitude: -112.074036 } });
   const locateWith = (permission, getCurrentPositionAsync) => {

@@ -5,12 +5,6 @@ const addressOf = (id: string) => `/photos/${id}.jpg`;
 
 const find = async (id: string) => (await (await openCache()).match(addressOf(id)))?.blob();
 
-async function read(id: string): Promise<Blob> {
-  const photo = await find(id);
-  if (!photo) throw new Error("This browser does not have the photo");
-  return photo;
-}
-
 /** Photos in the browser's Cache Storage, where they outlive a reload. */
 export const browserPhotoFiles: PhotoFiles = {
   async save(id, source) {
@@ -21,7 +15,10 @@ export const browserPhotoFiles: PhotoFiles = {
     const photo = await find(id);
     return photo ? URL.createObjectURL(photo) : null;
   },
-  bytes: async (id) => new Uint8Array(await (await read(id)).arrayBuffer()),
-  appendToForm: async (id, form, field) => form.append(field, await read(id), `${id}.jpg`),
+  async appendToForm(id, form, field) {
+    const photo = await find(id);
+    if (!photo) throw new Error("This browser does not have the photo");
+    form.append(field, photo, `${id}.jpg`);
+  },
   remove: async (id) => void (await (await openCache()).delete(addressOf(id))),
 };

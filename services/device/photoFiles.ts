@@ -15,7 +15,6 @@ export const photoFiles: PhotoFiles = {
     const file = fileOf(id);
     return file.exists ? file.uri : null;
   },
-  bytes: (id) => fileOf(id).bytes(),
   async appendToForm(id, form, field) {
     const { uri, name } = fileOf(id);
     // React Native's FormData takes a file by its address, which the DOM's types do not know.

@@ -9,7 +9,6 @@ export interface PhotoFiles {
   save(id: string, source: string | Uint8Array<ArrayBuffer>): Promise<void>;
   /** Null when this phone does not have the photo. */
   uri(id: string): Promise<string | null>;
-  bytes(id: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Adds the photo to a multipart body. */
   appendToForm(id: string, form: FormData, field: string): Promise<void>;
   /** A photo that is already gone is no error. */
