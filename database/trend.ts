@@ -38,19 +38,19 @@ function slicesOf(from: string, to: string): string[][] {
 /** The lowest and the highest sample in each slice of time, and the newest, all read from the reading's index. */
 async function extremes(db: Db, query: SampleQuery): Promise<Sample[]> {
   const value = tests[query.reading];
-  // Beside min() or max(), SQLite takes a bare column from the row that won.
-  const bySlice = (winner: SQL) => sql`
-    select (select json_array(${tests.takenAt}, ${winner}) from ${tests}
-            where ${measured(query, sql`slice.value ->> 0`, sql`slice.value ->> 1`)}) as sample
-    from json_each(${JSON.stringify(slicesOf(query.from, query.to))}) as slice`;
-  const newest = sql`
-    select json_array(${tests.takenAt}, ${value}) from ${tests} where ${measured(query, query.from, query.to)}
-    order by ${tests.takenAt} desc limit 1`;
-
+  const inSlice = measured(query, sql`slice.value ->> 0`, sql`slice.value ->> 1`);
+  // JSON may drop a level's last digits.
+  const isExtreme = sql`abs(${value} - extreme.value) < 1e-9`;
+  // One pass finds a slice's two levels. The search for the time of each stops at its first match.
   const rows = await db.values<[string, number, number | null]>(sql`
-    select sample ->> 0, sample ->> 1, ${stabilizerAt(query.poolId, sql`sample ->> 0`)}
-    from (${bySlice(sql`min(${value})`)} union ${bySlice(sql`max(${value})`)} union select (${newest}))
-    where sample ->> 1 is not null order by 1, 2`);
+    with samples (at, level) as (
+      select (select ${tests.takenAt} from ${tests} where ${inSlice} and ${isExtreme}), extreme.value
+      from json_each(${JSON.stringify(slicesOf(query.from, query.to))}) as slice,
+           json_each((select json_array(min(${value}), max(${value})) from ${tests} where ${inSlice})) as extreme
+      where extreme.value is not null
+      union
+      select max(${tests.takenAt}), ${value} from ${tests} where ${measured(query, query.from, query.to)})
+    select at, level, ${stabilizerAt(query.poolId, sql`at`)} from samples order by at, level`);
   return rows.map(([at, value, stabilizer]) => ({ at, value, stabilizer }));
 }
 

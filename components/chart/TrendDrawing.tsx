@@ -1,5 +1,5 @@
 import { Fragment, memo, useId } from "react";
-import Svg, { Circle, ClipPath, Defs, G, Line, Path, Rect, Text as SvgText } from "react-native-svg";
+import Svg, { ClipPath, Defs, G, Line, Path, Rect, Text as SvgText } from "react-native-svg";
 import { STATUS_TINTS } from "@/constants/colors";
 import { TYPE } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -7,6 +7,7 @@ import { useToday } from "@/hooks/useToday";
 import { formatMoment } from "@/services/dates";
 import type { Trend } from "@/services/trend";
 import { FLAG_HEIGHT, placeFlags } from "./flags";
+import { Markers } from "./Markers";
 import { CHART_HEIGHT, DIGIT_WIDTH, PLOT_BOTTOM, PLOT_TOP, axisDates, type Dot, type Plot } from "./plot";
 import { bandText, flagTexts, hasTarget } from "./words";
 
@@ -22,8 +23,6 @@ interface DrawingProps {
 const AXIS_FONT = { fontFamily: TYPE.axis.fontFamily, fontSize: TYPE.axis.fontSize };
 const TAG_FONT = { fontFamily: TYPE.tag.fontFamily, fontSize: TYPE.tag.fontSize };
 const DATES_BASELINE = CHART_HEIGHT - 3;
-/** With more dots than this, those in range would only blot out the line. */
-const MOST_DOTS = 32;
 
 export const TrendDrawing = memo(function TrendDrawing(props: DrawingProps) {
   const { trend, plot, current, picked } = props;
@@ -32,7 +31,6 @@ export const TrendDrawing = memo(function TrendDrawing(props: DrawingProps) {
   const { range } = current.point;
   const legend = bandText(trend, range);
   const legendLeft = plot.left + legend.length * DIGIT_WIDTH > plot.right ? 0 : plot.left + 2;
-  const crowded = plot.dots.length > MOST_DOTS;
   return (
     <Svg width={plot.right} height={CHART_HEIGHT}>
       <Defs>
@@ -58,15 +56,11 @@ export const TrendDrawing = memo(function TrendDrawing(props: DrawingProps) {
         d={plot.paths.line}
         fill="none"
         stroke={colors.link}
-        strokeWidth={crowded ? 1.5 : 2.5}
+        strokeWidth={plot.crowded ? 1.5 : 2.5}
         strokeLinejoin="round"
       />
       <Flags {...props} />
-      {plot.dots.map(
-        (dot, index) =>
-          (!crowded || dot.point.level !== "ok") && <Marker key={index} dot={dot} size={crowded ? "small" : "usual"} />,
-      )}
-      <Marker dot={current} size="large" />
+      <Markers plot={plot} current={current} />
     </Svg>
   );
 });
@@ -113,15 +107,4 @@ function Flags({ trend, plot }: DrawingProps) {
       </Fragment>
     ),
   );
-}
-
-const RADII = { small: 3.5, usual: 5.5, large: 6.5 };
-
-function Marker({ dot: { point, x, y }, size }: { dot: Dot; size: keyof typeof RADII }) {
-  const { colors } = useTheme();
-  if (point.level === "ok" && size !== "large") {
-    return <Circle cx={x} cy={y} r={3.25} fill={colors.card} stroke={colors.link} strokeWidth={1.75} />;
-  }
-  const fill = colors[point.level === "ok" ? "link" : STATUS_TINTS[point.severity]];
-  return <Circle cx={x} cy={y} r={RADII[size]} fill={fill} stroke={colors.card} strokeWidth={1.5} />;
 }

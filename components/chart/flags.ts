@@ -57,10 +57,11 @@ export function placeFlags(plot: Plot, textsOf: (point: TrendPoint) => string[])
   const newest = outside.at(-1);
   const flags: Flag[] = [];
   for (const dot of outside.sort((a, b) => excess(b) - excess(a))) {
+    const mustShow = dot === newest || flags.every(({ point }) => point.level !== dot.point.level);
+    if (plot.crowded && !mustShow) continue;
     const places = textsOf(dot.point)
       .flatMap((text) => placesAround(dot, text, plot))
       .filter((place) => !flags.some((flag) => overlap(flag, place)));
-    const mustShow = dot === newest || flags.every(({ point }) => point.level !== dot.point.level);
     const clear = places.find((place) => !hidesLine(place));
     if (clear) flags.push(clear);
     else if (mustShow && places[0]) flags.push({ ...places[0], overLine: true });

@@ -14,6 +14,7 @@ export const DIGIT_WIDTH = 7.2;
 const TICK_HEIGHT = 14;
 /** Keeps a dot at either end whole. */
 const DOT_ROOM = 7;
+const MOST_DOTS = 32;
 
 /** How near these are to running out matters, so their axis starts at zero. */
 const FROM_ZERO: ReadingKey[] = ["fc", "cc", "br"];
@@ -28,6 +29,8 @@ export interface Plot {
   left: number;
   right: number;
   dots: Dot[];
+  /** Too many dots to draw or name each one. */
+  crowded: boolean;
   ticks: { text: string; y: number }[];
   /** The box around the whole band. */
   bandBox: { x: number; y: number; width: number; height: number };
@@ -85,7 +88,7 @@ export function plotTrend({ reading, units, from, to, points }: Trend, width: nu
   };
   const top = yOf(Math.max(...bands.map(({ max }) => max)));
   const bandBox = { x: left, y: top, width: width - left, height: yOf(Math.min(...bands.map(({ min }) => min))) - top };
-  return { left, right: width, dots, ticks, bandBox, paths };
+  return { left, right: width, dots, crowded: dots.length > MOST_DOTS, ticks, bandBox, paths };
 }
 
 /** The dot that a tap meant. A miss above or below counts for less than a miss to the side. */
