@@ -64,13 +64,25 @@ test("chlorine is judged by the stabilizer of its own time", async () => {
   assert.deepEqual(words, ["3 ok", "3 ok", "6 low", "6 low"]);
 });
 
+test("with stabilizer untested, thin chlorine is not called good", async () => {
+  const { logbook, clock, pool, trend } = await openPool();
+  for (const level of [0.5, 2, 4]) {
+    await addTest(logbook, pool, { fc: level });
+    clock.advance(DAY_MS);
+  }
+  assert.deepEqual(
+    (await trend("fc")).points.map(({ severity }) => severity),
+    ["act_now", "attention", "good"],
+  );
+});
+
 test("thinning keeps real tests only, in order, with the lowest, the highest and the newest", async () => {
-  const sample = fc.record({ hoursAgo: fc.nat(80_000), tenths: fc.nat(500) });
+  const sample = fc.record({ hoursAgo: fc.nat(80_000), step: fc.nat(500) });
   const samples = fc.uniqueArray(sample, { selector: ({ hoursAgo }) => hoursAgo, minLength: 60, maxLength: 160 });
   const property = fc.asyncProperty(samples, async (drawn) => {
     const { logbook, clock, pool, trend } = await openPool();
     const timeOf = (hoursAgo) => new Date(clock.now().getTime() - hoursAgo * HOUR_MS).toISOString();
-    const taken = new Map(drawn.map(({ hoursAgo, tenths }) => [timeOf(hoursAgo), tenths / 10]));
+    const taken = new Map(drawn.map(({ hoursAgo, step }) => [timeOf(hoursAgo), step / 11]));
     for (const [takenAt, level] of taken) await addTest(logbook, pool, { takenAt, fc: level, cya: 40 });
 
     const { points } = await trend("fc", null);

@@ -14,16 +14,19 @@ export function TrendCard({ pool, newest }: Pick<HistorySetting, "pool" | "newes
   const [days, setDays] = useState<number | null>(30);
   const [chosen, setChosen] = useState<ReadingKey>();
   const [choosing, setChoosing] = useState(false);
-  const periods = periodsIn(useIsCramped() ? "d" : "days");
+  const cramped = useIsCramped();
+  const periods = periodsIn(cramped ? "d" : "days");
   const readings = readingsFor(pool);
   const reading = chosen && readings.includes(chosen) ? chosen : sanitizerReading(pool);
   const trend = useTrend(pool, { reading, days, today: useToday(), newest });
 
+  const { name, abbreviation } = READINGS[reading];
   const picker = (
     <Button
       small
       variant="well"
-      label={READINGS[reading].name}
+      label={(cramped && abbreviation) || name}
+      aria-label={name}
       iconAfter="chevron-down"
       accessibilityHint="Charts another reading"
       onPress={() => setChoosing(true)}
