@@ -10,6 +10,7 @@ import type { Section } from "./notes";
 import { createNoteSearch, type NoteSearch } from "./search";
 
 export interface Library extends NoteSearch {
+  sections: Section[];
   /** A text's words, with typos mended toward the notes and the vocabulary. */
   spell(text: string): string[];
 }
@@ -26,5 +27,5 @@ export function createLibrary(sections: Section[]): Library {
   ].map((list) => list.replace(/{\w+}/g, ""));
   const notes = sections.flatMap(({ phrasings, keywords, answer }) => [...phrasings, ...keywords, answer]);
   const mend = createSpeller([...vocabulary, ...notes].flatMap(wordsOf));
-  return { ...createNoteSearch(sections), spell: (text) => wordsOf(text).flatMap(mend) };
+  return { ...createNoteSearch(sections), sections, spell: (text) => wordsOf(text).flatMap(mend) };
 }
