@@ -52,6 +52,10 @@ const CHLORINE_LITRES = {
   "how much chlorine for 20 000 litres": 0.72,
   "how much chlorine for 20.000 L": 0.72,
   "how much chlorine in a 30k gal pool": 4.09,
+  "how much 6% bleach instead of my 10%": 3.41,
+  "I bought the 12.5 stuff, how much chlorine?": 1.64,
+  "how much chlorine for 40 m3": 1.44,
+  "label says 1 gal per 10,000 gallons, how much chlorine for mine": 2.04,
 };
 for (const [question, litres] of Object.entries(CHLORINE_LITRES)) {
   test(`“${question}” is ${litres} L of chlorine`, async () => {
@@ -64,6 +68,13 @@ const NO_DOSE = {
   "what will one and a half jugs of chlorine do": /by 10 ppm/,
   "what will 1½ gal of bleach do": /by 10 ppm/,
   "would a gallon of acid be too much?": /leave pH too low/,
+  "what would three 40 lb bags of salt do": /120 lb.*by 959 ppm/,
+  "what would a jug of bleach and a quart of acid do": /by 6\.7 ppm.*\n.*lower pH by 0\.7.*\n.*Never add them together/,
+  "how much chlorine for 5 ppm": /^Do you mean up to.*\n.*2\.27 L.*\n.*2\.84 L/,
+  "I already put in a quart of chlorine, how much more?": /before or after your last test/,
+  "chlorine is 2 or 3, how much?": /^What does the 3 stand for/,
+  "raise CYA to 30": /^Add none/,
+  "how much acid to lower TA by 20": /in rounds.*2\.2\d L.*Never add that at once/,
   "how much baking soda?": /^Add none/,
   "pH is 12, how much acid?": /pH must be 6\.0–9\.0/,
   "how much 50% bleach": /at most 20%/,
@@ -80,6 +91,15 @@ for (const [question, answer] of Object.entries(NO_DOSE)) {
     assert.deepEqual(doses, []);
   });
 }
+
+test("a typed strength or jug size goes to its own product", async () => {
+  assert.deepEqual(poured(await askOnce("I have 12.5% chlorine and 20% acid, what do I add?")), [
+    ["muriatic_acid", 1.01],
+    ["liquid_chlorine", 1.64],
+  ]);
+  assert.deepEqual(poured(await askOnce("out of bleach, have cal hypo 68%. How much?")), [["cal_hypo", 0.3]]);
+  assert.match((await askOnce("my jugs are 2 gallons, how much chlorine?")).text, /¼ jug/);
+});
 
 test("an old or missing reading is never dosed from", async () => {
   for (const tests of [[], [{ takenAt: daysAgo(3), fc: 1, cya: 40 }], [{ takenAt: NOW, fc: 1 }]]) {

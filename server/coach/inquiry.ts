@@ -47,7 +47,10 @@ export const sentences = (...parts: (string | false | null | undefined)[]) => pa
 export function inquire(context: PoolContext, question: Question): Inquiry {
   const { readings: typed, volumeL } = question.figures;
   const own = context.situation;
-  const aboutAnotherTub = own.pool.kind === "pool" && mentions(question, "hottub") && !mentions(question, "pool");
+  const isTub = mentions(question, "hottub") || ("br" in typed && own.pool.sanitizer !== "bromine");
+  const aboutAnotherTub = own.pool.kind === "pool" && isTub && !mentions(question, "pool");
+  // Only a salt pool has a salt level, and an owner may be about to convert.
+  const isOnSalt = "salt" in typed && question.readings.length === 1;
   const sanitizer = question.readings.includes("br") ? "bromine" : "liquid";
   const base: Situation = aboutAnotherTub
     ? {
@@ -65,7 +68,7 @@ export function inquire(context: PoolContext, question: Question): Inquiry {
   const situation: Situation = {
     ...base,
     units: UNIT_SYSTEMS.find((units) => matches(question.words, IN_UNITS[units])) ?? base.units,
-    pool: { ...base.pool, volumeL: volumeL ?? base.pool.volumeL },
+    pool: { ...base.pool, volumeL: volumeL ?? base.pool.volumeL, sanitizer: isOnSalt ? "salt" : base.pool.sanitizer },
     tests: Object.keys(typed).length > 0 ? [...tests, { takenAt: base.now, ...typed }] : tests,
   };
   const readings = question.readings.map((reading) => (reading === "fc" ? sanitizerReading(situation.pool) : reading));

@@ -7,7 +7,7 @@ import type { IntentCue, IntentRule } from "./vocabulary/intentRule";
 import { ALWAYS_COVERED, INTENT_RULES } from "./vocabulary/intents";
 
 function holdsFigure({ figures }: Question, { figure }: IntentCue): boolean {
-  if (figure === "amount") return figures.amount !== undefined;
+  if (figure === "amount") return figures.amounts.length > 0;
   if (figure === "aim") return Object.keys({ ...figures.targets, ...figures.shifts }).length > 0;
   return figure === undefined || Object.keys(figures.readings).length > 0;
 }

@@ -1,7 +1,10 @@
-import { PRODUCTS, type ProductType, type ReadingKey, type Units } from "@/engine";
-import { figuresOf, isReading, type Figures } from "./language/figures";
+import type { ProductType, ReadingKey, Units } from "@/engine";
+import { askedFor, isProduct, readingsIn } from "./language/chemicals";
+import { figuresOf, type Figures } from "./language/figures";
+import { textsOf } from "./language/numbers";
 import { matches } from "./language/patterns";
 import { termsOf, type Term } from "./language/terms";
+import { IMPLIED_PRODUCTS, NOT_THIS_PRODUCT } from "./vocabulary/chemistry";
 
 export interface Question {
   /** In lower case, with typos mended. */
@@ -14,43 +17,16 @@ export interface Question {
   figures: Figures;
 }
 
-/** The reading that each product is added for. */
-export const ADDED_FOR: Record<ProductType, ReadingKey> = {
-  liquid_chlorine: "fc",
-  trichlor_tab: "fc",
-  cal_hypo: "fc",
-  dichlor: "fc",
-  muriatic_acid: "ph",
-  dry_acid: "ph",
-  soda_ash: "ph",
-  borax: "ph",
-  baking_soda: "ta",
-  calcium_chloride: "ch",
-  cya: "cya",
-  salt: "salt",
-  bromine_tab: "br",
-  sodium_bromide: "br",
-  mps: "br",
-};
-
-const isProduct = (name: string): name is ProductType => Object.hasOwn(PRODUCTS, name);
-
-export function readingOf(name: string): ReadingKey[] {
-  if (isReading(name)) return [name];
-  if (isProduct(name)) return [ADDED_FOR[name]];
-  if (name === "acid") return ["ph"];
-  return name === "shock" || name === "sanitizer" ? ["fc"] : [];
-}
-
 export function readQuestion(words: string[], units: Units): Question {
   const terms = termsOf(words);
-  const names = [...new Set(terms.map(({ name }) => name))];
-  const readings = [...new Set(names.flatMap(readingOf))];
-  if (readings.length === 0 && matches(words, "jug, jugs, {rescue}, # %")) readings.push("fc");
-  const products = names.filter(isProduct);
-  // "pH Up" is a product only where it can't be "bring pH up".
-  if (matches(words, "much|of ph up")) products.push("soda_ash");
-  return { words, terms, readings, products, figures: figuresOf(terms, units, readings[0]) };
+  const readings = readingsIn(terms);
+  if (readings.length === 0 && matches(words, "jug, jugs, whole|entire gallon, {rescue}, # %|percent"))
+    readings.push("fc");
+  const wanted = terms.filter((_, at) => !matches(textsOf(terms.slice(0, at)), NOT_THIS_PRODUCT));
+  const products = [...new Set(wanted.map(({ name }) => name))].filter(isProduct);
+  const implied = IMPLIED_PRODUCTS.find(({ phrases }) => matches(words, phrases));
+  if (implied && products.length === 0) products.push(implied.type);
+  return { words, terms, readings, products, figures: figuresOf(terms, units) };
 }
 
 /** Whether the question has a word from any of these sets of synonyms. */
@@ -58,8 +34,6 @@ export const mentions = ({ terms }: Question, ...names: string[]) => terms.some(
 
 /** The readings whose amounts are asked for: the chlorine, not the stabilizer, of "CYA is 40, how much chlorine?". */
 export function readingsToDose({ terms, readings, figures }: Question): ReadingKey[] {
-  const start = terms.findIndex(({ text }) => text === "much" || text === "many");
-  const [first, ...others] = terms.slice(start + 1).flatMap(({ name }) => readingOf(name));
-  if (start < 0 || first === undefined) return readings;
-  return [...new Set([first, ...others.filter((reading) => figures.readings[reading] === undefined)])];
+  const [first, ...others] = readingsIn(askedFor(terms));
+  return first ? [first, ...others.filter((reading) => figures.readings[reading] === undefined)] : readings;
 }

@@ -2,6 +2,7 @@ import type { PoolProfile } from "@/engine";
 import { leftOver, ruleFor } from "./intentChoice";
 import type { Library } from "./knowledge/library";
 import type { Section } from "./knowledge/notes";
+import type { Term } from "./language/terms";
 import { SAME_WORDING, isAskedIn, notesFrom, notesOnTyped, traitsOf } from "./noteChoice";
 import type { Question } from "./question";
 import { isOffTopic, isStory, scopeOf } from "./scope";
@@ -38,10 +39,14 @@ export function understand(question: Question, library: Library, pool: PoolProfi
   const noteSaysMore =
     best && notes.length > 0 && best.score >= SCORE_TO_JOIN && unanswered.some((term) => isAskedIn(best, term));
   if (noteSaysMore) return { intent, notes, nearest };
+  const isNearPools = (term: Term) => scopeOf({ ...question, terms: [term] }) !== "unclear";
   const isAboutMore =
     scopeOf(question) !== "plain" &&
     !isStory(question) &&
-    unanswered.some((term) => library.weigh(term) >= TELLING_WEIGHT);
+    unanswered.some((term) => library.weigh(term) >= TELLING_WEIGHT && !(intent === "weather" && isNearPools(term)));
   if (isAboutMore) return { intent: null, notes, nearest };
-  return { intent, notes: intent === "typed" ? notesOnTyped(question, library, pool) : [], nearest };
+  if (intent !== "typed") return { intent, notes: [], nearest };
+  // In a story, a reading is one detail among others.
+  const isDetail = isStory(question) && notes.length > 0 && unanswered.length > 1;
+  return { intent, notes: isDetail ? notes : notesOnTyped(question, library, pool), nearest };
 }

@@ -7,6 +7,14 @@ import { isNumber } from "./words";
 /** A number that can't be right. Its message is for the owner. */
 export class FigureError extends Error {}
 
+/** A number, with the terms since the number `before` it, all those `earlier`, and all those `after` it. */
+export interface Spot {
+  typed: string;
+  before: Term[];
+  earlier: Term[];
+  after: Term[];
+}
+
 export const ANY_SIZE = { min: 0.001, max: 10_000_000, rangeMessage: "An amount must be 0.001–10,000,000" };
 /** In these, "15,000" and "15.000" are both thousands. */
 const COUNTED_IN_THOUSANDS: AmountUnit[] = ["gal", "ukGal", "L", "mL", "g"];
@@ -14,6 +22,8 @@ const COUNTED_IN_THOUSANDS: AmountUnit[] = ["gal", "ukGal", "L", "mL", "g"];
 export const textsOf = (terms: Term[]) => terms.map(({ text }) => text);
 
 export const startsWith = (terms: Term[], phrases: string) => positionOf(textsOf(terms.slice(0, 3)), phrases) === 0;
+
+export const leadsWith = ({ before }: Spot, phrases: string) => matches(textsOf(before), phrases);
 
 export const unitAt = (terms: Term[]) =>
   (Object.keys(AMOUNT_UNITS) as AmountUnit[]).find((unit) => startsWith(terms, AMOUNT_UNITS[unit]));
@@ -45,15 +55,59 @@ function countAtEndOf(terms: Term[]): string[] {
   return parts;
 }
 
-/** Turns the count of "one and a half jugs", "1 1/2 lb" or "15k gallons" into one plain number. */
-export function withPlainCounts(terms: Term[]): Term[] {
+const numberTerm = (value: number | string): Term => ({ name: "#", text: String(value), topical: false });
+
+/** Turns the count of "one and a half jugs", "15k gallons" or "three 40 lb bags" into one plain number. */
+function withPlainCounts(terms: Term[]): Term[] {
   const plain: Term[] = [];
+  const takeCount = (unit: AmountUnit) => {
+    const parts = countAtEndOf(plain);
+    const count = countOf(parts, unit);
+    if (count > 0) plain.splice(-parts.length);
+    return count;
+  };
   for (const [at, term] of terms.entries()) {
     const unit = unitAt(terms.slice(at, at + 2));
-    const parts = unit ? countAtEndOf(plain) : [];
-    const count = unit ? countOf(parts, unit) : 0;
-    if (count > 0) plain.splice(-parts.length, parts.length, { name: "#", text: String(count), topical: false });
+    if (unit === "tablet" && matches(textsOf(plain), FIGURE_CUES.tabletSize)) plain.splice(-2);
+    const count = unit ? takeCount(unit) : 0;
+    if (unit && count > 0) {
+      const isTimes = plain.at(-1)?.text === "x" && plain.pop();
+      const containers = isTimes || startsWith(terms.slice(at + 1), FIGURE_CUES.container) ? takeCount(unit) : 0;
+      plain.push(numberTerm(count * (containers || 1)));
+    }
     plain.push(term);
   }
   return plain;
+}
+
+/** Turns levels such as "to ten", "seven point nine" and "2.8k" into digits. */
+function withPlainLevels(terms: Term[]): Term[] {
+  const isRequest = matches(textsOf(terms), FIGURE_CUES.request);
+  const plain: Term[] = [];
+  for (const [at, term] of terms.entries()) {
+    const lead = textsOf(plain);
+    const value = term.text === "zero" ? 0 : (Object.hasOwn(NUMBER_WORDS, term.text) && NUMBER_WORDS[term.text]) || NaN;
+    const isLevel = matches(lead, FIGURE_CUES.beforeLevel) || startsWith(terms.slice(at + 1), FIGURE_CUES.levelUnit);
+    if (value >= 100 && matches(lead, "# $")) {
+      plain.splice(-1, 1, numberTerm(Math.round(parseNumber(lead.at(-1) ?? "", ANY_SIZE) * value)));
+    } else if ((value < 10 || isNumber(term.text)) && matches(lead, "# point $")) {
+      plain.splice(-2, 2, numberTerm(`${lead.at(-2)}.${isNumber(term.text) ? term.text : value}`));
+    } else {
+      plain.push(isRequest && isLevel && Number.isInteger(value) && term.text !== "another" ? numberTerm(value) : term);
+    }
+  }
+  return plain;
+}
+
+/** Each number in a question, but those that it takes back: "7.9, not 8.0". */
+export function spotsOf(question: Term[]): Spot[] {
+  const terms = withPlainLevels(withPlainCounts(question));
+  const places = terms.flatMap(({ text, topical }, at) => (isNumber(text) && !topical ? at : []));
+  const spots = places.map((at, nth) => ({
+    typed: terms[at]?.text ?? "",
+    before: terms.slice((places[nth - 1] ?? -1) + 1, at),
+    earlier: terms.slice(0, at),
+    after: terms.slice(at + 1),
+  }));
+  return spots.filter((spot) => !leadsWith(spot, FIGURE_CUES.denied));
 }

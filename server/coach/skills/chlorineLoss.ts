@@ -1,6 +1,6 @@
 import { formatReadingWithUnit, formatSpan, sanitizerReading, type ChlorineOutlook } from "@/engine";
 import { sentences, type Inquiry, type Passage } from "../inquiry";
-import { ADDED_FOR } from "../question";
+import { ADDED_FOR } from "../language/chemicals";
 import { describeTrend } from "./history";
 import { describePastWeather } from "./weather";
 import { dayOf } from "./wording";

@@ -6,6 +6,7 @@ import {
   isAcid,
   listInWords,
   plural,
+  readingInWords,
   sanitizerReading,
   type Addition,
   type ReadingKey,
@@ -15,7 +16,7 @@ import { sentences, type Inquiry, type Passage } from "../inquiry";
 import { sum } from "../knowledge/weights";
 import { matches } from "../language/patterns";
 import { topicsOf } from "../language/terms";
-import { ADDED_FOR } from "../question";
+import { ADDED_FOR } from "../language/chemicals";
 import { CHORES, PERIODS } from "../vocabulary/historyIntents";
 import { describeReading, nextQuestions } from "./readings";
 import { dayOf, nameOf, productOf } from "./wording";
@@ -57,21 +58,28 @@ export async function describeTrend(reading: ReadingKey, inquiry: Inquiry): Prom
       : last.value > first.value
         ? "has been rising"
         : "has been falling";
-  const lead = `Your ${nameOf(reading)} ${way}`;
-  if (points.length <= LISTED) return `${lead} over ${points.length} tests: from ${points.map(dated).join(" to ")}.`;
   const values = points.map(({ value }) => value);
+  const listed = points.length <= LISTED ? points : [first, ...points.slice(-2)];
+  const moveFrom = (value = 0) => `${last.value < value ? "down" : "up"} ${show(Math.abs(last.value - value))}`;
   return sentences(
-    `${lead}: from ${dated(first)} to ${dated(last)}.`,
-    `Over ${points.length} tests the lowest was ${show(Math.min(...values))}, the highest ${show(Math.max(...values))} and the average ${show(sum(values) / values.length)}.`,
-    `The latest were ${listInWords(points.slice(-3).map(dated))}.`,
+    `Your ${nameOf(reading)} ${way} over ${points.length} tests: from ${listed.map(dated).join(" to ")}.`,
+    reading !== "tempC" &&
+      points.length > 2 &&
+      `That is ${moveFrom(first.value)} in all, and ${moveFrom(values.at(-2))} since the test before.`,
+    points.length > 2 &&
+      `The lowest was ${show(Math.min(...values))}, the highest ${show(Math.max(...values))} and the average ${show(sum(values) / values.length)}.`,
   );
 }
 
 export async function answerTrend(inquiry: Inquiry): Promise<Passage> {
-  const readings: ReadingKey[] =
-    inquiry.readings.length > 0 ? inquiry.readings : [sanitizerReading(inquiry.situation.pool), "ph"];
+  const { water, situation } = inquiry;
+  const isSummary = inquiry.readings.length === 0;
+  const readings: ReadingKey[] = isSummary ? [sanitizerReading(situation.pool), "ph"] : inquiry.readings;
   const trends = await Promise.all(readings.map((reading) => describeTrend(reading, inquiry)));
-  return { text: trends.join("\n"), suggestions: nextQuestions(readings, inquiry) };
+  const off = readings.filter((reading) => (water.readings[reading]?.level ?? "ok") !== "ok");
+  const standing = off.map((reading) => `${readingInWords(reading)} is ${water.readings[reading]?.level}`);
+  const lines = off.length > 0 ? [...trends, `Right now ${listInWords(standing)}.`] : trends;
+  return { text: lines.join("\n"), suggestions: nextQuestions(readings, inquiry) };
 }
 
 export async function answerAdded(inquiry: Inquiry): Promise<Passage> {

@@ -2,6 +2,7 @@ import { GREETING, STARTER_QUESTIONS } from "@/records/coachGreeting";
 import { joined, type Inquiry, type Passage } from "../inquiry";
 import type { Section } from "../knowledge/notes";
 import { matches } from "../language/patterns";
+import { shelfAsTyped } from "../shelf";
 import { LABEL_DOSED } from "../vocabulary/doseIntents";
 import type { Intent } from "../vocabulary/intentRule";
 import { answerChlorineLoss } from "./chlorineLoss";
@@ -18,6 +19,8 @@ const ANOTHER_TUB =
   "This thread is for your pool, and its amounts would be badly wrong for a hot tub. Switch to your tub under Pools, or tell me its volume and readings in your question.";
 const FOLLOW_THE_LABEL =
   "That product’s strength differs from brand to brand, so I can’t calculate it. Follow its label.";
+const ASK_AGAIN =
+  "I don’t guess at amounts, so ask again with each number named, as in “FC is 2, how much 10% chlorine to reach 6 in 12,000 gal?”";
 
 const SKILLS: Record<Exclude<Intent, "why">, (inquiry: Inquiry) => Passage | Promise<Passage>> = {
   greeting: () => ({ text: GREETING, suggestions: STARTER_QUESTIONS }),
@@ -38,7 +41,16 @@ const SKILLS: Record<Exclude<Intent, "why">, (inquiry: Inquiry) => Passage | Pro
 };
 
 /** These answer the question themselves, and a note only adds to them. For the others, a note that fits is the answer. */
-const BEFORE_A_NOTE: Intent[] = ["dose", "drain", "added", "chlorineLoss", "trend", "weather"];
+const BEFORE_A_NOTE: Intent[] = ["dose", "drain", "whatIf", "added", "chlorineLoss", "trend", "weather"];
+
+const WORKS_OUT_AMOUNTS: Intent[] = ["dose", "drain", "whatIf", "typed", "plan"];
+
+function answerFromRecords(intent: keyof typeof SKILLS, inquiry: Inquiry): Passage | Promise<Passage> {
+  if (!WORKS_OUT_AMOUNTS.includes(intent)) return SKILLS[intent](inquiry);
+  const { doubt } = inquiry.question.figures;
+  if (doubt) return { text: `${doubt} ${ASK_AGAIN}` };
+  return SKILLS[intent]({ ...inquiry, situation: { ...inquiry.situation, products: shelfAsTyped(inquiry) } });
+}
 
 /** Null when there is neither an intent nor a note to answer with. */
 export async function answerWith(intent: Intent | null, notes: Section[], inquiry: Inquiry): Promise<Passage | null> {
@@ -52,12 +64,12 @@ export async function answerWith(intent: Intent | null, notes: Section[], inquir
   if (intent === "dose" && readings.length === 0 && matches(question.words, LABEL_DOSED)) {
     return joined([{ text: FOLLOW_THE_LABEL }, background]);
   }
-  const isAboutNumbers = intent === "typed" || intent === "whatIf" || BEFORE_A_NOTE.includes(intent);
+  const isAboutNumbers = intent === "typed" || BEFORE_A_NOTE.includes(intent);
   if (note && !isAboutNumbers) return answerFromNotes(note, runnerUp, inquiry);
   if (aboutAnotherTub && question.figures.volumeL === undefined && intent !== "weather") {
     const isTyped = Object.keys(question.figures.readings).length > 0;
     return joined([...(isTyped ? [answerReadings(inquiry)] : []), background, { text: ANOTHER_TUB }]);
   }
-  const own = await SKILLS[intent](inquiry);
+  const own = await answerFromRecords(intent, inquiry);
   return joined(BEFORE_A_NOTE.includes(intent) ? [own, background] : [background, own]);
 }

@@ -10,9 +10,9 @@ import {
 } from "@/engine";
 import { sentences, type Inquiry, type Passage } from "../inquiry";
 import { matches } from "../language/patterns";
-import { ADDED_FOR } from "../question";
+import { ADDED_FOR } from "../language/chemicals";
+import { isDosable, likeliestOf, moversOf } from "../shelf";
 import { FOR_A_RESCUE, NOT_FOR_A_RESCUE } from "../vocabulary/doseIntents";
-import { isDosable, likeliestOf, moversOf, productToDose } from "./namedProduct";
 import { describeReading } from "./readings";
 import { describeSteps } from "./steps";
 import { productOf } from "./wording";
@@ -44,17 +44,14 @@ export function stepsFor(readings: ReadingKey[], { steps }: DosingPlan): Step[] 
   return steps.filter((step) => isCause(step) || readings.some((reading) => concerns(step, reading)));
 }
 
-/** The same move with the product or strength that the question names, where the plan has another. */
+/** The same move with the product that the question names, where the plan has another. */
 function withNamedProduct(steps: Step[], reading: ReadingKey, inquiry: Inquiry): Step[] {
   const poured = steps.filter(({ action, change }) => action === "add" && change);
   const [from, to] = [poured[0]?.change?.from, poured.at(-1)?.change?.to];
   if (from === undefined || to === undefined || !isDosable(reading)) return steps;
-  const { products, figures } = inquiry.question;
   const type = likeliestOf(moversOf(reading, to > from), inquiry);
-  const isOther = type && products.includes(type) && type !== poured[0]?.dose?.product;
-  const isStronger = figures.strengthPct !== undefined && figures.strengthPct !== poured[0]?.dose?.strengthPct;
-  if (!type || !(isOther || isStronger)) return steps;
-  return doseToLevel(inquiry.situation, { reading, from, to, product: productToDose(type, inquiry) });
+  const isOther = type && inquiry.question.products.includes(type) && type !== poured[0]?.dose?.product;
+  return isOther ? doseToLevel(inquiry.situation, { reading, from, to, product: type }) : steps;
 }
 
 /** "In your plan, muriatic acid comes first, with a wait of 30 min." */

@@ -13,7 +13,7 @@ const NOTABLE_RAIN_MM = 2;
 const NO_WEATHER =
   "I have no weather for this pool right now. It needs a location or postcode, and a forecast that I can reach.";
 const RAIN_ADVICE =
-  "Heavy rain dilutes the water and washes in debris that uses up chlorine. Top the sanitizer up before it, then skim, check the water level and retest afterward.";
+  "Heavy rain dilutes the water and washes in debris that uses up chlorine. Top the sanitizer up and correct pH before it, and keep the pump running unless there is lightning or flooding. Afterward, skim, drain any water above the skimmer and retest.";
 const HEAT_ADVICE = "Heat and sun use chlorine faster, so test daily and keep it toward the top of its range.";
 
 const isWet = ({ rainMm }: WeatherDay) => (rainMm ?? 0) >= HEAVY_RAIN_MM;
@@ -48,7 +48,7 @@ export async function describePastWeather(inquiry: Inquiry): Promise<string | nu
 }
 
 export async function answerWeather(inquiry: Inquiry): Promise<Passage> {
-  if (matches(inquiry.question.words, "did it|we|i, has it"))
+  if (matches(inquiry.question.words, "did|has it, much .. did|have we|i"))
     return { text: (await describePastWeather(inquiry)) ?? NO_WEATHER };
   const days = (await inquiry.forecast())?.coming;
   if (!days) return { text: `${NO_WEATHER}\n\n${sentences(RAIN_ADVICE, HEAT_ADVICE)}` };

@@ -1,6 +1,4 @@
 import {
-  KILOGRAMS_PER,
-  LITRES_PER,
   PRODUCTS,
   amountUnits,
   effectsOfAdding,
@@ -18,33 +16,26 @@ import {
 } from "@/engine";
 import { MAX_AMOUNT } from "@/records/schemas";
 import { sentences, type Inquiry, type Passage } from "../inquiry";
+import { ADDED_FOR } from "../language/chemicals";
 import { FigureError } from "../language/numbers";
-import { mentions, readingOf } from "../question";
-import type { AmountUnit } from "../vocabulary/figures";
-import { likeliestOf, moversOf, ownProduct, strengthOf } from "./namedProduct";
+import type { Amount } from "../language/quantities";
+import { likeliestOf, typesCalled } from "../shelf";
+import { KILOGRAMS_IN, LITRES_IN, type AmountUnit } from "../vocabulary/figures";
 import { ASK_FOR_PLAN } from "./readings";
 import { nameOf, productOf } from "./wording";
 
-const LITRES: Partial<Record<AmountUnit, number>> = {
-  ...LITRES_PER,
-  quart: LITRES_PER.gal / 4,
-  pint: LITRES_PER.gal / 8,
-};
-const KILOGRAMS: Partial<Record<AmountUnit, number>> = KILOGRAMS_PER;
+const ASK_FOR_AMOUNT =
+  "Tell me the product and one amount of it, by volume for a liquid or by weight for a solid, and I’ll work it out.";
+
+const ownProduct = (type: ProductType, { situation }: Inquiry) =>
+  situation.products.find((product) => product.type === type);
 
 /** The product that the amount is of. A pound of plain "chlorine" or "shock" is granules, and a gallon is liquid. */
-function productMeant(unit: AmountUnit, inquiry: Inquiry): ProductType | undefined {
-  const { question, situation } = inquiry;
-  const { of } = question.figures.amount ?? {};
-  if (unit === "tablet") return situation.pool.sanitizer === "bromine" ? "bromine_tab" : "trichlor_tab";
-  const named = question.products.find((type) => type === of);
-  if (named) return named;
-
-  const isAcid = of === "acid" || (of === undefined && mentions(question, "acid"));
-  const [reading] = of === undefined ? question.readings : readingOf(of);
-  const types = reading ? moversOf(reading, !isAcid) : [];
+function productMeant({ unit, of }: Amount, inquiry: Inquiry): ProductType | undefined {
+  if (unit === "tablet") return inquiry.situation.pool.sanitizer === "bromine" ? "bromine_tab" : "trichlor_tab";
+  const types = typesCalled(of, inquiry.question);
   const isEither = unit === "oz" || unit === "tbsp" || unit === "tsp";
-  const fitting = types.filter((type) => isEither || isLiquid(type) === (unit === "jug" || unit in LITRES));
+  const fitting = types.filter((type) => isEither || isLiquid(type) === (unit === "jug" || unit in LITRES_IN));
   return likeliestOf(fitting.length > 0 ? fitting : types, inquiry);
 }
 
@@ -54,9 +45,9 @@ function sizeOf(unit: AmountUnit, type: ProductType, inquiry: Inquiry): number |
     (known) => known.unit === unit,
   );
   if (own) return own.size;
-  if (isLiquid(type)) return LITRES[unit === "oz" ? "flOz" : unit];
-  const [litres, density] = [LITRES[unit], PRODUCTS[type].bulkDensity];
-  return KILOGRAMS[unit] ?? (litres && density && litres * density);
+  if (isLiquid(type)) return LITRES_IN[unit === "oz" ? "flOz" : unit];
+  const [litres, density] = [LITRES_IN[unit], PRODUCTS[type].bulkDensity];
+  return KILOGRAMS_IN[unit] ?? (litres && density && litres * density);
 }
 
 function describeEffect({ reading, change, from, to }: Effect): string {
@@ -69,19 +60,14 @@ function describeEffect({ reading, change, from, to }: Effect): string {
   return `${change > 0 ? "raise" : "lower"} ${nameOf(reading)} by ${size}${span}`;
 }
 
-/** "What would 2 lb of dichlor do?" */
-export function answerWhatIf(inquiry: Inquiry): Passage {
-  const { situation, question, water } = inquiry;
+function describeAdding(amount: Amount, inquiry: Inquiry): string {
+  const { situation, water } = inquiry;
   const { pool, units } = situation;
-  const { count = 0, unit = "L" } = question.figures.amount ?? {};
-  const type = productMeant(unit, inquiry);
-  const size = type && sizeOf(unit, type, inquiry);
-  if (!type || !size) {
-    return {
-      text: "Tell me the product and its amount, by volume for a liquid or by weight for a solid, and I’ll work it out.",
-    };
-  }
-  const portion = { type, strengthPct: strengthOf(type, inquiry), amount: count * size };
+  const type = productMeant(amount, inquiry);
+  const size = type && sizeOf(amount.unit, type, inquiry);
+  if (!type || !size) return ASK_FOR_AMOUNT;
+  const strengthPct = ownProduct(type, inquiry)?.strengthPct ?? PRODUCTS[type].typicalPct;
+  const portion = { type, strengthPct, amount: amount.count * size };
   if (portion.amount > MAX_AMOUNT) throw new FigureError("That amount is too large to work out");
 
   const effects = effectsOfAdding(situation, portion).effects.filter(
@@ -89,17 +75,27 @@ export function answerWhatIf(inquiry: Inquiry): Passage {
       (readingsFor(pool).includes(reading) || type === "salt") &&
       Number(formatReading(reading, change).replace(/\D/g, "")) > 0,
   );
+  effects.sort((one, other) => Number(other.reading === ADDED_FOR[type]) - Number(one.reading === ADDED_FOR[type]));
   const cya = effects.find(({ reading }) => reading === "cya")?.to ?? water.readings.cya?.value;
   const off = effects.flatMap(({ reading, to }) => {
     const level = to === null ? "ok" : judgeReading(pool, reading, to, cya).level;
     return level === "ok" ? [] : `${readingInWords(reading)} too ${level}`;
   });
   const outcome = effects.length > 0 ? listInWords(effects.map(describeEffect)) : "change nothing that a test can show";
-  const text = sentences(
+  return sentences(
     `In ${formatVolume(pool.volumeL, units)}, that much ${productOf(type, portion.strengthPct)} (${formatExact(type, portion.amount, units)}) would ${outcome}.`,
     PRODUCTS[type].form === "tablets"
       ? "Tablets take days to do that."
       : off.length > 0 && `That would leave ${listInWords(off)}.`,
   );
-  return { text, suggestions: [ASK_FOR_PLAN] };
+}
+
+/** "What would 2 lb of dichlor do?" */
+export function answerWhatIf(inquiry: Inquiry): Passage {
+  const { amounts } = inquiry.question.figures;
+  const types = new Set(amounts.map((amount) => productMeant(amount, inquiry)));
+  if (types.size < amounts.length) return { text: ASK_FOR_AMOUNT };
+  const lines = amounts.map((amount) => describeAdding(amount, inquiry));
+  if (lines.length > 1) lines.push("Each is worked out by itself. Never add them together.");
+  return { text: lines.join("\n"), suggestions: [ASK_FOR_PLAN] };
 }

@@ -33,6 +33,15 @@ export const PRODUCT_NAMES: Record<Exclude<ProductType, ReadingKey>, string> = {
   mps: "non chlorine shock, chlorine free shock, mps, monopersulfate, potassium monopersulfate, oxidizer, oxone",
 };
 
+/** Products known only by how they are asked for: "pH Up" is one where it can't be "bring pH up". */
+export const IMPLIED_PRODUCTS: { type: ProductType; phrases: string }[] = [
+  { type: "soda_ash", phrases: "much|of ph up" },
+  { type: "dry_acid", phrases: "much|of ph down" },
+  { type: "cal_hypo", phrases: "many .. pounds|lb|lbs|bags|kg|grams .. shock, much powder|powdered|granular shock" },
+];
+
+export const NOT_THIS_PRODUCT = "out|instead|place of $, out|instead|place of the|my $, no|not|without|than $";
+
 /** Whether a term names a reading or a product. */
 export const isChemistry = (name: string) =>
   name === "acid" || Object.hasOwn(READING_NAMES, name) || Object.hasOwn(PRODUCT_NAMES, name);

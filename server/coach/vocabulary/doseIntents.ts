@@ -14,11 +14,13 @@ export const DOSE_RULES: IntentRule[] = [
     cues: [
       {
         all: [
-          "{dosed}, jug, jugs, %",
-          "will, would, does, if, happens, effect, enough, too much, oops, accidentally, mistake, where",
+          "{dosed}, jug, jugs, %, whole|entire gallon",
+          `will, would, does, if, happens, effect, enough, too much, oops, accidentally, mistake, where, equal, equals,
+          equivalent, many ppm, whatll, what did that, gets me, raises, adds, drops, lowers, overshoot, going to`,
         ],
         figure: "amount",
-        unless: "how long, how many #, how much of .. #, {howmuch} .. {dosed} .. need|should|to",
+        unless: `how long, how many #, how much of .. #, {howmuch} {dosed} .. need|should|to, how much more, jugs are,
+          many jugs|bags|bottles`,
       },
     ],
     covers: `effect, affect, change, rise, enough, end, move, shock, full, land, oops, accidentally, mistake, instead, ${AMOUNT_WORDS}`,
@@ -43,8 +45,9 @@ export const DOSE_RULES: IntentRule[] = [
         all: ["do|should i|we .. need|add .. {dosed} today|tonight|now|right"],
         unless: "why, when, where, how, morning",
       },
+      { all: ["{howmuch} to get|reach|go|hit|raise|lower .. # $|to|ppm"], loose: true },
       { all: [], figure: "aim", unless: "^ why" },
-      { all: ["{howmuch}", "{dosed}, jugs, {rescue}, %"], unless: `^ why, ${NOT_AN_AMOUNT}` },
+      { all: ["{howmuch}", "{dosed}, jugs, {rescue}, %, # percent"], unless: `^ why, ${NOT_AN_AMOUNT}` },
       {
         all: ["^ .. how much $|then|now|exactly|of, how much|many .. should|do|to|would|will .. add|need|pour|use|put"],
         unless: NOT_AN_AMOUNT,
@@ -59,7 +62,8 @@ export const DOSE_RULES: IntentRule[] = [
       },
     ],
     covers: `amount, quantity, dosage, target, goal, reach, hit, down, range, ideal, normal, tonight, shock, rescue,
-      algae, green, kill, clear, adjust, balance, require, next, bad, fine, instead, run, line, store, ${AMOUNT_WORDS}`,
+      algae, green, kill, clear, adjust, balance, require, next, bad, fine, instead, run, line, store, switch, new,
+      ${AMOUNT_WORDS}`,
   },
   {
     intent: "typed",
@@ -76,15 +80,19 @@ export const DOSE_RULES: IntentRule[] = [
           what to add|pour, what to do today|now|next, to do list, todo list, shopping list,
           what does my|our|the {water} need, my|the|todays plan $|today|for, steps for today, todays steps,
           next step|steps, whats next, what now|next, need|add anything, anything .. add|do, anything else|besides,
-          balance|fix my|our {water} $|today|now`,
+          balance|fix my|our {water} $|today|now, tell me what to do $|today, walk me through today|todays,
+          what goes in today|first|now $, what does it need, what needs doing|adding|fixing, game plan,
+          get|bring everything|it back in|into|to range|balance|normal`,
         ],
         unless: "{reading} ... {high}|{low}, {high}|{low} {reading}",
       },
       { all: ["need|should|have .. add|pour|put"], unless: "{dosed}, how, when, where, why", loose: true },
     ],
-    covers: "add, plan, next, step, first, order, adjust, balance, tonight, besides, full, list",
+    covers: "add, plan, next, step, first, order, adjust, balance, tonight, besides, full, list, walk, game, range",
   },
 ];
+
+export const WANTS_LESS = "{lower}, drop, down, drain, dilute, replace, swap, exchange, much water, from # to";
 
 export const FOR_A_RESCUE = "shock, shocking, {rescue}, {algae}, {green}";
 export const NOT_FOR_A_RESCUE =

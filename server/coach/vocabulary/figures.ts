@@ -1,10 +1,12 @@
+import { KILOGRAMS_PER, LITRES_PER } from "@/engine";
+
 /** How owners write each unit after a number. Longer names come before those that they start with. */
 export const AMOUNT_UNITS = {
   ukGal: "uk|imperial|imp gal|gallon|gallons",
   gal: "gal, gals, gallon, gallons, us gal|gallon|gallons",
-  L: "l, ltr, liter, liters",
+  L: "l, ltr, ltrs, liter, liters",
   mL: "ml, mls, milliliter, milliliters",
-  cubicMetre: "cubic meter|meters|metre|metres",
+  cubicMetre: "cubic meter|meters|metre|metres, m 3, kl",
   quart: "qt, quart, quarts",
   pint: "pint, pints",
   cup: "cup, cups",
@@ -16,43 +18,129 @@ export const AMOUNT_UNITS = {
   kg: "kg, kgs, kilo, kilos, kilogram, kilograms",
   g: "g, gram, grams",
   jug: "jug, jugs, bottle, bottles",
-  bag: "bag, bags, box, boxes, scoop, scoops",
+  bag: "bag, bags, box, boxes",
+  scoop: "scoop, scoops, capful, capfuls, handful, handfuls",
   tablet: "{trichlor_tab}, {bromine_tab}",
 };
 export type AmountUnit = keyof typeof AMOUNT_UNITS;
+
+export const LITRES_IN: Partial<Record<AmountUnit, number>> = {
+  ...LITRES_PER,
+  quart: LITRES_PER.gal / 4,
+  pint: LITRES_PER.gal / 8,
+  cubicMetre: 1000,
+};
+export const KILOGRAMS_IN: Partial<Record<AmountUnit, number>> = KILOGRAMS_PER;
 
 /** Words that make up a count before a unit. Those worth nothing only join the others. */
 // prettier-ignore
 export const NUMBER_WORDS: Record<string, number> = {
   a: 0, an: 0, and: 0, of: 0, whole: 0, full: 0, entire: 0, more: 0, extra: 0, another: 1,
   quarter: 0.25, quarters: 0.25, half: 0.5, one: 1, two: 2, couple: 2, three: 3, four: 4, five: 5, six: 6, seven: 7,
-  eight: 8, nine: 9, ten: 10, twelve: 12, fifteen: 15, twenty: 20, thirty: 30, forty: 40, fifty: 50,
-  k: 1000, thousand: 1000,
+  eight: 8, nine: 9, ten: 10, eleven: 11, twelve: 12, fifteen: 15, sixteen: 16, twenty: 20, thirty: 30, forty: 40,
+  fifty: 50, sixty: 60, seventy: 70, eighty: 80, ninety: 90, hundred: 100, k: 1000, thousand: 1000,
 };
 
-/** The words around a number that say what it is. */
-export const FIGURE_CUES = {
+const ROUGHLY = "about|around|like|roughly|maybe|say";
+
+const COUNT_CUES = {
   oneNumber: "^ # $|#|k|thousand|more|whole|full|extra, ^ # and a half",
-  multiplier: "k, thousand, quarters",
+  multiplier: "k, hundred, thousand, quarters",
   justOne: "a, an, whole, full, entire",
-  otherUnit: `%, percent, day, days, hour, hours, h, minute, minutes, week, weeks, month, months, year, years, yo, am,
-    pm, inch, inches, ft, foot, feet, mm, cm, m, x, people, kids, of us, times, psi, rpm, hp, th, st, nd, rd, dollars,
-    ppb`,
+  tabletSize: "1|3 inch|in $",
+  denied: "not|isnt $, not|than the|my $, instead|place of $, instead|place of my|the .. $, rather than $",
+  /** Only in a request is a number in words taken for a level. */
+  request: "{howmuch}, ^ get|bring|take|bump|{raise}|{lower}, what .. add",
+  beforeLevel: "{reading} $, {dosed} ... is|at|to|by|reads|of|from|reach|hit|up $, # $",
+};
+
+const QUANTITY_CUES = {
+  soldByStrength: "chlorine, acid, {liquid_chlorine}, {muriatic_acid}, {cal_hypo}, {dichlor}, stuff, strength",
+  /** A percentage that is no strength. */
+  otherShare: "{cell}|output|drain|drained|replace|replaced|pump|humidity .. $, by|im $",
+  shareOf: "chance, sure, more, less, extra, off, output, water, of .. {water}",
+  describes: "{product} $, {product} is|are $, {product} is|are only|the $",
+  newClause: "and, but, so, how, what, to, for, in, will, would, raise, lower, do, #",
+  container: "jug, jugs, bottle, bottles, bag, bags, box, boxes, carboy, carboys, drum, drums, container, containers",
+  holds: "jug|jugs|bottle|bottles|bag|bags|container|containers is|are|hold|holds $, comes|come|sold in $",
+  retested: "{reading}|it|test .. is|at|reads|shows .. #, {reading}|its|now|still #, its at|only #",
+  /** The unit after "hardness to 400, pounds?" is that of the answer. */
+  aimed: "{reading} to|by $, {reading} up|down to|by $",
+  rate: "per|treats|every|each $, treats up to $",
+  poured: "added|poured|dumped|threw|tossed|used .. $, already|just|ive|weve put .. $, ^ i|we put .. $",
+};
+
+const NAMING_CUES = {
+  levelUnit: "ppm, point, points, parts",
+  movesOn: "up|down to #",
+  degrees: "degrees, f, c, out, outside",
+  otherUnit: `day, days, hour, hours, h, minute, minutes, week, weeks, month, months, year, years, yo, am, pm, inch,
+    inches, ft, foot, feet, mm, cm, m, x, people, kids, of us|them|those|these, times, psi, rpm, hp, th, st, nd, rd,
+    dollars, ppb, tests, strips, readings, oclock`,
+  otherLevel: "total chlorine $, total chlorine is|of|at|reads $, total|tc|tds $, total|tc|tds is $, ^ m|x $",
+  warmth: "water is|at $, water is still|about|around $, waters .. $",
   /** Besides filler, these may stand between a reading's name and its number. */
   links: `add, read, level, test, show, measure, check, result, number, raise, lower, rise, drop, down, reach, hit,
     target, goal, ppm, sit, stuck, morning, tonight, under, below, above, high, low, bring, current, keep, sink, time,
-    last, roughly, pool, hot tub, water, strip, kit, aim, approx, near, jump`,
+    last, roughly, pool, hot tub, water, strip, kit, aim, approx, near, jump, extra, barely, register, hover, nearly,
+    closer, run, move, bump, boost`,
+  /** After a name: it has a number of its own. */
+  ownNumber: "is|at|of|reads|was #, is|tested|reads at|only|about #",
+  nameFollows: "much|many {dosed} $, for|with|and|given|have|got $, for|with|and|have a|my $",
+  surelyLevel: `reach|hit|target $, get|bring|take|raise|lower|bump|push it|that .. to|by $, get|bring to $,
+    aim|aiming|shooting for $, want|like|need|keep|run|hold it at|around $, want|wants $, better|happier at $`,
+  sameReading: `from|to|by|add|up|down|its|now|want|wants|need|needs|have|got|was|be|extra|another $,
+    it|target|goal|strip|kit|test|now .. is|at|reads|says|shows $, im|its|rather|prefer|want|like .. at $,
+    to|by|its ${ROUGHLY}|actually|only|now $, id|would like $, currently $, currently at $`,
+  /** A number that carries on from the one before it. */
+  runsOn: `^|ppm to|from|was $, ^|ppm up|down to $, ^ .. now|today|its $, ^ .. now|today .. is|at|reads|its $,
+    ^ .. want|like|need|get|bring|raise|lower it .. $, ^ .. should be $`,
+};
+
+const ROLE_CUES = {
   /** Without one of these, "1 to 3" is not a request. */
   wish: `{howmuch}, get, bring, take, make, put, push, bump, boost, {raise}, {lower}, drop, want, wanna, need, like,
-    prefer, goal, target, reach, ^ {reading} to|up|down`,
-  target: `to|reach|hit|target|targeting|goal $, to|target|goal about|around|of|is $, to {reading} $,
-    make .. it|{reading} $, reach|hit|target|goal|want .. {reading} of|$ $,
-    want|like|prefer|need .. {reading}|it .. at|around|be $, aim|aiming|shooting for $, be|up at|to .. $,
-    rather|prefer|want|like .. at $`,
-  shift: "by|add $, by about|around $, {raise}|{lower}|boost|bump .. {reading}|it $|up $",
-  down: "{lower}, drop, down",
-  sameReading:
-    "from|to|by|add|reach|hit|its $, it .. is|at|reads $, im|rather|prefer|want|like .. at $, to|by about|around $",
-  moved: "{moved} to|by $, {moved} up|down|back .. to|by $, is|its up|down to|by $",
-  movedSpan: "{moved} .. from # .. to",
+    prefer, goal, target, reach, ^|to add, top .. up, ^ {reading} to|by|up|down|from,
+    ^ {reading} # to # $`,
+  target: `to|reach|hit|target|targeting|goal|want|wants $, to|target|goal|want ${ROUGHLY}|of|is $, to {reading} $,
+    to a|an {reading} of $, be at {reading} $, to at least $, make .. it|{reading} $, reach|hit|target|goal|want .. {reading} of|$ $,
+    want|like|prefer|need|keep .. {reading}|it .. at|around|be $, aim|aiming|shooting for $, up at $, id|would like $,
+    rather|prefer|want|wanna|like|better|happier .. at $, to be|run|sit|stay at|around|$ $, to go above|over|past $`,
+  ideal: "should|to be $, should|to be at|around|about $, should .. be $",
+  shift: `by|add|extra|another|additional|up|down|gain $, by ${ROUGHLY} $, {raise}|{lower}|boost|bump $,
+    {raise}|{lower}|boost|bump|drop|move .. {reading}|it|{water} $`,
+  shiftAfter: `more ppm|points, ppm|point|points more|higher|lower|increase|rise|bump|boost|raise|drop, higher, lower $|how`,
+  needed: "need|needs $, to get $",
+  doseFor: "{howmuch} ... for|per|equals|gives|makes $, {howmuch} ... for|gives a|each|every|me $",
+  up: "{raise}, up, boost, bump, add, extra, higher, more",
+  down: "{lower}, drop, down, knock, acid",
+  moved: `{moved} to|by $, {moved} up|down $, {moved} up|down|back .. to|by $, is|its up|down|back to|by $,
+    {moved} .. from # .. to $, keeps|always .. to $`,
+  toBeMoved: `to|should|must|wanna go|come .. to|by $, to|should|must|wanna go|come up|down $,
+    to|^ go|come .. from # .. to $, {howmuch} .. {dosed} gets|drops ... $`,
+  past: `was|were|had $, was|were|had at|only|${ROUGHLY} $, used to be $`,
+  pastTime: "yesterday, ago, last week|weekend|month|year|night|time, other day",
+  present: "now, today, actually, currently, retest, retested, sorry, mean, meant",
 };
+
+/** The words around a number that say what it is. */
+export const FIGURE_CUES = { ...COUNT_CUES, ...QUANTITY_CUES, ...NAMING_CUES, ...ROLE_CUES };
+
+/** Words that change a dose without giving the number for it. */
+export const VAGUE_FIGURES = [
+  {
+    all: ["half|double|low|extra strength, low fume, weaker|stronger|weak {product}|stuff|kind"],
+    unless: "%, percent",
+    doubt: "What strength does its label give?",
+  },
+  {
+    all: ["double|triple|halve my|the {reading}"],
+    unless: "to #",
+    doubt: "What level do you want to reach?",
+  },
+  {
+    all: ["for a|an # ft|foot|feet|m|x|by ... pool, neighbors|friends|moms|dads|parents|sisters|brothers|kiddie pool"],
+    unless: "# .. gal|gals|gallon|gallons|l|liter|liters",
+    doubt: "How much water does that pool hold, and what are its readings?",
+  },
+];

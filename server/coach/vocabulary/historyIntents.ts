@@ -16,7 +16,7 @@ export const HISTORY_RULES: IntentRule[] = [
           `${WHEN_DID}, what|much|many|which ... did|have i|we, ^ did|have i|we, what .. been|was added, what ive|weve`,
           "add, added, adding, log, logged, put, pour, poured, dose, dosed, use, used, shock, shocked, gone|go through",
         ],
-        unless: "too much, enough, wrong",
+        unless: "too much, enough, wrong, log|logged .. {results}",
       },
       { all: ["last|recent|latest dose|doses|addition|additions, last thing|chemical i|we"] },
     ],
@@ -52,13 +52,16 @@ export const HISTORY_RULES: IntentRule[] = [
       {
         all: [
           `when|long ... {fc} .. run|runs|drop|drops|fall|falls|hit|hits|last|lasts|gone, will .. {fc} last|hold|make,
-          when ... run|hit out|zero, when will|do i .. add|need .. {fc} again|next`,
+          when|days|long ... run|runs|hit|hits|reach|reaches out|zero, {fc} left .. tomorrow|by|morning,
+          {fc} was|looked .. fine|good|ok|perfect ... what happened, what will .. {fc} be,
+          when will|do i .. add|need .. {fc} again|next`,
         ],
         unless: "{liquid_chlorine}, {trichlor_tab}, jug, jugs, {high}",
       },
     ],
     covers: `why, drop, lose, down, fast, quickly, daily, keep, run, long, minimum, below, under, burn, consume,
-      consumption, usage, through, past, tanked, average, rate, hit, zero, weekend, add, next, before`,
+      consumption, usage, through, past, tanked, average, rate, hit, zero, weekend, add, next, before,
+      left, tomorrow, fine, perfect, sudden`,
   },
   {
     intent: "trend",
@@ -71,16 +74,24 @@ export const HISTORY_RULES: IntentRule[] = [
       { all: ["last time .. {reading} was, previous|prior|earlier {results}, last|past few|two|three|# {results}"] },
       {
         all: [
-          "trend, trends, trending, trended, my|test .. history, summary, summarize, summarise, sum up, recap, rundown, overview",
+          `trend, trends, trending, trended, my|test .. history, summary, summarize, summarise, sum up, recap, rundown,
+          overview, weekly|weeks report, report card, pattern in|to|with my|the, catch me up, week in review,
+          how|howd|hows .. we|i|it|{water} do|go|been this|last|the, how was|did my|the|this week, will my {reading} be in,
+          which way|direction .. {reading}, {reading} .. headed|heading, {moved} up|down .. by how much`,
         ],
       },
       {
-        all: ["average, highest, lowest, peak, peaked", "{reading}", "my, our, ive, was, been"],
+        all: [
+          "average, highest, lowest, peak, peaked",
+          "{reading}",
+          "my, our, ive, was, been, recorded, logged, did, this week|month, so far",
+        ],
         unless: "can, should, safe",
       },
       {
         all: [
-          `{reading}|{results} .. been|changed|moved|compare|compared|risen|climbed,
+          `{reading}|{results} .. been|changed|moved|compare|compared|risen|climbed|drifted|shifted,
+          how fast|quickly|far is|has|did .. {reading} rising|climbing|going|drifting|gone|climb|jump,
           did|has ... {reading} .. change|move|rise|gone|go, {reading} .. up or down, rising or falling|dropping,
           better or worse, whats|what changed, what has changed, compared to|with, first test`,
         ],
@@ -110,7 +121,8 @@ export const HISTORY_RULES: IntentRule[] = [
     ],
     covers: `trend, history, summary, summarize, recap, rundown, overview, sum, change, move, rise, drop, down, stable,
       steady, past, average, highest, lowest, peak, raise, lower, improve, difference, better, worse, season, summer,
-      year, far, first, before, previous, range`,
+      year, far, first, before, previous, range, weekly, report, card, pattern, catch, review, direction, head, fast,
+      quickly, shift, record, jump, howd`,
   },
   {
     intent: "equipment",
@@ -135,7 +147,7 @@ export const READINGS_RULE: IntentRule = {
     {
       all: [
         `${WHEN_DID}, how old, am i due|overdue, have|did i ever, havent i`,
-        "test, tested, check, checked, measure, measured, reading",
+        "test, tested, check, checked, measure, measured, reading, result",
       ],
     },
     {
@@ -147,7 +159,8 @@ export const READINGS_RULE: IntentRule = {
       all: [
         `what|whats|how|hows|where|wheres|which|show|tell|give|remind|check|is|are|was|were .. my|our .. {reading}|{results},
         {latest} {reading}|{results}, {latest} full|water|pool {results}, what .. {reading} was, what was .. {reading},
-        ^ .. {reading} .. today|now|yesterday $`,
+        ^ .. {reading} .. today|now|yesterday $, what did .. {reading} read|test|come|measure|say|show,
+        what did i|we get|measure|record|enter for, which {results}|number|level is|are|needs|need, on file|record`,
       ],
       unless: `why, should, ${ASKS_FOR_ADVICE}`,
     },
@@ -162,7 +175,7 @@ export const READINGS_RULE: IntentRule = {
   ],
   covers: `check, measure, old, long, due, overdue, remind, range, fine, balance, alright, healthy, wrong, status,
     ideal, normal, bad, worst, value, chemistry, previous, newest, record, warm, cold, stand, enough, whack, off,
-    state, condition, full, worry`,
+    state, condition, full, worry, sit, enter, file, forgot, forget, attention`,
 };
 
 export const CHORES = "backwash, clean, vacuum, brush, change, empty, filter, basket, cell";

@@ -51,28 +51,32 @@ const OUTDOOR_RULES: IntentRule[] = [
       {
         all: [
           `forecast, forecasted, the|this|any|upcoming|tomorrows weather, week ... weather,
-          weather .. today|tomorrow|tonight|week|weekend|coming|ahead|warning|warnings`,
+          weather .. today|tomorrow|tonight|week|weekend|coming|ahead|warning|warnings,
+          {rain}|heat|storm warning|alert, good pool|swim|swimming day|weather, outside .. week|tomorrow|weekend,
+          anything .. before|for tomorrow, # inch|inches|mm .. tomorrow|tonight|coming|expected, overflow tomorrow`,
         ],
         unless: "weather in, weather like in",
       },
       { all: ["weather .. in the|my|our"] },
       {
         all: [
-          "{rain}, raining, rained, {storm}, {heatwave}, freeze|frost risk, thunderstorm, thunderstorms",
+          "{rain}, raining, rained, {storm}, {heatwave}, freeze|frost risk|coming, thunderstorm, thunderstorms, showers",
           `tomorrow, tomorrows, tonight, weekend, this|next week, coming, upcoming, expected, expecting, due, will it,
-          going|supposed to, gonna, soon, on the way, before the, did it, how much {rain}`,
+          going|supposed to, gonna, soon, on the way, before the|it, did it, how much {rain}, headed,
+          heading, rolling in, ahead of, will the|this|that`,
         ],
         unless: "{howmuch} .. {dosed}, {bathe}",
       },
       {
         all: [
-          "how hot|warm|cold will|is it, will it be|get .. hot|warm|cold|sunny, going to be|get .. hot|warm|cold|sunny",
+          `how hot|warm|cold will|is it, will it be|get .. hot|warm|cold|sunny|wet|dry,
+          it going|gonna .. hot|warm|cold|sunny|wet|dry, its going|gonna .. hot|warm|cold|sunny|wet`,
         ],
       },
     ],
     covers: `weather, forecast, rain, storm, thunderstorm, heat wave, hot, warm, cold, sunny, tomorrow, tonight,
       weekend, next, upcoming, expect, due, soon, affect, mean, before, prepare, heavy, big, ahead, worry, care,
-      warning, add, extra, chemistry, mess`,
+      warning, add, extra, chemistry, mess, alert, outside, inch, mm, wet, dry, shower, head, roll`,
   },
   {
     intent: "swim",
@@ -88,7 +92,7 @@ const OUTDOOR_RULES: IntentRule[] = [
       { all: ["is my|our|the|it {water} .. safe|unsafe|ready|usable, is it safe $|now|today|yet"] },
     ],
     covers: `swim, swimmable, soak, dip, safe, ready, fine, alright, allow, child, family, people, jump, hop, tonight,
-      later, usable, evening, begging`,
+      later, usable, evening, begging, tomorrow`,
   },
 ];
 

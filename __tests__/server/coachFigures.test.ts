@@ -1,0 +1,68 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import * as fc from "fast-check";
+import { wordsOf } from "@/server/coach/language/words";
+import { readQuestion } from "@/server/coach/question";
+
+function levelsIn(text) {
+  const { readings, targets, shifts, doubt } = readQuestion(wordsOf(text), "us").figures;
+  return { readings, targets, shifts, doubt };
+}
+const levels = (given) => ({ readings: {}, targets: {}, shifts: {}, doubt: undefined, ...given });
+
+const CLEAR = {
+  "how much acid to go from 8.2 to 7.4": { readings: { ph: 8.2 }, targets: { ph: 7.4 } },
+  "how much acid to bring 8.2 down to 7.5": { readings: { ph: 8.2 }, targets: { ph: 7.5 } },
+  "how much chlorine to go to 8 from 2": { readings: { fc: 2 }, targets: { fc: 8 } },
+  "how much to get chlorine from zero to ten": { readings: { fc: 0 }, targets: { fc: 10 } },
+  "fc is 2. how much acid to reach 7.4": { readings: { fc: 2 }, targets: { ph: 7.4 } },
+  "salt is 2.8k need 3.2k": { readings: { salt: 2800 }, targets: { salt: 3200 } },
+  "ph is seven point nine, how much acid": { readings: { ph: 7.9 } },
+  "chlorine dropped to 2 from 6, how much": { readings: { fc: 2 } },
+  "fc is 2 now but last week fc was 6, how much": { readings: { fc: 2 } },
+  "free chlorine 1 total chlorine 3, how much": { readings: { fc: 1 } },
+  "how much chlorine, 7.9 ph 2 fc": { readings: { ph: 7.9, fc: 2 } },
+  "how much chlorine for 60 cya": { readings: { cya: 60 } },
+  "my cya is not 40, it's 60. how much chlorine": { readings: { cya: 60 } },
+  "take ta up 20": { shifts: { ta: 20 } },
+  "I want my hardness 50 higher": { shifts: { ch: 50 } },
+  "cya +10?": { shifts: { cya: 10 } },
+  "raise fc by 2 and lower ph by .2": { shifts: { fc: 2, ph: -0.2 } },
+  "bring hardness to 400, pounds?": { targets: { ch: 400 } },
+  "it's 95 out and 8 guests are coming by 4, how much chlorine": {},
+};
+for (const [text, expected] of Object.entries(CLEAR)) {
+  test(`reads “${text}”`, () => assert.deepEqual(levelsIn(text), levels(expected)));
+}
+
+const UNCLEAR = [
+  "ph and chlorine are 7.9 and 2, what do I add",
+  "chlorine/ph/alk 2/7.9/100 what now",
+  "ph 7.8-8.0 how much acid",
+  "strip says fc 3 but drops say fc 0.5, how much",
+  "fc 2 cya 50, how much to get to 6",
+  "how much to add 3 ppm",
+  "my pool is actually 20000, how much chlorine",
+  "how much chlorine, 10% or 12.5%",
+  "how much half strength acid",
+  "how much chlorine for a 24 ft round pool",
+];
+for (const text of UNCLEAR) test(`asks back about “${text}”`, () => assert.match(levelsIn(text).doubt, /\?$/));
+
+test("a reading, a target, a strength and a volume mean the same in any order and wording", () => {
+  const parts = fc.tuple(
+    fc.constantFrom("FC is 2", "chlorine reads 2 ppm", "I have 2 ppm chlorine", "fc=2"),
+    fc.constantFrom("I want FC at 7", "get chlorine up to 7", "target FC 7", "how much chlorine to reach 7"),
+    fc.constantFrom("my bleach is 6%", "using 6 percent bleach"),
+    fc.constantFrom("12,000 gallon pool", "it holds 12k gal"),
+    fc.constantFrom("CYA 50", "CYA is at 50"),
+  );
+  const questions = parts.chain((all) => fc.shuffledSubarray(all, { minLength: all.length }));
+  const isRead = fc.property(questions, (clauses) => {
+    const text = clauses.join(", ");
+    const { strengths, volumeL } = readQuestion(wordsOf(text), "us").figures;
+    assert.deepEqual(levelsIn(text), levels({ readings: { fc: 2, cya: 50 }, targets: { fc: 7 } }));
+    assert.deepEqual([strengths, Math.round(volumeL)], [[{ pct: 6, of: "liquid_chlorine" }], 45425]);
+  });
+  fc.assert(isRead, { seed: 3, numRuns: 500 });
+});

@@ -1,0 +1,98 @@
+import { VOLUME_LIMITS_L } from "@/engine";
+import { FIGURE_CUES, LITRES_IN, type AmountUnit } from "../vocabulary/figures";
+import { isChemical } from "./chemicals";
+import { FigureError, leadsWith, parseNumber, startsWith, textsOf, unitAt, type Spot } from "./numbers";
+import { matches } from "./patterns";
+
+/** `of` is the name of the chemical nearest to it. */
+export interface Amount {
+  count: number;
+  unit: AmountUnit;
+  of?: string;
+  /** "My jugs are 2.5 gal", "40 lb bags". */
+  isContainer: boolean;
+  /** "I already added a quart", with no reading after it. */
+  isPoured: boolean;
+}
+
+/** The numbers that measure a product or the water. */
+export interface Quantities {
+  amounts: Amount[];
+  strengths: { pct: number; of?: string }[];
+  volumeL?: number;
+  doubt?: string;
+}
+
+const STRENGTH = { min: 1, max: 100, rangeMessage: "Strength must be 1–100%" };
+const HOLDS_WATER: AmountUnit[] = ["gal", "ukGal", "L", "cubicMetre"];
+const WEAKEST_SOLD_PCT = 5;
+/** How many terms may stand between a number and the chemical after it. */
+const REACH = 4;
+
+/** "12.5%", or "the 12.5 stuff". */
+const isStrength = (spot: Spot) =>
+  startsWith(spot.after, "%, percent") ||
+  (leadsWith(spot, "much|the $") &&
+    startsWith(spot.after, FIGURE_CUES.soldByStrength) &&
+    Number.parseFloat(spot.typed) >= WEAKEST_SOLD_PCT);
+
+export function isQuantity(spot: Spot): boolean {
+  const unit = unitAt(spot.after);
+  return unit ? HOLDS_WATER.includes(unit) || !leadsWith(spot, FIGURE_CUES.aimed) : isStrength(spot);
+}
+
+/** The chemical just after a number, or else the last before it, or else any later one. */
+function chemicalAt(spot: Spot): string | undefined {
+  const { earlier, after } = spot;
+  const next = after.findIndex(isChemical);
+  const beyond = after.slice(next + 1);
+  const hasOwnNumber = startsWith(beyond, `#, ${FIGURE_CUES.ownNumber}`) && !startsWith(beyond, "# %|percent");
+  const isNextClause =
+    matches(textsOf(after.slice(0, next)), FIGURE_CUES.newClause) ||
+    (leadsWith(spot, FIGURE_CUES.describes) && !unitAt(after) && (next > 1 || hasOwnNumber));
+  const isJustAfter = next >= 0 && next <= REACH && !isNextClause;
+  return (isJustAfter ? after[next] : (earlier.findLast(isChemical) ?? after[next]))?.name;
+}
+
+/** A number with a unit is the water's volume if it is that large, or is called so. */
+function volumeAt({ typed, after }: Spot, unit: AmountUnit): number | undefined {
+  if (!HOLDS_WATER.includes(unit) || startsWith(after.slice(1), "of {product}")) return;
+  const volumeL = Number(typed) * (LITRES_IN[unit] ?? 0);
+  if (volumeL < VOLUME_LIMITS_L.min && !startsWith(after.slice(1), "{water}")) return;
+  if (volumeL >= VOLUME_LIMITS_L.min && volumeL <= VOLUME_LIMITS_L.max) return volumeL;
+  throw new FigureError("Volume must be 100–500,000 L");
+}
+
+function amountAt(spot: Spot, unit: AmountUnit): Amount {
+  const { typed, earlier, after } = spot;
+  const isLongAgo = matches(textsOf([...earlier, ...after]), FIGURE_CUES.pastTime);
+  return {
+    count: Number(typed),
+    unit,
+    of: chemicalAt(spot),
+    isContainer: leadsWith(spot, FIGURE_CUES.holds) || startsWith(after.slice(1), FIGURE_CUES.container),
+    isPoured: leadsWith(spot, FIGURE_CUES.poured) && !isLongAgo && !matches(textsOf(after), FIGURE_CUES.retested),
+  };
+}
+
+export function quantitiesOf(spots: Spot[]): Quantities {
+  const found: Quantities = { amounts: [], strengths: [] };
+  for (const spot of spots) {
+    const unit = unitAt(spot.after);
+    const volumeL = unit && volumeAt(spot, unit);
+    if (volumeL) {
+      // A label's "1 lb per 10,000 gal" is not the owner's water.
+      if (found.amounts.length > 0 && leadsWith(spot, FIGURE_CUES.rate)) continue;
+      if (found.volumeL && found.volumeL !== volumeL) found.doubt = "You gave two volumes. Which one should I use?";
+      found.volumeL = volumeL;
+    } else if (unit) {
+      found.amounts.push(amountAt(spot, unit));
+    } else if (!leadsWith(spot, FIGURE_CUES.otherShare) && !startsWith(spot.after.slice(1), FIGURE_CUES.shareOf)) {
+      const strength = { pct: parseNumber(spot.typed, STRENGTH), of: chemicalAt(spot) };
+      if (found.strengths.some(({ pct, of }) => of === strength.of && pct !== strength.pct))
+        found.doubt = "You gave two strengths. Which one will you pour?";
+      found.strengths.push(strength);
+    }
+  }
+  return found;
+}
