@@ -15,6 +15,7 @@ const ICONS: Record<Emergency, IconName> = {
   infection: "pulse",
   injury: "bandage",
   gas: "flame",
+  exposed: "medkit",
 };
 
 export function FirstAidScreen({ route, navigation }: ScreenProps<"FirstAid">) {

@@ -11,6 +11,7 @@ export const EMERGENCIES = [
   "infection",
   "injury",
   "gas",
+  "exposed",
 ] as const;
 export type Emergency = (typeof EMERGENCIES)[number];
 
@@ -27,10 +28,10 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
   drowning: {
     title: "Drowning or not breathing",
     steps: [
-      `Get them out of the water and call ${EMERGENCY_LINE} now.`,
+      `Get them out of the water and call ${EMERGENCY_LINE} now. Reach with a pole or throw a float if you can't safely go in.`,
       "If they aren't breathing normally, start CPR: 2 rescue breaths, then 30 hard, fast chest compressions. Repeat until help arrives.",
       "If they are breathing, lay them on their side and keep them warm.",
-      "Anyone who was rescued, or keeps coughing or is drowsy afterward, needs emergency care. For a pet, call an emergency vet.",
+      "Anyone who was rescued, or keeps coughing or is drowsy afterward, needs emergency care from a doctor, even if they seem fine. For a pet, call an emergency vet.",
     ],
   },
   entrapment: {
@@ -56,7 +57,7 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
     steps: [
       `Call ${POISON_LINE} now, even if they seem fine. For trouble breathing or swallowing, or collapse, call ${EMERGENCY_LINE}.`,
       "Do not induce vomiting, and don't try to neutralize it.",
-      "Rinse the mouth. Give a few sips of water only if they are awake and can swallow. Keep the label at hand.",
+      "Rinse the mouth. Give a few sips of water only if they are awake and can swallow. Keep the container and its label at hand.",
       "For a pet, call your vet or an animal poison line (1-888-426-4435 in the US) now.",
     ],
   },
@@ -83,7 +84,7 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
     steps: [
       "Get everyone away and into fresh air now, upwind. The gas is toxic, and the mix can catch fire or explode.",
       `From a safe distance, call ${EMERGENCY_LINE}.`,
-      "Leave it where it is. Don't cover it, move it or add anything to it.",
+      "Leave it where it is. Don't open, cover or move it, and don't add anything to it or use an extinguisher.",
       `Anyone coughing or short of breath needs emergency care. For other exposure, call ${POISON_LINE}.`,
     ],
   },
@@ -92,7 +93,7 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
     steps: [
       "Get to fresh air now, sit upright and rest. Don't go back in.",
       `For trouble breathing, wheezing, a tight chest or a cough that won't stop, call ${EMERGENCY_LINE}.`,
-      `Otherwise call ${POISON_LINE}. Rinse stinging eyes or skin with water.`,
+      `Otherwise call ${POISON_LINE}. Rinse stinging eyes or skin with water for 15 minutes.`,
       "Symptoms can get worse hours later. Get medical care if they do.",
     ],
   },
@@ -122,11 +123,21 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
     ],
   },
   gas: {
-    title: "Smell of gas at the heater",
+    title: "Gas or exhaust from the heater",
     steps: [
-      "Get everyone away now. Don't light anything or touch any switch.",
+      "Get everyone away and into fresh air now. Don't light anything or touch any switch. Shut off the gas supply only if its valve is well clear of the smell.",
       `From a safe distance, call your gas company's emergency line, or ${EMERGENCY_LINE}.`,
+      "Headache, dizziness or nausea near a heater can be carbon monoxide, which has no smell. Get emergency care.",
       "Leave the heater off until a licensed technician has checked it.",
+    ],
+  },
+  exposed: {
+    title: "Unwell after being near a chemical",
+    steps: [
+      `Get away from it and into fresh air. For trouble breathing, collapse or severe pain, call ${EMERGENCY_LINE}.`,
+      "On skin or in the eyes: remove splashed clothing, and rinse with running water for at least 15 minutes.",
+      "If any may have been swallowed, rinse the mouth and do not induce vomiting.",
+      `Call ${POISON_LINE} or a doctor now with the label at hand, even if they seem fine. For a pet, call your vet.`,
     ],
   },
 };

@@ -1,17 +1,18 @@
 import { listInWords, whyText } from "@/engine";
 import type { CoachReply } from "@/records/api";
 import { STARTER_QUESTIONS } from "@/records/coachGreeting";
-import { EMERGENCIES, FIRST_AID, firstAidText } from "@/records/firstAid";
+import { FIRST_AID, firstAidText } from "@/records/firstAid";
 import { encodeSubject, followOn, lastSubject, whyInFull, withAntecedent, type Subject } from "./followUp";
 import { inquire, sentences, type Passage, type PoolContext } from "./inquiry";
 import type { Library } from "./knowledge/library";
 import type { Section } from "./knowledge/notes";
 import { FigureError } from "./language/numbers";
-import { fits, matches } from "./language/patterns";
+import { matches } from "./language/patterns";
 import { readQuestion } from "./question";
+import { emergenciesIn, withWarning } from "./safety";
 import { answerWith } from "./skills";
 import { understand } from "./understand";
-import { EMERGENCY_CUES, SIGNS_OF_HARM } from "./vocabulary/emergencies";
+import { SIGNS_OF_HARM } from "./vocabulary/emergencies";
 
 export type Answer = CoachReply["reply"];
 
@@ -42,8 +43,7 @@ function unsure(nearest: Section[], words: string[] = []): Answer {
 
 /** First aid, if the text reports an emergency. It needs nothing about the pool, so nothing can hold it up. */
 export function firstAidFor(text: string, library: Library): Answer | null {
-  const words = library.spell(text);
-  const emergencies = EMERGENCIES.filter((emergency) => EMERGENCY_CUES[emergency].some((cue) => fits(words, cue)));
+  const emergencies = emergenciesIn(library.spell(text));
   const advice = emergencies.map((emergency) => `${FIRST_AID[emergency].title}:\n${firstAidText(emergency)}`);
   return advice.length > 0 ? toAnswer({ text: advice.join("\n\n") }) : null;
 }
@@ -67,10 +67,12 @@ export async function answerQuestion(text: string, context: PoolContext, library
 
     const followed = followOn({ intent, question }, last);
     const subject = followed ?? { intent, question };
-    const passage = await answerWith(subject.intent, followed ? [] : notes, inquire(context, subject.question));
+    const given = followed ? [] : withWarning(question.words, notes, library);
+    const passage = await answerWith(subject.intent, given, inquire(context, subject.question));
     return passage ? toAnswer(passage, encodeSubject(subject)) : unsure(nearest, question.words);
   } catch (error) {
     if (!(error instanceof FigureError)) throw error;
-    return toAnswer({ text: `${error.message}. Check that number and ask me again.` });
+    const [warning] = withWarning(library.spell(text), [], library);
+    return toAnswer({ text: warning?.answer ?? `${error.message}. Check that number and ask me again.` });
   }
 }
