@@ -6,16 +6,16 @@ import { termsOf, type Term } from "./language/terms";
 import { mentions, type Question } from "./question";
 import { scopeOf, type Scope } from "./scope";
 
-/** The less plainly a question is about pool care, the better a note must fit it. */
-const SCORE_NEEDED: Record<Scope, number> = { plain: 0.34, near: 0.39, unclear: 0.46 };
-/** One shared word proves little: "a name for my puppy" is not about pets in the pool. */
-const SCORE_FOR_ONE_WORD: Record<Scope, number> = { plain: 0.36, near: 0.47, unclear: 0.6 };
-/** Small talk lowers every note's score alike, so part of a note's lead over the next counts too. */
-const LEAD_WORTH = 0.7;
-/** A second note with this share of the first one's score is as likely meant. */
-const CLOSE_SECOND = 0.9;
-/** A question this like one of a note's phrasings is that phrasing. */
-export const SAME_WORDING = 0.9;
+/** The less plainly a question is about pool care, the more a note must show, and the more its other words cost. */
+const BARS: Record<Scope, { score: number; unexplained: number }> = {
+  plain: { score: 4, unexplained: 28 },
+  near: { score: 9, unexplained: 26 },
+  unclear: { score: 11, unexplained: 30 },
+};
+/** What having no rival is worth. */
+const CERTAINTY = 6;
+/** A second note with this chance of being meant is given too. */
+const RIVAL_CHANCE = 0.05;
 
 export function traitsOf(question: Question, { kind, sanitizer, surface, equipment }: PoolProfile): PoolTrait[] {
   if (kind === "pool" && mentions(question, "hottub")) return ["hottub"];
@@ -25,17 +25,15 @@ export function traitsOf(question: Question, { kind, sanitizer, surface, equipme
 
 export const isAskedIn = (match: Match, { name }: Term) => (match.mentions.get(name) ?? 0) >= 1;
 
-function isSure(best: Match, second: Match | undefined, question: Question): boolean {
-  const scope = scopeOf(question);
-  const shared = question.terms.filter((term) => isAskedIn(best, term));
-  const lead = scope === "unclear" && shared.length < 2 ? 0 : (best.score - (second?.score ?? 0)) * LEAD_WORTH;
-  return best.score + lead >= (shared.length < 2 ? SCORE_FOR_ONE_WORD : SCORE_NEEDED)[scope];
+function isSure({ score, chance, unexplained }: Match, question: Question): boolean {
+  const bar = BARS[scopeOf(question)];
+  return score + CERTAINTY * chance >= bar.score + bar.unexplained * unexplained;
 }
 
 export function notesFrom([best, second]: Match[], question: Question): Section[] {
-  if (!best || !isSure(best, second, question)) return [];
+  if (!best || !isSure(best, question)) return [];
   // Notes for other kinds of pool or filter fit as well by their words, but not by the owner's pool.
-  const isRival = second && second.score >= best.score * CLOSE_SECOND && best.wording < SAME_WORDING;
+  const isRival = second && second.chance >= RIVAL_CHANCE && !best.isVerbatim;
   const isVariant =
     best.section.traits.length > 0 && second?.section.traits.some((trait) => !best.section.traits.includes(trait));
   return isRival && !isVariant ? [best.section, second.section] : [best.section];
@@ -50,7 +48,7 @@ export function notesOnTyped({ figures: { readings } }: Question, library: Libra
   const name = readingInWords(reading);
   const words = library.spell(level === "ok" ? `what should ${name} be` : `${name} is too ${level}`);
   return library
-    .find(words, termsOf(words), [])
+    .find(termsOf(words), [])
     .slice(0, 1)
     .map(({ section }) => section);
 }

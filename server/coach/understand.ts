@@ -3,7 +3,7 @@ import { leftOver, ruleFor } from "./intentChoice";
 import type { Library } from "./knowledge/library";
 import type { Section } from "./knowledge/notes";
 import type { Term } from "./language/terms";
-import { SAME_WORDING, isAskedIn, notesFrom, notesOnTyped, traitsOf } from "./noteChoice";
+import { isAskedIn, notesFrom, notesOnTyped, traitsOf } from "./noteChoice";
 import type { Question } from "./question";
 import { isOffTopic, isStory, scopeOf } from "./scope";
 import type { Intent } from "./vocabulary/intentRule";
@@ -18,20 +18,18 @@ export interface Understanding {
 }
 
 /** The score at which a note is added to an answer from the owner's records, or takes its place. */
-const SCORE_TO_JOIN = 0.38;
-/** The weight of a term that could be a topic by itself. */
-const TELLING_WEIGHT = 1.8;
+const SCORE_TO_JOIN = 9;
 
 export function understand(question: Question, library: Library, pool: PoolProfile): Understanding {
-  const { words, terms, figures } = question;
-  const found = library.find(words, terms, traitsOf(question, pool));
+  const { terms, figures } = question;
+  const found = library.find(terms, traitsOf(question, pool));
   const [best] = found;
   const nearest = found.map(({ section }) => section);
   if (isOffTopic(question, best)) return { intent: null, notes: [], nearest };
 
   const notes = notesFrom(found, question);
   const rule = ruleFor(question);
-  const isPhrasing = best && best.wording >= SAME_WORDING && Object.keys(figures.readings).length === 0;
+  const isPhrasing = best?.isVerbatim && Object.keys(figures.readings).length === 0;
   if (!rule || isPhrasing) return { intent: null, notes, nearest };
 
   const { intent } = rule;
@@ -43,7 +41,7 @@ export function understand(question: Question, library: Library, pool: PoolProfi
   const isAboutMore =
     scopeOf(question) !== "plain" &&
     !isStory(question) &&
-    unanswered.some((term) => library.weigh(term) >= TELLING_WEIGHT && !(intent === "weather" && isNearPools(term)));
+    unanswered.some((term) => library.isTelling(term) && !(intent === "weather" && isNearPools(term)));
   if (isAboutMore) return { intent: null, notes, nearest };
   if (intent !== "typed") return { intent, notes: [], nearest };
   // In a story, a reading is one detail among others.

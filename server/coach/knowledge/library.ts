@@ -1,11 +1,12 @@
 import { createSpeller } from "../language/spelling";
 import { wordsOf } from "../language/words";
 import { EMERGENCY_CUES } from "../vocabulary/emergencies";
+import { ELSEWHERE, OTHER_FIELDS, POOL_CARE } from "../vocabulary/fields";
 import { AMOUNT_UNITS, FIGURE_CUES } from "../vocabulary/figures";
 import { WORD_GROUPS } from "../vocabulary/groups";
 import { INTENT_RULES } from "../vocabulary/intents";
 import { SYNONYMS } from "../vocabulary/synonyms";
-import { ELSEWHERE, FILLER, NAMES, OTHER_FIELDS } from "../vocabulary/words";
+import { FILLER, NAMES } from "../vocabulary/words";
 import type { Section } from "./notes";
 import { createNoteSearch, type NoteSearch } from "./search";
 
@@ -22,6 +23,7 @@ export function createLibrary(sections: Section[]): Library {
     FILLER,
     NAMES,
     OTHER_FIELDS,
+    POOL_CARE,
     ...[SYNONYMS, WORD_GROUPS, AMOUNT_UNITS, FIGURE_CUES].flatMap((lists) => Object.values(lists)),
     ...cues.flatMap(({ all, unless = "" }) => [...all, unless]),
   ].map((list) => list.replace(/{\w+}/g, ""));

@@ -1,55 +1,63 @@
-import { rarityOf } from "../language/english";
-import { stemOf, termsOf, topicsOf } from "../language/terms";
+import { stemOf, termsOf, type Term } from "../language/terms";
 import { isNumber, wordsOf } from "../language/words";
-import { isChemistry } from "../vocabulary/chemistry";
+import { addTo, type Mentions } from "./weights";
 import type { Section } from "./notes";
-import { countsOf, rarityWeights, sum, vectorOf, type Vector } from "./weights";
 
-/** What one mention of a term counts for in each part of a section. */
-const MENTION = { keyword: 3, topic: 1, phrasing: 1, answer: 0.5 };
-/** A term that some section mentions this much is a subject, and any other is incidental. */
-const SUBJECT_MENTIONS = 3;
-const WORTH = { keyword: 1, subject: 0.7, incidental: 0.7 };
-/** Most notes speak of chlorine or pH, yet which of them a question names matters a great deal. */
-const CHEMISTRY_BONUS = 0.6;
-
-/** An everyday word says less than a rare one: "afterward" against "lasagna". */
-export const everydayFactor = (word: string) => ({ 10: 0.5, 20: 0.75 })[rarityOf(word) ?? 0] ?? 1;
-
-/** How much a section speaks of each term. */
-export function mentionsIn({ keywords, topic, phrasings, answer }: Section): Vector {
-  const parts = [
-    { counts: countsOf([...new Set(keywords.flatMap(topicsOf))]), worth: MENTION.keyword },
-    { counts: countsOf(topicsOf(topic)), worth: MENTION.topic },
-    { counts: countsOf(phrasings.flatMap(topicsOf)), worth: MENTION.phrasing },
-    { counts: countsOf([...new Set(topicsOf(answer))]), worth: MENTION.answer },
-  ];
-  const names = parts.flatMap(({ counts }) => [...counts.keys()]);
-  return vectorOf(names, (name) => sum(parts.map(({ counts, worth }) => worth * (counts.get(name) ?? 0))));
+/** Three views of a text. Stems and pairs keep the filler, since "what is" and "too high" tell sections apart. */
+interface Views<View> {
+  topics: View;
+  stems: View;
+  pairs: View;
 }
 
-/** How much each term says about what is being asked. */
-export function termWeights(sections: Section[]): Vector {
-  const mentions = sections.map(mentionsIn);
-  const mentioned = (least: number) =>
-    mentions.map((counts) => [...counts].flatMap(([name, count]) => (count >= least ? name : [])));
-  const rarity = rarityWeights([...mentioned(0), ...mentioned(MENTION.phrasing), ...mentioned(SUBJECT_MENTIONS)]);
-  const keywords = new Set(sections.flatMap((section) => section.keywords.flatMap(topicsOf)));
-  const subjects = new Set(mentioned(SUBJECT_MENTIONS).flat());
-  const terms = sections.flatMap(({ phrasings, answer }) => termsOf([...phrasings, answer].flatMap(wordsOf)));
-  const spelling = new Map(terms.map(({ name, text }) => [name, text]));
-  return vectorOf(rarity.keys(), (name) => {
-    const factor = keywords.has(name)
-      ? WORTH.keyword
-      : subjects.has(name)
-        ? WORTH.subject
-        : WORTH.incidental * everydayFactor(spelling.get(name) ?? name);
-    return (rarity.get(name) ?? 0) * factor + (isChemistry(name) ? CHEMISTRY_BONUS : 0);
-  });
+export type Profile = Views<Mentions> & { wordings: Set<string> };
+
+/** What one mention counts for in each part of a section. */
+const MENTION = { keyword: 3, phrasing: 1, answer: 0.5 };
+const ARTICLES = ["a", "an", "the", "my", "our"];
+
+const anyNumber = (word: string) => (isNumber(word) ? "#" : word);
+
+export function cluesIn(terms: Term[]): Views<string[]> {
+  const names = terms.map(({ name }) => anyNumber(name));
+  return {
+    topics: [...new Set(terms.filter(({ topical }) => topical).map(({ name }) => name))],
+    stems: [
+      ...new Set(
+        terms
+          .flatMap(({ text }) => text.split(" "))
+          .map(anyNumber)
+          .map(stemOf),
+      ),
+    ],
+    pairs: [...new Set(names.slice(1).map((name, at) => `${names[at]} ${name}`))],
+  };
 }
 
-/** Stems and pairs of stems, filler included: "what is" and "too high" tell a note's sections apart. */
-export function piecesOf(words: string[]): string[] {
-  const stems = words.filter((word) => !isNumber(word)).map(stemOf);
-  return [...stems, ...stems.slice(1).map((stem, at) => `${stems[at]} ${stem}`)];
+/** The same for two texts that differ only in inflections, synonyms and articles. */
+export const wordingOf = (terms: Term[]) =>
+  terms
+    .map(({ name }) => name)
+    .filter((name) => !ARTICLES.includes(name))
+    .join(" ");
+
+const read = (text: string) => termsOf(wordsOf(text));
+
+export function profileOf({ keywords, topic, phrasings, answer }: Section): Profile {
+  const asked = phrasings.map(read);
+  const profile: Profile = {
+    topics: new Map(),
+    stems: new Map(),
+    pairs: new Map(),
+    wordings: new Set(asked.map(wordingOf)),
+  };
+  const mention = (terms: Term[], worth: number, views: (keyof Views<Mentions>)[]) => {
+    const clues = cluesIn(terms);
+    for (const view of views) for (const clue of clues[view]) addTo(profile[view], clue, worth);
+  };
+  for (const terms of [read(topic), ...asked]) mention(terms, MENTION.phrasing, ["topics", "stems", "pairs"]);
+  for (const keyword of keywords) mention(read(keyword), MENTION.keyword, ["pairs"]);
+  mention(keywords.flatMap(read), MENTION.keyword, ["topics", "stems"]);
+  mention(read(answer), MENTION.answer, ["topics", "stems"]);
+  return profile;
 }

@@ -1,99 +1,91 @@
 import MiniSearch from "minisearch";
 import { FILTERS } from "@/engine";
-import { topicsOf, type Term } from "../language/terms";
-import { wordsOf } from "../language/words";
+import { rarityOf } from "../language/english";
+import type { Term } from "../language/terms";
 import type { PoolTrait, Section } from "./notes";
-import { everydayFactor, mentionsIn, piecesOf, termWeights } from "./profiles";
-import { rarityWeights, similarity, sum, vectorOf, type Vector } from "./weights";
+import { cluesIn, profileOf, wordingOf } from "./profiles";
+import { createEvidence, focusOf, sum, type Mentions } from "./weights";
 
-/** How well a section fits a question, each from 0 to 1. */
-interface Fit {
-  /** The search library's score, against that of its best hit. */
-  relevance: number;
-  /** The share of the question that the section speaks of. */
-  coverage: number;
-  /** Likeness to what the section dwells on. */
-  gist: number;
-  /** Likeness to the terms of its nearest phrasing. */
-  meaning: number;
-  /** Likeness to the very words of its nearest phrasing. */
-  wording: number;
-}
-
-export interface Match extends Fit {
+export interface Match {
   section: Section;
+  /** The evidence for it, as a log of odds. */
   score: number;
+  /** That this section is meant rather than another, from 0 to 1. */
+  chance: number;
+  /** The share of the question that the section never speaks of, from 0 to 1. */
+  unexplained: number;
+  /** The question is one of the section's own phrasings. */
+  isVerbatim: boolean;
   /** How much the section speaks of each term. */
-  mentions: Vector;
+  mentions: Mentions;
 }
 
 export interface NoteSearch {
   /** The best matches first. */
-  find(words: string[], terms: Term[], traits: PoolTrait[]): Match[];
-  /** How much a term says about what is being asked. */
-  weigh(term: Term): number;
+  find(terms: Term[], traits: PoolTrait[]): Match[];
+  /** Whether a term could be a topic by itself. */
+  isTelling(term: Term): boolean;
 }
 
-const SHARES: Fit = { relevance: 0.05, coverage: 0.45, gist: 0.1, meaning: 0.1, wording: 0.3 };
-const CANDIDATES = 30;
-/** Of a rare word that no note has. */
-const STRANGER_WEIGHT = 2.5;
-const OWN_POOL_BOOST = 1.03;
-const OWN_FILTER_BOOST = 1.12;
-const HOT_TUB_BOOST = 1.2;
+/** The three views overlap, so each counts only in part. Fitted together, so that `chance` is about true. */
+const TRUST = { topics: 0.55, stems: 0.6, pairs: 0.28 };
+const HEAD_START = { verbatim: 10, ownFilter: 2, hotTub: 1.5, ownPool: 0.3 };
+const CANDIDATES = 40;
+const TELLING = 0.7;
 
-const scoreOf = (fit: Fit) => sum((Object.keys(SHARES) as (keyof Fit)[]).map((part) => SHARES[part] * fit[part]));
+/** An everyday word says less than a rare one: "afterward" against "lasagna". */
+const weightOf = ({ text }: Term) => ({ 10: 0.5, 20: 0.75 })[rarityOf(text) ?? 0] ?? 1;
 
-function boostFor({ traits }: Section, own: PoolTrait[]): number {
-  if (traits.includes("hottub")) return own.includes("hottub") ? HOT_TUB_BOOST : 1 / HOT_TUB_BOOST;
+function headStart({ traits }: Section, own: PoolTrait[]): number {
+  if (traits.includes("hottub")) return own.includes("hottub") ? HEAD_START.hotTub : -HEAD_START.hotTub;
   const shared = traits.filter((trait) => own.includes(trait));
-  if (shared.length === 0) return 1;
-  return FILTERS.some((filter) => traits.length === 1 && shared.includes(filter)) ? OWN_FILTER_BOOST : OWN_POOL_BOOST;
+  if (shared.length === 0) return 0;
+  const isOnOwnFilter = traits.length === 1 && FILTERS.some((filter) => shared.includes(filter));
+  return isOnOwnFilter ? HEAD_START.ownFilter : HEAD_START.ownPool;
 }
 
-/** The search library finds the candidates, which are then ranked by how well each fits. */
+function ranked(matches: Omit<Match, "chance">[]): Match[] {
+  const best = Math.max(...matches.map(({ score }) => score));
+  const allOdds = sum(matches.map(({ score }) => Math.exp(score - best)));
+  return matches
+    .map((match) => ({ ...match, chance: Math.exp(match.score - best) / allOdds }))
+    .sort((a, b) => b.score - a.score);
+}
+
+/** The search library finds the candidates, which are then ranked by the evidence for each. */
 export function createNoteSearch(sections: Section[]): NoteSearch {
-  const weights = termWeights(sections);
-  const weightOf = (name: string) => weights.get(name) ?? 0;
-  const weigh = ({ name, text }: Term) => weights.get(name) ?? STRANGER_WEIGHT * everydayFactor(text);
-  const pieceWeights = rarityWeights(sections.flatMap(({ phrasings }) => phrasings.map(wordsOf).map(piecesOf)));
-  const wordingOf = (words: string[]) =>
-    vectorOf(piecesOf(words), (piece) => pieceWeights.get(piece) ?? STRANGER_WEIGHT);
+  const profiles = sections.map((section, id) => ({ id, section, ...profileOf(section) }));
+  const byTopic = createEvidence(profiles.map(({ topics }) => topics));
+  const byStem = createEvidence(profiles.map(({ stems }) => stems));
+  const byPair = createEvidence(profiles.map(({ pairs }) => pairs));
+  const focus = focusOf(profiles.map(({ topics }) => topics));
+  const focusOn = (name: string) => focus.get(name) ?? 1;
 
-  const profiles = sections.map((section) => {
-    const mentions = mentionsIn(section);
-    return {
-      section,
-      mentions,
-      gist: vectorOf(mentions.keys(), (name) => weightOf(name) * (mentions.get(name) ?? 0) ** 2),
-      meanings: section.phrasings.map((phrasing) => vectorOf(topicsOf(phrasing), weightOf)),
-      wordings: section.phrasings.map((phrasing) => wordingOf(wordsOf(phrasing))),
-    };
-  });
-  const index = new MiniSearch({ fields: ["topic", "keywords", "phrasings", "answer"], tokenize: topicsOf });
-  index.addAll(sections.map((section, id) => ({ ...section, id })));
-
-  function find(words: string[], terms: Term[], traits: PoolTrait[]): Match[] {
-    const meant: Vector = new Map(terms.filter(({ topical }) => topical).map((term) => [term.name, weigh(term)]));
-    const worded = wordingOf(words);
-    const hits = index.search("", { tokenize: () => [...meant.keys()], boostTerm: weightOf, boost: { phrasings: 2 } });
-
-    const matches = hits.slice(0, CANDIDATES).flatMap((hit) => {
-      const profile = profiles[hit.id];
-      if (!profile) return [];
-      const { section, mentions, gist, meanings, wordings } = profile;
-      const spokenOf = (name: string) => 1 - 1 / (1 + (mentions.get(name) ?? 0));
-      const fit = {
-        relevance: hit.score / (hits[0] ?? hit).score,
-        coverage: sum([...meant].map(([name, weight]) => weight * spokenOf(name))) / sum(meant.values()),
-        gist: similarity(meant, gist),
-        meaning: Math.max(...meanings.map((phrasing) => similarity(meant, phrasing))),
-        wording: Math.max(...wordings.map((phrasing) => similarity(worded, phrasing))),
-      };
-      return { ...fit, section, mentions, score: scoreOf(fit) * boostFor(section, traits) };
-    });
-    return matches.sort((a, b) => b.score - a.score);
+  const index = new MiniSearch({ fields: ["text"], tokenize: (text) => text.split(" ") });
+  for (const { id, topics } of profiles) {
+    index.add({ id, text: [...topics].map(([name, times]) => `${name} `.repeat(Math.ceil(times))).join("") });
   }
 
-  return { find, weigh };
+  function find(terms: Term[], traits: PoolTrait[]): Match[] {
+    const clues = cluesIn(terms);
+    const wording = wordingOf(terms);
+    const hits = index.search(clues.topics.join(" "), { boostTerm: focusOn });
+    const candidates = hits.slice(0, CANDIDATES).flatMap((hit) => profiles[hit.id] ?? []);
+
+    return ranked(
+      candidates.map(({ id, section, topics, wordings }) => {
+        const isVerbatim = wordings.has(wording);
+        const score =
+          TRUST.topics * sum(clues.topics.map((name) => byTopic(name, id) * focusOn(name))) +
+          TRUST.stems * sum(clues.stems.map((stem) => byStem(stem, id))) +
+          TRUST.pairs * sum(clues.pairs.map((pair) => byPair(pair, id))) +
+          headStart(section, traits) +
+          (isVerbatim ? HEAD_START.verbatim : 0);
+        const missing = terms.filter(({ name, topical }) => topical && !topics.has(name));
+        return { section, score, unexplained: sum(missing.map(weightOf)) / terms.length, isVerbatim, mentions: topics };
+      }),
+    );
+  }
+
+  return { find, isTelling: (term) => focusOn(term.name) * weightOf(term) >= TELLING };
 }

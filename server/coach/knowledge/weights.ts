@@ -1,25 +1,38 @@
-/** How strongly a text speaks of each term. */
-export type Vector = Map<string, number>;
+/** How much one text speaks of each clue. */
+export type Mentions = Map<string, number>;
 
-export const sum = (values: Iterable<number>) => [...values].reduce((total, value) => total + value, 0);
+export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-export function countsOf(items: string[]): Vector {
-  const counts: Vector = new Map();
-  for (const item of items) counts.set(item, (counts.get(item) ?? 0) + 1);
-  return counts;
+export const addTo = (mentions: Mentions, clue: string, worth: number) =>
+  mentions.set(clue, (mentions.get(clue) ?? 0) + worth);
+
+/** Taken as said elsewhere, so that a word that one text happens to use once is no proof. */
+const UNSEEN_MENTIONS = 3;
+
+/** Naive Bayes: a clue speaks for a text as far as that text mentions it more than the others do. */
+export function createEvidence(texts: Mentions[]) {
+  const totals: Mentions = new Map();
+  for (const text of texts) text.forEach((worth, clue) => addTo(totals, clue, worth));
+  const meanLength = sum([...totals.values()]) / texts.length;
+  // A longer text mentions more by chance, but is asked about more often too.
+  const sizes = texts.map((text) => Math.sqrt(sum([...text.values()]) / meanLength));
+
+  /** As a log of odds, and 0 for a clue that the text lacks. */
+  return (clue: string, at: number) => {
+    const expected = ((sizes[at] ?? 1) * ((totals.get(clue) ?? 0) + UNSEEN_MENTIONS)) / texts.length;
+    return Math.log1p((texts[at]?.get(clue) ?? 0) / expected);
+  };
 }
 
-export const vectorOf = (items: Iterable<string>, weigh: (item: string) => number): Vector =>
-  new Map([...items].map((item) => [item, weigh(item)]));
-
-/** Inverse document frequency: the fewer texts hold an item, the more it weighs. */
-export function rarityWeights(texts: Iterable<string>[]): Vector {
-  const counts = countsOf(texts.flatMap((items) => [...new Set(items)]));
-  return vectorOf(counts.keys(), (item) => Math.log(1 + texts.length / (1 + (counts.get(item) ?? 0))));
-}
-
-/** From 0 to 1: the cosine of the weights' square roots, so that no one term drowns the rest. */
-export function similarity(one: Vector, other: Vector): number {
-  const shared = sum([...other].map(([item, weight]) => Math.sqrt(weight * (one.get(item) ?? 0))));
-  return shared && shared / Math.sqrt(sum(one.values()) * sum(other.values()));
+/** How much the texts that mention each clue dwell on it: high for a subject such as "pollen", low for "afterward". */
+export function focusOf(texts: Mentions[]): Map<string, number> {
+  const totals: Mentions = new Map();
+  const squares: Mentions = new Map();
+  for (const text of texts) {
+    text.forEach((worth, clue) => {
+      addTo(totals, clue, worth);
+      addTo(squares, clue, worth ** 2);
+    });
+  }
+  return new Map([...totals].map(([clue, total]) => [clue, Math.log1p((squares.get(clue) ?? 0) / total)]));
 }

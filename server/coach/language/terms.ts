@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import { stemmer } from "stemmer";
 import { SYNONYMS } from "../vocabulary/synonyms";
 import { FILLER, NAMES, ODD_STEMS, UNSTEMMED } from "../vocabulary/words";
@@ -13,7 +14,11 @@ export interface Term {
 }
 
 const ownStems = new Map([...entriesOf(UNSTEMMED).map((word) => [word, word] as const), ...Object.entries(ODD_STEMS)]);
-export const stemOf = (word: string) => ownStems.get(word) ?? stemmer(word);
+const knownStems = new LRUCache<string, string>({
+  max: 10_000,
+  memoMethod: (word) => ownStems.get(word) ?? stemmer(word),
+});
+export const stemOf = (word: string) => knownStems.memo(word);
 
 const filler = new Set([FILLER, NAMES].flatMap(entriesOf).map(stemOf));
 const synonyms = new Map(
@@ -21,7 +26,13 @@ const synonyms = new Map(
     entriesOf(phrases).map((phrase) => [wordsOf(phrase).map(stemOf).join(" "), name] as const),
   ),
 );
-const LONGEST_PHRASE = Math.max(...[...synonyms.keys()].map((phrase) => phrase.split(" ").length));
+/** The length of the longest phrase that starts with each stem. */
+const longestFrom = new Map(
+  [...synonyms.keys()]
+    .map((phrase) => phrase.split(" "))
+    .sort((a, b) => a.length - b.length)
+    .map((stems) => [stems[0], stems.length]),
+);
 
 const SPLIT_VERBS = ["bring", "get", "knock", "push", "bump"];
 
@@ -42,7 +53,7 @@ export function termsOf(words: string[]): Term[] {
   const terms: Term[] = [];
   for (let at = 0; at < words.length;) {
     const phrase = (length: number) => stems.slice(at, at + length).join(" ");
-    let length = Math.min(LONGEST_PHRASE, words.length - at);
+    let length = Math.min(longestFrom.get(stems[at]) ?? 1, words.length - at);
     while (length > 1 && !synonyms.has(phrase(length))) length--;
     const stem = phrase(length);
     const synonym = synonyms.get(stem) ?? splitVerbAt(stems, at);

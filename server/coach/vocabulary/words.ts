@@ -16,23 +16,35 @@ export const FILLER = `a, about, actually, advice, afternoon, again, ago, all, a
   weve, what, whats, when, where, whether, which, while, who, whole, wife, will, with, wonder, wont, would, yeah, yes,
   yesterday, yet, you, your, two, three, four, five, six, ten, between, whos, least, anyways, wanna, gotta, dear,
   never, always, everything, everybody, nobody, right, until, once, clue, hate, love, theyre, youre, ill, itll, hasnt,
-  wouldnt, couldnt, theyve, app`;
+  wouldnt, couldnt, theyve, app, dad, mom, mum, sister, buddy, mate, hubby, partner, oops, yikes, thanks, cheers,
+  literally, seriously, definitely, obviously, somehow, somewhere, whatever, themselves, itself, yourself, panic,
+  panicking, freaking, procedure, involved, option, thoughts, opinion, suggestion, facebook, forum, reddit, youtube,
+  tiktok, google, online, swear, claim, reckon, true, gave, took, whens, wheres, shes, hes, wed, sorta, dunno, stupid,
+  silly, damn, whoops, awful`;
 
 /** Filler too, which the English word list lacks. */
 export const NAMES = `mon, tues, weds, thurs, fri, monday, tuesday, wednesday, thursday, friday, saturday, sunday,
   january, february, march, april, june, july, august, september, october, november, december, texas, arizona, florida,
-  california, ohio, vegas, phoenix, canada, costco, walmart, amazon, lowes, depot, tbh, btw, idk, omg, fyi, asap`;
+  california, ohio, vegas, phoenix, canada, costco, walmart, amazon, lowes, depot, tbh, btw, idk, omg, fyi, asap, jan,
+  feb, aug, sept, oct, nov, dec, michigan, georgia, carolina, jersey, york, illinois, minnesota, wisconsin,
+  pennsylvania, virginia, colorado, nevada, oregon, tennessee, ontario, houston, dallas, atlanta, chicago, sydney,
+  brisbane, perth, melbourne, queensland, australia, uk, aldi, bunnings, ebay, imo, wtf`;
 
 /** Shorthand and other spellings, with the words that the notes use. */
 export const RESPELLINGS: Record<string, string> = {
   abt: "about",
   b4: "before",
+  chems: "chemicals",
   colour: "color",
+  cyas: "cya",
   diarrhoea: "diarrhea",
+  diff: "difference",
   eli5: "explain",
   faeces: "feces",
+  fcs: "fc",
   fibreglass: "fiberglass",
   grey: "gray",
+  howd: "how",
   hr: "hour",
   hrs: "hours",
   hw: "how",
@@ -40,12 +52,18 @@ export const RESPELLINGS: Record<string, string> = {
   litres: "liters",
   loosing: "losing",
   mould: "mold",
+  neighbour: "neighbor",
+  neighbours: "neighbors",
+  nite: "night",
   odour: "odor",
+  phos: "phosphates",
+  phs: "ph",
   pls: "please",
   plz: "please",
   r: "are",
   rn: "now",
   shud: "should",
+  tas: "ta",
   thx: "thanks",
   thru: "through",
   til: "until",
@@ -56,14 +74,20 @@ export const RESPELLINGS: Record<string, string> = {
   secs: "seconds",
   shld: "should",
   tmrw: "tomorrow",
+  tonite: "tonight",
+  tstorm: "thunderstorm",
   u: "you",
   ur: "your",
   wat: "what",
   wats: "whats",
   wen: "when",
   wht: "what",
+  wk: "week",
+  wks: "weeks",
   wut: "what",
   y: "why",
+  yr: "year",
+  yrs: "years",
 };
 
 export const SIGNS: Record<string, string> = {
@@ -83,37 +107,9 @@ export const UNSTEMMED = `chlorinator, generator, leaves, sparkling, stripped, a
 // prettier-ignore
 export const ODD_STEMS: Record<string, string> = {
   added: "add", adding: "add", blew: "blow", blown: "blow", bought: "bui", kept: "keep", ran: "run", spilt: "spill",
-  dusty: "dust", powdery: "powder", bubbly: "bubbl", wrinkly: "wrinkl",
+  dusty: "dust", powdery: "powder", bubbly: "bubbl", wrinkly: "wrinkl", chalky: "chalk", misty: "mist", flaky: "flake",
+  gritty: "grit", fizzy: "fizz", smoky: "smoke", icy: "ic", shady: "shade", sank: "sink", sunk: "sink", bitten: "bite",
+  ate: "eat", eaten: "eat", sat: "sit", grew: "grow", grown: "grow", worn: "wear", feet: "foot", colder: "cold",
+  warmer: "warm", hotter: "hot", cheaper: "cheap", cheapest: "cheap", bigger: "big", faster: "fast", fastest: "fast",
+  weaker: "weak", stronger: "strong", corrosion: "corrod", corrosive: "corrod",
 };
-
-/** Words that alone show that a question is about pool care, besides the names of readings and products. */
-export const POOL_CARE = `acid, algae, algaecide, backwash, cartridge, chemical, clarifier, csi, de, feeder, filter,
-  flocculant, heat pump, heater, impeller, liner, multiport, phosphate, plaster, pump, reagent, salt cell, saltwater,
-  sanitizer, sequestrant, shock, skimmer, strip, tds, variable speed, waterline, fiberglass, gauge, gfci, slam, prime,
-  legionella, strainer, weir, oclt, flo, baquacil, polaris, intex, bestway, hayward, pentair, jandy, raypak, chemistry,
-  biofilm`;
-
-/** Words that pool questions share with many others. */
-export const NEAR_POOLS = `pool, deep end, hot tub, water, swim, soak, salt, temperature, calcium, tablet, test, robot,
-  jet, return, valve, basket, motor, ladder, tile, green, cloudy, foam, lightning, storm, winterize, freeze, poop,
-  diarrhea, diaper, drain cover`;
-
-/** Other fields that share words with ours. A question that names one is declined. */
-export const OTHER_FIELDS = `billiard, snooker, bank|trick shot, pool table, cue, ball pool, 8 ball, eight ball,
-  9 ball, play pool, game of pool, shoot pool, carpool, car pool, gene pool, mining, bitcoin, stock market, invest,
-  lottery, betting, office pool, liquidity, thread pool, connection pool, database, python, javascript, java, sql,
-  instagram, spreadsheet, excel, laptop, ipad, aquarium, fish tank, goldfish, koi, reef, tomato, houseplant,
-  hydroponic, soil ph, ph of soil, recipe, cook, cake, cookie, bread, pasta, steak, espresso, brew, boiling point,
-  diet, calorie, burger, drink too much, sprinkler, spa day, supplement, reflux, heartburn, hyaluronic, folic,
-  ibuprofen, aspirin, teeth, should i drink, sparkling water, bottled water, washing machine, refrigerator, fridge,
-  furnace, air conditioner, kettle, mortgage, loan, tax, insurance, lawyer, movie, song, playlist, poem, haiku, joke,
-  essay, homework, translate, president, election, capital, olympic, freestyle, learn to swim, lose weight,
-  cost to build, cost to install, near me, periodic table, atomic, bleach my hair, dye my hair, fantasy football,
-  tide pool`;
-
-/** Things around the house and beyond. A question that names one is declined unless it also names a pool or tub. */
-export const ELSEWHERE = `car, engine, tire, bike, battery, computer, phone, iphone, android, wifi, password, email,
-  fish, soil, garden, plant, lawn, house, laundry, shirt, jeans, attic, ceiling, gutter, grill, juice, my oil,
-  yard work, dishwasher, oven, toilet, shower, sink, bathroom, kitchen, faucet, carpet, basement, sump, water heater,
-  drinking water, tap water, coffee, chicken, dinner, lunch, pizza, food, hotel, flight, restaurant, football, soccer,
-  basketball, ocean, sea, lake, river, beach, blood pressure, woman, body, bad|good for you, stomach`;
