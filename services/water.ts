@@ -13,7 +13,7 @@ export interface Water {
   rescue: Rescue | null;
 }
 
-export async function loadWater(logbook: Logbook, pool: Pool): Promise<Water> {
+async function readWater(logbook: Logbook, pool: Pool): Promise<Water> {
   const { test, situation } = await loadNewestTest(logbook, pool);
   const [current, rescue] = await Promise.all([
     test ? findPlan(logbook, test, situation) : null,
@@ -24,3 +24,6 @@ export async function loadWater(logbook: Logbook, pool: Pool): Promise<Water> {
   const doses = !rescue || rescue.stage === "raise" || rescue.stage === "hold";
   return { situation, assessment, plan: current && doses ? viewPlan(current, assessment) : null, rescue };
 }
+
+/** It takes its turn as a transaction, since a read beside a write could find a dose logged and its step still open. */
+export const loadWater = (logbook: Logbook, pool: Pool) => logbook.write((tx) => readWater(tx, pool));

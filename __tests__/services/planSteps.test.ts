@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { setImmediate } from "node:timers/promises";
 import { finishStep } from "@/services/plan/progress";
 import { deleteTest } from "@/services/tests";
 import { assertNear } from "../support/near";
@@ -41,6 +42,23 @@ test("Done logs the addition once, however often it is tapped", async () => {
   );
   assertNear(entry.amount, 1.893, 0.001);
   assert.equal((await owner.plan()).plan.status, "done");
+});
+
+test("a screen that reads during a Done sees all of it or none of it", async () => {
+  const owner = await tendedPool(ACID_THEN_CHLORINE);
+  const { query } = owner.connection;
+  let seen;
+  owner.connection.query = async (sql, params) => {
+    // The addition is logged by now, and its step is not yet marked.
+    if (!seen && /insert into "?plan_steps/.test(sql)) {
+      seen = owner.plan();
+      await setImmediate();
+    }
+    return query(sql, params);
+  };
+  await owner.done();
+  const { settled, wait } = await seen;
+  assert.deepEqual([settled.length, wait.after], [1, "muriatic_acid"]);
 });
 
 test("each wait gets a reminder, and the last step sets the retest 4 hours later", async () => {

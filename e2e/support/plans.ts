@@ -41,9 +41,10 @@ export async function enterTest(page: Page, readings: TypedReadings) {
 /** Marks the current step done, having checked that it is the expected one. */
 export async function finishStep(page: Page, words: string | RegExp) {
   await expect(currentStep(page)).toContainText(words);
-  const shown = await currentStep(page).textContent();
+  // Without its buttons, which change as soon as one is busy.
+  const [shown] = `${await currentStep(page).textContent()}`.split("Why?");
   await tap(page, /^Done$/);
-  await expect(currentStep(page).filter({ hasText: `${shown}` })).toBeHidden();
+  await expect(currentStep(page).filter({ hasText: shown })).toBeHidden();
 }
 
 /** The time on the phone, some minutes from now. */
