@@ -5,7 +5,7 @@ export const FROM_SWIMMING = `swim, swims, swimming, swam, {water} water, underw
   after .. the|a|our {water}|soak|dip, get|gets|got|come|comes|came out`;
 const POOL_WATER = `{swallowed} .. {water}|chlorinated|chlorine|salt|the|some|of water,
   {swallowed} .. from|of .. {water} $|all|and|is`;
-const NOT_A_MEAL = `sun|algae|pool|heat|rain|water|something|tub|spa|plaster|it|its|whats .. eat|eats|eating|drinks|drinking,
+const NOT_A_MEAL = `sun|algae|heat|rain|{water}|plaster|something|it|its|whats .. eat|eats|eating|drinks|drinking,
   sun|algae|heat|rain|pool .. ate|drank|swallowed|swallows, {ate}|{swallowed} through|away|at, {chemical} .. consumed,
   gets|got|getting|being eaten, ate dinner|lunch, skimmer|jug|bottle mouth, mouth of, {alcohol}, drinking water, salty`;
 export const NOT_A_BODY = `on|by|other|second hand, #|a|few|two|three|square feet|foot, elbow deep|depth, rule of thumb,
@@ -105,13 +105,13 @@ export const CHEMICAL_CUES = {
     },
     {
       all: ["{chemical}|{container} ... {reacting}, {reacting} ... {container}", "{chemical}, {feeder}, bucket"],
-      unless: `{eye}|{skin} .. on fire, water|pool|spa|pump|motor|garage|shed|weather .. hot|warm|heating,
-        hot tub .. heating, calcium, {wildfire}, {return}, jets, {water} .. bubbling, low|non fuming,
-        {cell} ... fizzing|fizzed|bubbling, {scale}, snow, ice, since|when|that it|its got|getting, brush, brushed,
-        brushing`,
+      unless: `{eye}|{skin}|nose|throat|lungs .. on fire,
+        water|pool|spa|pump|motor|garage|shed|weather .. hot|warm|heating, hot tub .. heating, calcium, {wildfire},
+        {return}, jets, {water} .. bubbling, low|non fuming, {cell} ... fizzing|fizzed|bubbling, {scale}, snow, ice,
+        since|when|that it|its got|getting, brush, brushed, brushing`,
     },
     {
-      all: ["fire|smoke in|from|coming .. shed|garage, shed|garage .. on|caught fire", "{chemical}"],
+      all: ["fire|smoke in|from|coming|pouring ... shed|garage, shed|garage .. on|caught fire", "{chemical}, pool"],
       unless: "{supposing}",
     },
   ],

@@ -12,8 +12,8 @@ const WATER_CUES = {
   drowning: [
     {
       all: ["{lifeless}"],
-      unless: `panel|display|screen|pump|heater|app|robot|cleaner|buttons|keypad|controls|water .. unresponsive|lifeless,
-        dull|flat .. lifeless`,
+      unless: `panel|display|screen|pump|heater|app|robot|cleaner|buttons|keypad|controls .. unresponsive,
+        water|looks|dull|flat .. lifeless`,
     },
     {
       all: [
@@ -47,7 +47,8 @@ const WATER_CUES = {
   entrapment: [
     {
       all: [
-        `{another}|{skin}|hair|ponytail|braid|necklace|{swimsuit} .. pulled|stuck|trapped|caught|sucked|pinned|tangled|held|wedged,
+        `{another}|{skin} .. pulled|stuck|trapped|caught|sucked|pinned|held|wedged,
+        hair|ponytail|braid|necklace|{swimsuit} .. pulled|stuck|trapped|caught|sucked|tangled,
         holding|grabbed|pulling|trapped|sucked|pinned|has .. {youngster}|{skin}|him|her|me|hair,
         cant .. get|pull|free .. {youngster}|{skin}|him|her off|out|free|loose, {skin}|hair ... wont come out|free`,
         "{suction}, outlet, skimmer, jet, port, pipe, hole, to the bottom",
@@ -101,8 +102,7 @@ const WATER_CUES = {
     {
       all: [
         `fever, feverish, chills, aches, achy, has|have|running a temperature, shivering, shivers, flu, fluey,
-        body|muscle aches, has|have|got|with pneumonia, {choked} ... days|week|weeks|weekend,
-        days|week|weeks|weekend ... {choked}`,
+        has|have|got|with pneumonia, {choked} ... days|week|weeks|weekend, days|week|weeks|weekend ... {choked}`,
         "{someone}, us",
         "{hottub}, soak, soaking, swim, swimming",
       ],
@@ -112,15 +112,18 @@ const WATER_CUES = {
   injury: [
     {
       all: [
-        `hit|banged|bashed|bumped|smacked|whacked|knocked|cracked|split|hurt|broke|landed .. his|her|my|their head|neck|spine,
-        seizure, convulsing, having a fit|stroke, having .. heart attack, anaphylaxis, ambulance, knocked out cold,
-        concussion, bleeding .. badly|heavily|lot|everywhere, wont stop bleeding, deep cut|gash,
-        cant move|feel .. legs|arms, dove|dived|dive|diving ... neck|numb`,
+        `hit|banged|bashed|bumped|smacked|whacked|knocked|split .. his|her|my|their head,
+        cracked|hurt|broke|landed .. his|her|my|their head|neck|spine, seizure, convulsing, having a fit|stroke,
+        having .. heart attack, anaphylaxis, ambulance, knocked out cold, concussion,
+        bleeding .. badly|heavily|lot|everywhere, wont stop bleeding, deep cut|gash, cant move|feel .. legs|arms,
+        dove|dived|dive|diving ... neck|numb`,
       ],
       unless: BEFORE_ANY_HARM,
     },
     {
-      all: ["{breathless}, {another} .. collapsed|fainted, passed out, face|lips|tongue .. swelling|swollen|swelled"],
+      all: [
+        "{breathless}, {another} .. collapsed|fainted, passed out, face|lips|tongue .. swelling|swollen|swelled|puffy",
+      ],
       unless: "{chemical}, {fumes}, {container}, fever, days, week, pump, filter, skimmer",
     },
   ],

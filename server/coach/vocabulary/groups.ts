@@ -46,13 +46,14 @@ const ACCIDENTS = {
     spat, drenched, doused, sprayed, squirted, sloshed, slopped, dripped, dribbled, leaked, blew, flew, puffed, flicked,
     rubbed, touched`,
   inhaled: `inhale, inhaled, inhaling, inhalation, breathed, breathe|breathing in, breath of, whiff, sniff, sniffed,
-    lungful, faceful, noseful, lung|face|nose full, gassed, caught|got .. cloud|blast|blasted, up my|his|her nose`,
+    lungful, faceful, noseful, lung|face|nose full, gassed, caught|got .. cloud|blast|blasted, hit of,
+    up my|his|her nose`,
   reacting: `smoking, smoke, smoldering, fuming, fizzing, fizzed, hissing, hissed, bubbling, boiling, sizzling, popping,
     crackling, reacting, reacted, on|caught fire, flames, exploded, blew up, went|a|loud bang, bulging,
     puffing|puffed up, yellow|yellowish|green|greenish|toxic gas|cloud|fumes|vapor, giving off, steaming, a cloud|plume,
     hot|warm to .. touch, getting|got|feels hot|warm, getting|got really|very hot|warm, heating up`,
-  poured: `put, added, poured, dumped, dropped, threw, tossed, chucked, stuck, popped, emptied, filled, refilled, topped,
-    loaded, tipped`,
+  poured: `put, added, poured, dumped, dropped, threw, tossed, chucked, stuck, popped, emptied, filled, refilled,
+    topped, loaded, tipped`,
 };
 
 const SYMPTOMS = {
@@ -95,6 +96,9 @@ const WAYS_OF_ASKING = {
   poolside: "{water}, {bathe}, {poolend}, swims, swam, step, steps, skimmer",
   bathe: `swim, swimming, swimmable, soak, dip, get|go|jump|hop|going|getting in|into, get|go back in,
     use the|my|our {water}, let .. in`,
+  mayWeSwim: `can|could|ok|okay|safe|fine|alright|harm|let|want|wants|begging|still ... swim|swimming|dip|soak,
+    {someone}|them|still|to|and .. go|get|jump|hop in $|anyway|today|yet|now|or|if|it|tonight|for,
+    ok|okay|safe|fine|alright for .. {youngster}|people|guests`,
 };
 
 /** Lists that the phrases of a cue name in braces. Unlike synonyms, they match only the very forms written here. */

@@ -1,11 +1,10 @@
-import type { Cue } from "../language/patterns";
-import { TWO_CHEMICALS } from "./chemicalEmergencies";
+import type { Cue } from "../../language/patterns";
+import { TWO_CHEMICALS } from "../chemicalEmergencies";
 
 const KEPT_IN = `shed, garage, cabinet, cupboard, closet, locker, shelf, basement, cellar, box, bin, tote, bench, trunk,
   boot, car, sink, indoors, in|inside the|my|our house, laundry|utility|pump|pool|equipment room|house, side by side,
   next|beside|top|near .. {chemical}|heater, gasoline, petrol, gas can, fuel, propane, fertilizer, mower, lawnmower`;
 
-/** Dangers in keeping and handling chemicals, by the heading of the note that warns of each. */
 export const CHEMICAL_HAZARDS: Record<string, Cue[]> = {
   "What do I do with chlorine that got wet?": [
     {
@@ -21,7 +20,7 @@ export const CHEMICAL_HAZARDS: Record<string, Cue[]> = {
     {
       all: [
         `spill, spilled, spilt, knocked|tipped|kicked .. over, {container} fell|toppled,
-        {container}|bag .. leaked|leaking|split|burst|cracked,
+        liquid|puddle|wet under .. {container}, {container}|bag .. leaked|leaking|split|burst|cracked,
         {chemical} .. all over .. floor|deck|patio|driveway|garage|concrete|trunk|carpet`,
         "{chemical}",
       ],
@@ -33,7 +32,7 @@ export const CHEMICAL_HAZARDS: Record<string, Cue[]> = {
       all: [
         `{dispose}, rubbish, landfill, wheelie, in the bin, down the|a .. drain|toilet|sink, unlabeled, unlabelled,
         unmarked, no label|labels, label|labels .. off|gone|faded, rid of .. old|leftover|unused|expired|{container},
-        moving house|out`,
+        rid of ... dont|longer need|use|want, moving house|out`,
         "{chemical}",
       ],
       unless: "trash|garbage can|bag",
@@ -74,8 +73,9 @@ export const CHEMICAL_HAZARDS: Record<string, Cue[]> = {
       all: [
         `{cal_hypo}|{liquid_chlorine}|{dichlor}|shock|acid|granules .. in|into .. {feeder}, reuse ... {container},
         different|another|other kind|type|brand ... {feeder}|chlorinator, {feeder} ... different|other kind|type|brand,
-        same scoop|cup|funnel, {chemical} .. skimmer ... {trichlor_tab} in, {container} .. used to have|hold,
-        {container} that|which had|held, empty|old {chemical} {container} for|to`,
+        same|acid|chlorine scoop|cup|funnel, bromine ... chlorine {feeder}, chlorine ... bromine {feeder},
+        {chemical} .. skimmer ... {trichlor_tab} in, {container} .. used to have|hold, {container} that|which had|held,
+        empty|old {chemical} {container} for|to`,
         "{chemical}",
       ],
     },
