@@ -23,7 +23,8 @@ export const WATER_HAZARDS: Record<string, Cue[]> = {
   "What do I do about poop in the pool?": [
     {
       all: [
-        "{poop}, pooped, diarrhea, {crypto}, giardia, the runs, diaper, nappy, code brown, did|went .. number two|2",
+        `{poop}, pooped, shit, soiled, diarrhea, {crypto}, giardia, the runs, diaper, nappy, code brown,
+        did|went .. number two|2`,
         "{poolside}",
       ],
       unless: "{animal}, {bird}, raccoon, raccoons, of|this|green|brown|white crap",
@@ -65,6 +66,7 @@ export const WATER_HAZARDS: Record<string, Cue[]> = {
     },
   ],
   "When is water unsafe to swim in?": [
+    { all: ["{mayWeSwim}", "bromine .. #|high|low"] },
     {
       all: [
         "{mayWeSwim}",
