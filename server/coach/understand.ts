@@ -2,10 +2,12 @@ import type { PoolProfile } from "@/engine";
 import { leftOver, ruleFor } from "./intentChoice";
 import type { Library } from "./knowledge/library";
 import type { Section } from "./knowledge/notes";
+import { matches } from "./language/patterns";
 import type { Term } from "./language/terms";
 import { isAskedIn, notesFrom, notesOnTyped, traitsOf } from "./noteChoice";
 import type { Question } from "./question";
 import { isOffTopic, isStory, scopeOf } from "./scope";
+import { isChemistry } from "./vocabulary/chemistry";
 import type { Intent } from "./vocabulary/intentRule";
 
 /** What should answer a question: the owner's records, a note, both or neither. */
@@ -19,6 +21,18 @@ export interface Understanding {
 
 /** The score at which a note is added to an answer from the owner's records, or takes its place. */
 const SCORE_TO_JOIN = 9;
+/** The score at which a note says more about a typed reading than the usual one on it. */
+const SCORE_TO_LEAD = 14;
+const ASKS_FOR_A_CAUSE = "why, how come, where .. go|going|gone, what happened|causes|caused";
+
+/** Whether the terms that an intent leaves unanswered make it a question on something else: "forecast for gold". */
+function isAboutMore(question: Question, intent: Intent, unanswered: Term[], library: Library): boolean {
+  const hasAim = Object.keys({ ...question.figures.targets, ...question.figures.shifts }).length > 0;
+  const isOnWater = hasAim && question.terms.some(({ name }) => name === "ppm" || isChemistry(name));
+  if (isOnWater || scopeOf(question) === "plain" || isStory(question)) return false;
+  const isNearPools = (term: Term) => scopeOf({ ...question, terms: [term] }) !== "unclear";
+  return unanswered.some((term) => library.isTelling(term) && !(intent === "weather" && isNearPools(term)));
+}
 
 export function understand(question: Question, library: Library, pool: PoolProfile): Understanding {
   const { terms, figures } = question;
@@ -37,14 +51,9 @@ export function understand(question: Question, library: Library, pool: PoolProfi
   const noteSaysMore =
     best && notes.length > 0 && best.score >= SCORE_TO_JOIN && unanswered.some((term) => isAskedIn(best, term));
   if (noteSaysMore) return { intent, notes, nearest };
-  const isNearPools = (term: Term) => scopeOf({ ...question, terms: [term] }) !== "unclear";
-  const isAboutMore =
-    scopeOf(question) !== "plain" &&
-    !isStory(question) &&
-    unanswered.some((term) => library.isTelling(term) && !(intent === "weather" && isNearPools(term)));
-  if (isAboutMore) return { intent: null, notes, nearest };
+  if (isAboutMore(question, intent, unanswered, library)) return { intent: null, notes, nearest };
   if (intent !== "typed") return { intent, notes: [], nearest };
-  // In a story, a reading is one detail among others.
-  const isDetail = isStory(question) && notes.length > 0 && unanswered.length > 1;
-  return { intent, notes: isDetail ? notes : notesOnTyped(question, library, pool), nearest };
+  const noteLeads =
+    best && notes.length > 0 && (best.score >= SCORE_TO_LEAD || matches(question.words, ASKS_FOR_A_CAUSE));
+  return { intent, notes: noteLeads ? notes : notesOnTyped(question, library, pool), nearest };
 }

@@ -1,4 +1,4 @@
-import type { Units } from "@/engine";
+import type { ReadingKey, Units } from "@/engine";
 import { VAGUE_FIGURES } from "../vocabulary/figures";
 import { levelsOf, type Levels } from "./levels";
 import { spotsOf, textsOf } from "./numbers";
@@ -12,12 +12,14 @@ export interface Figures extends Levels, Quantities {
   doubt?: string;
 }
 
-export function figuresOf(terms: Term[], units: Units): Figures {
+/** `named` are the readings that the question is about. */
+export function figuresOf(terms: Term[], named: ReadingKey[], units: Units): Figures {
   const spots = spotsOf(terms);
   const quantities = quantitiesOf(spots.filter(isQuantity));
   const levels = levelsOf(
     spots.filter((spot) => !isQuantity(spot)),
     terms,
+    named,
     units,
   );
   const vague = VAGUE_FIGURES.find((cue) => fits(textsOf(terms), cue));

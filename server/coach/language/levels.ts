@@ -8,11 +8,11 @@ import {
   type Units,
 } from "@/engine";
 import { FIGURE_CUES } from "../vocabulary/figures";
-import { askedFor, isChemical, isReading, readingOf, readingsIn } from "./chemicals";
+import { askedFor, readingOf, readingsIn } from "./chemicals";
+import { isSmallTalk, nameBeside, readingImplied } from "./naming";
 import { ANY_SIZE, leadsWith, parseNumber, startsWith, textsOf, type Spot } from "./numbers";
 import { matches } from "./patterns";
-import { topicsOf, type Term } from "./terms";
-import { entriesOf } from "./words";
+import type { Term } from "./terms";
 
 /** The numbers that are levels in the water. */
 export interface Levels {
@@ -27,69 +27,35 @@ export interface Levels {
 /** A `former` reading yields to any other, and a `newer` one replaces it. An `aside` is no part of the sum. */
 type Role = "reading" | "former" | "newer" | "target" | "shift" | "targetOrShift" | "aside";
 
-/** How many terms back a reading's name still casts doubt on a number. */
-const REACH = 4;
-const HIGHEST_PH = 14;
+const GOOD_PH = /^7[.,][2-6]$/;
 const CHANGES_DAILY: ReadingKey[] = ["fc", "cc", "br", "ph"];
-const links = new Set(entriesOf(FIGURE_CUES.links).flatMap(topicsOf));
 
-const subjectBefore = ({ before }: Spot) => before.findLast(({ name, topical }) => topical && !links.has(name));
-
-/** The name on either side of a number. In "7.8 pH, 2 FC", the pH is `taken` by the time that the 2 is read. */
-function nameBeside(spot: Spot, taken: Term | undefined): Term | undefined {
-  const at = spot.after.findIndex(({ text }) => !matches([text], "ppm, of, more, on, the"));
-  const beyond = spot.after.slice(at + 1);
-  const isNextClause =
-    startsWith(beyond, FIGURE_CUES.ownNumber) ||
-    (startsWith(beyond, "#") && leadsWith(spot, FIGURE_CUES.target) && at === 0);
-  const next = isNextClause ? undefined : spot.after[at];
-  const [before, after] = [subjectBefore(spot), next].map((term) =>
-    term && term !== taken && isReading(term.name) ? term : undefined,
-  );
-  return after && leadsWith(spot, FIGURE_CUES.nameFollows) ? after : (before ?? after);
-}
-
-/** What a number with no name beside it is about: the 7.4 of "how much acid to reach 7.4?". */
-function readingImplied(spot: Spot, terms: Term[], last: ReadingKey | undefined): ReadingKey | undefined {
-  const subject = subjectBefore(spot);
-  const isLevel =
-    startsWith(spot.after, `${FIGURE_CUES.levelUnit}, ${FIGURE_CUES.movesOn}`) ||
-    leadsWith(spot, FIGURE_CUES.surelyLevel);
-  if (!isLevel && ((subject && !isChemical(subject)) || !leadsWith(spot, FIGURE_CUES.sameReading))) return;
-
-  const chemical = spot.before.findLast(isChemical);
-  if (chemical?.name === "acid" && Number(spot.typed) > HIGHEST_PH && readingsIn(terms).includes("ta")) return "ta";
-  if (chemical) return readingOf(chemical.name)[0];
-  if (last && leadsWith(spot, FIGURE_CUES.runsOn)) return last;
-  const [only, another] = readingsIn(spot.earlier.some(isChemical) ? spot.earlier : terms);
-  return another ? readingsIn(askedFor(spot.earlier))[0] : only;
-}
-
-/** The 4 of "party at 4" and the 12 of "12 guests" are part of the story. Any other unread number may matter. */
-function isSmallTalk(spot: Spot): boolean {
-  const [next] = spot.after;
-  const subject = subjectBefore(spot);
-  if (startsWith(spot.after, FIGURE_CUES.levelUnit)) return false;
-  if (leadsWith(spot, FIGURE_CUES.warmth) || (next?.topical && !isChemical(next) && !links.has(next.name))) return true;
-  return subject !== undefined && !spot.before.slice(-REACH).some(isChemical);
+/** The role of a number that says where the owner wants a reading to go. */
+function aimAt(spot: Spot, reading: ReadingKey): Role | undefined {
+  const lead = (phrases: string) => leadsWith(spot, phrases);
+  const soFar = (phrases: string) => matches(textsOf(spot.earlier), phrases);
+  if (startsWith(spot.after, FIGURE_CUES.shiftAfter)) return "shift";
+  if (lead(FIGURE_CUES.target) || lead(FIGURE_CUES.ideal)) return "target";
+  if (lead(FIGURE_CUES.shift)) return "shift";
+  if (lead(FIGURE_CUES.needed)) return reading !== "ph" && startsWith(spot.after, "ppm") ? "targetOrShift" : "target";
+  // Nobody asks for acid for a pH that is already good, so that one is the aim.
+  if (soFar(FIGURE_CUES.doseFor))
+    return reading !== "ph" ? "targetOrShift" : GOOD_PH.test(spot.typed) ? "target" : undefined;
+  return soFar(FIGURE_CUES.purpose) && lead("at|on $") && !lead(FIGURE_CUES.given) ? "target" : undefined;
 }
 
 function roleAt(spot: Spot, reading: ReadingKey, question: string[]): Role {
   const lead = (phrases: string) => leadsWith(spot, phrases);
   const soFar = (phrases: string) => matches(textsOf(spot.earlier), phrases);
   if (lead(FIGURE_CUES.past)) {
-    const isDated = lead(FIGURE_CUES.pastTime) || matches(textsOf(spot.after.slice(0, REACH)), FIGURE_CUES.pastTime);
+    const isDated = lead(FIGURE_CUES.pastTime) || matches(textsOf(spot.after.slice(0, 4)), FIGURE_CUES.pastTime);
     return isDated && CHANGES_DAILY.includes(reading) ? "aside" : "former";
   }
-  if (lead("from $, from about|around|like $") || startsWith(spot.after, FIGURE_CUES.movesOn)) return "former";
+  if (lead(FIGURE_CUES.start) || startsWith(spot.after, FIGURE_CUES.movesOn)) return "former";
   if (soFar(FIGURE_CUES.moved) && !soFar(FIGURE_CUES.toBeMoved)) return lead("to $") ? "newer" : "aside";
-  if (matches(question, FIGURE_CUES.wish)) {
-    if (startsWith(spot.after, FIGURE_CUES.shiftAfter)) return "shift";
-    if (lead(FIGURE_CUES.target) || lead(FIGURE_CUES.ideal)) return "target";
-    if (lead(FIGURE_CUES.shift)) return "shift";
-    if (lead(FIGURE_CUES.needed)) return reading === "ph" || soFar("# .. need|needs $") ? "target" : "targetOrShift";
-    if (soFar(FIGURE_CUES.doseFor) && reading !== "ph") return "targetOrShift";
-  }
+  if (lead("down to $") && !soFar(FIGURE_CUES.lowering)) return "newer";
+  const aim = matches(question, FIGURE_CUES.wish) && aimAt(spot, reading);
+  if (aim) return aim;
   if (lead(FIGURE_CUES.ideal)) return "aside";
   return lead(FIGURE_CUES.present) ? "newer" : "reading";
 }
@@ -110,7 +76,7 @@ function shiftAt({ typed, earlier, after }: Spot): number {
   return parseNumber(typed, { ...ANY_SIZE, coarse: true }) * (matches([way], FIGURE_CUES.down) ? -1 : 1);
 }
 
-export function levelsOf(spots: Spot[], terms: Term[], units: Units): Levels {
+export function levelsOf(spots: Spot[], terms: Term[], named: ReadingKey[], units: Units): Levels {
   const levels: Levels = { readings: {}, targets: {}, shifts: {} };
   const former: Readings = {};
   const [asked] = readingsIn(askedFor(terms));
@@ -120,15 +86,18 @@ export function levelsOf(spots: Spot[], terms: Term[], units: Units): Levels {
   for (const spot of spots) {
     if (startsWith(spot.after, FIGURE_CUES.otherUnit) || leadsWith(spot, FIGURE_CUES.otherLevel)) continue;
     name = nameBeside(spot, name);
-    const reading: ReadingKey | undefined = name ? readingOf(name.name)[0] : readingImplied(spot, terms, last);
+    if (!name && isSmallTalk(spot)) continue;
+    const reading: ReadingKey | undefined = name ? readingOf(name.name)[0] : readingImplied(spot, named, last);
     if (reading !== "tempC" && startsWith(spot.after, FIGURE_CUES.degrees)) continue;
-    if (reading === undefined || (spot.typed.includes("/") && spot.typed !== "1/2")) {
-      if (reading || !isSmallTalk(spot)) levels.doubt ??= `What does the ${spot.typed} stand for?`;
+
+    let role = reading && roleAt(spot, reading, textsOf(terms));
+    const isUnexplained = !name && reading !== "ph" && role === "reading" && !leadsWith(spot, FIGURE_CUES.sameReading);
+    if (!reading || isUnexplained || (spot.typed.includes("/") && spot.typed !== "1/2")) {
+      levels.doubt ??= `What does the ${spot.typed} stand for?`;
       continue;
     }
     last = reading;
 
-    let role = roleAt(spot, reading, textsOf(terms));
     // "How much chlorine for 60 CYA?" asks for no stabilizer.
     if (role === "targetOrShift" && asked && asked !== reading) role = "reading";
     if (role === "aside" || (reading === "tempC" && role !== "reading" && role !== "newer")) continue;

@@ -86,7 +86,9 @@ function withPlainLevels(terms: Term[]): Term[] {
   const plain: Term[] = [];
   for (const [at, term] of terms.entries()) {
     const lead = textsOf(plain);
-    const value = term.text === "zero" ? 0 : (Object.hasOwn(NUMBER_WORDS, term.text) && NUMBER_WORDS[term.text]) || NaN;
+    const value = matches([term.text], "zero, nothing, nil")
+      ? 0
+      : (Object.hasOwn(NUMBER_WORDS, term.text) && NUMBER_WORDS[term.text]) || NaN;
     const isLevel = matches(lead, FIGURE_CUES.beforeLevel) || startsWith(terms.slice(at + 1), FIGURE_CUES.levelUnit);
     if (value >= 100 && matches(lead, "# $")) {
       plain.splice(-1, 1, numberTerm(Math.round(parseNumber(lead.at(-1) ?? "", ANY_SIZE) * value)));

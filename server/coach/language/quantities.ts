@@ -25,6 +25,7 @@ export interface Quantities {
 
 const STRENGTH = { min: 1, max: 100, rangeMessage: "Strength must be 1–100%" };
 const HOLDS_WATER: AmountUnit[] = ["gal", "ukGal", "L", "cubicMetre"];
+const STRONGEST_USUAL_CHLORINE_PCT = 13;
 const WEAKEST_SOLD_PCT = 5;
 /** How many terms may stand between a number and the chemical after it. */
 const REACH = 4;
@@ -32,6 +33,9 @@ const REACH = 4;
 /** "12.5%", or "the 12.5 stuff". */
 const isStrength = (spot: Spot) =>
   startsWith(spot.after, "%, percent") ||
+  (leadsWith(spot, "of|the|much|with $") &&
+    matches([spot.typed], FIGURE_CUES.labelStrength) &&
+    !leadsWith(spot, "{reading} of $")) ||
   (leadsWith(spot, "much|the $") &&
     startsWith(spot.after, FIGURE_CUES.soldByStrength) &&
     Number.parseFloat(spot.typed) >= WEAKEST_SOLD_PCT);
@@ -91,6 +95,7 @@ export function quantitiesOf(spots: Spot[]): Quantities {
       const strength = { pct: parseNumber(spot.typed, STRENGTH), of: chemicalAt(spot) };
       if (found.strengths.some(({ pct, of }) => of === strength.of && pct !== strength.pct))
         found.doubt = "You gave two strengths. Which one will you pour?";
+      if (!strength.of && strength.pct > STRONGEST_USUAL_CHLORINE_PCT) found.doubt = `Which product is ${spot.typed}%?`;
       found.strengths.push(strength);
     }
   }

@@ -79,7 +79,9 @@ export function moveReading(reading: ReadingKey, from: number, to: number, inqui
     return {
       text: sentences(LOWERED_BY[reading], reading === "ta" && to < from && acidInAll(from - to, inquiry), standing),
     };
-  return { text: sentences(describeSteps(steps, inquiry).text, cautionAt(reading, to, inquiry)), steps };
+  const inAll =
+    !product && steps.length > 1 && `In all, that replaces ${Math.round(100 * (1 - to / from))}% of the water.`;
+  return { text: sentences(describeSteps(steps, inquiry).text, inAll, cautionAt(reading, to, inquiry)), steps };
 }
 
 /** "How much for 5 ppm?" has two answers, so neither is given as a step. */

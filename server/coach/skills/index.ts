@@ -68,6 +68,7 @@ export async function answerWith(intent: Intent | null, notes: Section[], inquir
   if (note && !isAboutNumbers) return answerFromNotes(note, runnerUp, inquiry);
   if (aboutAnotherTub && question.figures.volumeL === undefined && intent !== "weather") {
     const isTyped = Object.keys(question.figures.readings).length > 0;
+    if (isTyped && intent === "swim") return answerSwim(inquiry);
     return joined([...(isTyped ? [answerReadings(inquiry)] : []), background, { text: ANOTHER_TUB }]);
   }
   const own = await answerFromRecords(intent, inquiry);

@@ -24,10 +24,11 @@ export const PRODUCT_NAMES: Record<Exclude<ProductType, ReadingKey>, string> = {
   muriatic_acid: "muriatic acid, muriatic, hydrochloric acid, hydrochloric, hcl, liquid acid",
   dry_acid: "dry acid, powder acid, granular acid, sodium bisulfate, bisulfate, ph minus, ph decreaser, ph reducer",
   baking_soda: `baking soda, sodium bicarbonate, bicarbonate, bicarb, bicarb soda, alkalinity increaser,
-    alkalinity booster`,
+    alkalinity booster, alkalinity plus, ta plus`,
   soda_ash: "soda ash, washing soda, sodium carbonate, ph plus, ph increaser",
   borax: "borax",
-  calcium_chloride: "calcium chloride, calcium increaser, hardness increaser, calcium hardness increaser",
+  calcium_chloride: `calcium chloride, calcium increaser, hardness increaser, calcium hardness increaser,
+    hardness plus, calcium plus, calcium booster`,
   bromine_tab: "bromine tablet, bromine tab, bromine puck, bcdmh",
   sodium_bromide: "sodium bromide, bromide, bromine booster",
   mps: "non chlorine shock, chlorine free shock, mps, monopersulfate, potassium monopersulfate, oxidizer, oxone",
@@ -40,7 +41,12 @@ export const IMPLIED_PRODUCTS: { type: ProductType; phrases: string }[] = [
   { type: "cal_hypo", phrases: "many .. pounds|lb|lbs|bags|kg|grams .. shock, much powder|powdered|granular shock" },
 ];
 
-export const NOT_THIS_PRODUCT = "out|instead|place of $, out|instead|place of the|my $, no|not|without|than $";
+/** A chemical that is named only to rule it out, or in passing. */
+export const SET_ASIDE = `instead|place of {product} $, instead|place of the|my {product} $, not {product} $,
+  not the|my {product} $, out of {liquid_chlorine}|{muriatic_acid}|{soda_ash} $, going salt $`;
+
+/** With no chemical named, these mean chlorine. */
+export const ABOUT_CHLORINE = "jug, many|#|two|three|half jugs, whole|entire gallon, {rescue}, # %|percent, 12.5";
 
 /** Whether a term names a reading or a product. */
 export const isChemistry = (name: string) =>

@@ -23,15 +23,16 @@ export const DOSE_RULES: IntentRule[] = [
           many jugs|bags|bottles`,
       },
     ],
-    covers: `effect, affect, change, rise, enough, end, move, shock, full, land, oops, accidentally, mistake, instead, ${AMOUNT_WORDS}`,
+    covers: `effect, affect, change, rise, enough, end, move, shock, full, land, oops, accidentally, mistake, instead,
+      ${AMOUNT_WORDS}`,
   },
   {
     intent: "drain",
     cues: [
       {
         all: [
-          "{howmuch}|percent|percentage|fraction ... drain|replace|dump|dilute|swap|exchange",
-          "water, pool, drain",
+          "{howmuch}|percent|percentage|fraction ... drain|replace|dump|dilute|swap|exchange, fraction|percent|share of .. water",
+          "water, pool, drain, gallons, liters",
         ],
         unless: "dump in, {howmuch} {product}, can i",
       },
@@ -46,6 +47,23 @@ export const DOSE_RULES: IntentRule[] = [
         unless: "why, when, where, how, morning",
       },
       { all: ["{howmuch} to get|reach|go|hit|raise|lower .. # $|to|ppm"], loose: true },
+      { all: ["todays|dose|amount|plans .. in .. ounces|oz|cups|ml|liters|gallons|quarts|grams|pounds|metric"] },
+      {
+        all: ["do i|we .. need any|some|it $", "{dosed}"],
+        unless: `what, why, vinyl, liner, indoor, {hottub}, {borate}`,
+      },
+      {
+        all: ["what to pour|add $|today|now, amounts, take to get|make .. swimmable|balanced"],
+        unless: "{dosed}, exact",
+      },
+      {
+        all: [
+          `^ {product} to add|pour, {product} needed|required, how big ... {product}, calculate|work .. the|my {dosed},
+        how many cups|ounces|oz|ml|liters .. $, whole|full|half .. jug or`,
+        ],
+        unless: "cc, combined, in a",
+        loose: true,
+      },
       { all: [], figure: "aim", unless: "^ why" },
       { all: ["{howmuch}", "{dosed}, jugs, {rescue}, %, # percent"], unless: `^ why, ${NOT_AN_AMOUNT}` },
       {
@@ -62,7 +80,8 @@ export const DOSE_RULES: IntentRule[] = [
       },
     ],
     covers: `amount, quantity, dosage, target, goal, reach, hit, down, range, ideal, normal, tonight, shock, rescue,
-      algae, green, kill, clear, adjust, balance, require, next, bad, fine, instead, run, line, store, switch, new,
+      algae, green, kill, clear, adjust, balance, require, next, bad, fine, instead, run, line, store, switch, new, swimmable, sell,
+      big, glug, calculate, full, top up,
       ${AMOUNT_WORDS}`,
   },
   {

@@ -1,4 +1,4 @@
-import { KILOGRAMS_PER, LITRES_PER } from "@/engine";
+import { KILOGRAMS_PER, LITRES_PER, type ReadingKey } from "@/engine";
 
 /** How owners write each unit after a number. Longer names come before those that they start with. */
 export const AMOUNT_UNITS = {
@@ -36,16 +36,28 @@ export const KILOGRAMS_IN: Partial<Record<AmountUnit, number>> = KILOGRAMS_PER;
 // prettier-ignore
 export const NUMBER_WORDS: Record<string, number> = {
   a: 0, an: 0, and: 0, of: 0, whole: 0, full: 0, entire: 0, more: 0, extra: 0, another: 1,
-  quarter: 0.25, quarters: 0.25, half: 0.5, one: 1, two: 2, couple: 2, three: 3, four: 4, five: 5, six: 6, seven: 7,
+  quarter: 0.25, quarters: 0.25, third: 1 / 3, thirds: 1 / 3, half: 0.5,
+  one: 1, two: 2, couple: 2, three: 3, four: 4, five: 5, six: 6, seven: 7,
   eight: 8, nine: 9, ten: 10, eleven: 11, twelve: 12, fifteen: 15, sixteen: 16, twenty: 20, thirty: 30, forty: 40,
   fifty: 50, sixty: 60, seventy: 70, eighty: 80, ninety: 90, hundred: 100, k: 1000, thousand: 1000,
+};
+
+/** The span in which owners speak of each reading, which tells what a number with no name belongs to. */
+export const USUAL_LEVELS: Partial<Record<ReadingKey, [number, number]>> = {
+  fc: [0, 30],
+  br: [0, 20],
+  ph: [6, 9],
+  ta: [20, 300],
+  ch: [50, 1200],
+  cya: [20, 200],
+  salt: [500, 7000],
 };
 
 const ROUGHLY = "about|around|like|roughly|maybe|say";
 
 const COUNT_CUES = {
   oneNumber: "^ # $|#|k|thousand|more|whole|full|extra, ^ # and a half",
-  multiplier: "k, hundred, thousand, quarters",
+  multiplier: "k, hundred, thousand, quarters, thirds",
   justOne: "a, an, whole, full, entire",
   tabletSize: "1|3 inch|in $",
   denied: "not|isnt $, not|than the|my $, instead|place of $, instead|place of my|the .. $, rather than $",
@@ -55,6 +67,7 @@ const COUNT_CUES = {
 };
 
 const QUANTITY_CUES = {
+  labelStrength: "8.25, 12.5, 14.5, 31.45",
   soldByStrength: "chlorine, acid, {liquid_chlorine}, {muriatic_acid}, {cal_hypo}, {dichlor}, stuff, strength",
   /** A percentage that is no strength. */
   otherShare: "{cell}|output|drain|drained|replace|replaced|pump|humidity .. $, by|im $",
@@ -77,21 +90,23 @@ const NAMING_CUES = {
   otherUnit: `day, days, hour, hours, h, minute, minutes, week, weeks, month, months, year, years, yo, am, pm, inch,
     inches, ft, foot, feet, mm, cm, m, x, people, kids, of us|them|those|these, times, psi, rpm, hp, th, st, nd, rd,
     dollars, ppb, tests, strips, readings, oclock`,
-  otherLevel: "total chlorine $, total chlorine is|of|at|reads $, total|tc|tds $, total|tc|tds is $, ^ m|x $",
+  otherLevel: `total chlorine $, total chlorine is|of|at|reads $, total|tc|tds $, total|tc|tds is $,
+    ^ m|x $, {rescue}|on|^ day $, round|step $`,
   warmth: "water is|at $, water is still|about|around $, waters .. $",
   /** Besides filler, these may stand between a reading's name and its number. */
   links: `add, read, level, test, show, measure, check, result, number, raise, lower, rise, drop, down, reach, hit,
     target, goal, ppm, sit, stuck, morning, tonight, under, below, above, high, low, bring, current, keep, sink, time,
     last, roughly, pool, hot tub, water, strip, kit, aim, approx, near, jump, extra, barely, register, hover, nearly,
-    closer, run, move, bump, boost`,
+    closer, nearer, worth, run, move, bump, boost`,
   /** After a name: it has a number of its own. */
   ownNumber: "is|at|of|reads|was #, is|tested|reads at|only|about #",
   nameFollows: "much|many {dosed} $, for|with|and|given|have|got $, for|with|and|have a|my $",
   surelyLevel: `reach|hit|target $, get|bring|take|raise|lower|bump|push it|that .. to|by $, get|bring to $,
-    aim|aiming|shooting for $, want|like|need|keep|run|hold it at|around $, want|wants $, better|happier at $`,
-  sameReading: `from|to|by|add|up|down|its|now|want|wants|need|needs|have|got|was|be|extra|another $,
-    it|target|goal|strip|kit|test|now .. is|at|reads|says|shows $, im|its|rather|prefer|want|like .. at $,
-    to|by|its ${ROUGHLY}|actually|only|now $, id|would like $, currently $, currently at $`,
+    aim|aiming|shooting for $, want|like|need|keep|run|hold it at|around $, want|wants $, better|happier at $,
+    measured|tested|reads $, to be at $`,
+  sameReading: `to|its|have|got|tested|measured|reads|read|showing|currently $, im|its|shes|hes|were .. at $,
+    it|strip|kit|test|reading .. is|at|says|shows $, its ${ROUGHLY}|only $, tested|sitting|currently at $`,
+  purpose: "{howmuch} ... to .. $",
   /** A number that carries on from the one before it. */
   runsOn: `^|ppm to|from|was $, ^|ppm up|down to $, ^ .. now|today|its $, ^ .. now|today .. is|at|reads|its $,
     ^ .. want|like|need|get|bring|raise|lower it .. $, ^ .. should be $`,
@@ -100,22 +115,31 @@ const NAMING_CUES = {
 const ROLE_CUES = {
   /** Without one of these, "1 to 3" is not a request. */
   wish: `{howmuch}, get, bring, take, make, put, push, bump, boost, {raise}, {lower}, drop, want, wanna, need, like,
-    prefer, goal, target, reach, ^|to add, top .. up, ^ {reading} to|by|up|down|from,
-    ^ {reading} # to # $`,
+    prefer, goal, target, reach, needed, required, amount, enough {product}, per #,
+    ^|to add, to go|hit, top .. up, from # .. to #,
+    ^ {dosed} to|by|up|down|from|for, ^ {reading} # to # $`,
   target: `to|reach|hit|target|targeting|goal|want|wants $, to|target|goal|want ${ROUGHLY}|of|is $, to {reading} $,
-    to a|an {reading} of $, be at {reading} $, to at least $, make .. it|{reading} $, reach|hit|target|goal|want .. {reading} of|$ $,
-    want|like|prefer|need|keep .. {reading}|it .. at|around|be $, aim|aiming|shooting for $, up at $, id|would like $,
-    rather|prefer|want|wanna|like|better|happier .. at $, to be|run|sit|stay at|around|$ $, to go above|over|past $`,
+    to a|an {reading} of $, be at {reading} $, to at least $, make .. it|{reading} $, need {reading} $,
+    reach|hit|target|goal|want .. {reading} of|$ $, want|like|prefer|need|keep .. {reading}|it .. at|around|near|nearer|be $,
+    aim|aiming|shooting for $, up at $, id|would like $, rather|prefer|want|wanna|like|better|happier .. at $,
+    to be|run|sit|stay at|around|$ $, to go above|over|past $`,
   ideal: "should|to be $, should|to be at|around|about $, should .. be $",
-  shift: `by|add|extra|another|additional|up|down|gain $, by ${ROUGHLY} $, {raise}|{lower}|boost|bump $,
+  shift: `by|add|extra|another|additional|up|down|gain|per $, by ${ROUGHLY} $, {raise}|{lower}|boost|bump $,
     {raise}|{lower}|boost|bump|drop|move .. {reading}|it|{water} $`,
-  shiftAfter: `more ppm|points, ppm|point|points more|higher|lower|increase|rise|bump|boost|raise|drop, higher, lower $|how`,
+  shiftAfter: `ppm worth, ppm in|equals, more ppm|points, ppm|point|points more|higher|lower|increase|rise|bump|boost|raise|drop,
+    higher, lower $|how`,
   needed: "need|needs $, to get $",
-  doseFor: "{howmuch} ... for|per|equals|gives|makes $, {howmuch} ... for|gives a|each|every|me $",
+  doseFor:
+    "{howmuch}|needed|amount|enough ... for|per|equals|gives|makes $, ^ {dosed} for $, {howmuch} ... for|gives a|each|every|me $",
+  start: "from $, from about|around|like $, brings|takes|gets $",
+  given: "if|with|when|and .. $, is|its|im at $",
+  lowering:
+    "{howmuch}, {lower}, {acid}, {muriatic_acid}, bring, get, take, knock, want, need, drain, from|for # down to, ^ {reading} down",
   up: "{raise}, up, boost, bump, add, extra, higher, more",
   down: "{lower}, drop, down, knock, acid",
   moved: `{moved} to|by $, {moved} up|down $, {moved} up|down|back .. to|by $, is|its up|down|back to|by $,
-    {moved} .. from # .. to $, keeps|always .. to $`,
+    {moved} .. from # .. to $, keeps|always .. to $,
+    swings|swung|bounces|ranges|varies|changed|moved|increased|decreased|slid|sank|dipped ... to $`,
   toBeMoved: `to|should|must|wanna go|come .. to|by $, to|should|must|wanna go|come up|down $,
     to|^ go|come .. from # .. to $, {howmuch} .. {dosed} gets|drops ... $`,
   past: `was|were|had $, was|were|had at|only|${ROUGHLY} $, used to be $`,

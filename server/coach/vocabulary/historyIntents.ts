@@ -71,13 +71,16 @@ export const HISTORY_RULES: IntentRule[] = [
         unless: `why, ${ASKS_FOR_ADVICE}`,
         loose: true,
       },
+      { all: ["list|all|every .. {reading} {results}, list .. my .. {results}, all my .. {results} $|so|for"] },
       { all: ["last time .. {reading} was, previous|prior|earlier {results}, last|past few|two|three|# {results}"] },
       {
         all: [
           `trend, trends, trending, trended, my|test .. history, summary, summarize, summarise, sum up, recap, rundown,
           overview, weekly|weeks report, report card, pattern in|to|with my|the, catch me up, week in review,
-          how|howd|hows .. we|i|it|{water} do|go|been this|last|the, how was|did my|the|this week, will my {reading} be in,
-          which way|direction .. {reading}, {reading} .. headed|heading, {moved} up|down .. by how much`,
+          how|howd|hows .. we|i|it|{water} do|go|been this|last|the,
+          how was|did my|the|this week, will my {reading} be in,
+          which way|direction .. {reading}, {reading} .. headed|heading, {reading} .. faster|slower than,
+          {moved} up|down .. by how much`,
         ],
       },
       {
@@ -122,7 +125,7 @@ export const HISTORY_RULES: IntentRule[] = [
     covers: `trend, history, summary, summarize, recap, rundown, overview, sum, change, move, rise, drop, down, stable,
       steady, past, average, highest, lowest, peak, raise, lower, improve, difference, better, worse, season, summer,
       year, far, first, before, previous, range, weekly, report, card, pattern, catch, review, direction, head, fast,
-      quickly, shift, record, jump, howd`,
+      quickly, shift, record, jump, faster, slower, howd`,
   },
   {
     intent: "equipment",
@@ -146,7 +149,7 @@ export const READINGS_RULE: IntentRule = {
   cues: [
     {
       all: [
-        `${WHEN_DID}, how old, am i due|overdue, have|did i ever, havent i`,
+        `${WHEN_DID}, how old, am i due|overdue, have|did i ever|already|test|tested, havent i`,
         "test, tested, check, checked, measure, measured, reading, result",
       ],
     },
@@ -169,13 +172,14 @@ export const READINGS_RULE: IntentRule = {
         `how|hows .. my|our|the {water} $|doing|looking|look|today|now|right, {water} status,
         how|hows .. it|things|everything looking|look, latest|update on my|the, state|status|condition of my|the,
         out of range|whack, is my|our|the {water} .. ok|okay|good|fine|balanced|alright|healthy,
-        wrong with my|our|the {water}, how warm|cold is my|the {water}`,
+        wrong with my|our|the {water}, in good|bad shape, needs .. attention, need to retest anything, ^ hows the {reading},
+        how warm|cold is my|the {water}`,
       ],
     },
   ],
   covers: `check, measure, old, long, due, overdue, remind, range, fine, balance, alright, healthy, wrong, status,
     ideal, normal, bad, worst, value, chemistry, previous, newest, record, warm, cold, stand, enough, whack, off,
-    state, condition, full, worry, sit, enter, file, forgot, forget, attention`,
+    state, condition, full, worry, sit, enter, file, forgot, forget, remember, shape, attention`,
 };
 
 export const CHORES = "backwash, clean, vacuum, brush, change, empty, filter, basket, cell";
