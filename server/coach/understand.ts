@@ -5,7 +5,7 @@ import type { Section } from "./knowledge/notes";
 import { matches } from "./language/patterns";
 import type { Term } from "./language/terms";
 import { isAskedIn, notesFrom, notesOnTyped, traitsOf } from "./noteChoice";
-import type { Question } from "./question";
+import { mentions, type Question } from "./question";
 import { isOffTopic, isStory, scopeOf } from "./scope";
 import { isChemistry } from "./vocabulary/chemistry";
 import type { Intent } from "./vocabulary/intentRule";
@@ -52,7 +52,9 @@ export function understand(question: Question, library: Library, pool: PoolProfi
     best && notes.length > 0 && best.score >= SCORE_TO_JOIN && unanswered.some((term) => isAskedIn(best, term));
   if (noteSaysMore) return { intent, notes, nearest };
   if (isAboutMore(question, intent, unanswered, library)) return { intent: null, notes, nearest };
-  if (intent !== "typed") return { intent, notes: [], nearest };
+  // A pool's records say nothing of a hot tub.
+  const isElsewhere = pool.kind === "pool" && mentions(question, "hottub") && figures.volumeL === undefined;
+  if (intent !== "typed") return { intent, notes: isElsewhere ? notes : [], nearest };
   const noteLeads =
     best && notes.length > 0 && (best.score >= SCORE_TO_LEAD || matches(question.words, ASKS_FOR_A_CAUSE));
   return { intent, notes: noteLeads ? notes : notesOnTyped(question, library, pool), nearest };
