@@ -29,6 +29,7 @@ export const isStory = ({ words }: Question) => words.length > STORY_WORDS;
 const withPlurals = (list: string) => entriesOf(list).map((thing) => `${thing}, ${thing}s, ${thing}es`);
 const otherFields = withPlurals(OTHER_FIELDS).join();
 const elsewhere = withPlurals(ELSEWHERE);
+const anywhereElse = elsewhere.join();
 
 /** "Bubbles like a fish tank" is not about a fish tank. */
 const withoutLikenesses = (words: string[]) =>
@@ -45,7 +46,7 @@ export function isOffTopic(question: Question, nearest: Match | undefined): bool
 
   // Within a longer term, as in "through the roof", a word names nothing.
   const words = withoutLikenesses(question.terms.map(({ text }) => text.replaceAll(" ", "")));
-  if (!matches(words, elsewhere.join())) return false;
+  if (!matches(words, anywhereElse)) return false;
   if (!nearest || nearest.score < SCORE_TO_EXCUSE.whatItNames) return true;
   if (nearest.score >= SCORE_TO_EXCUSE.anything) return false;
   const inNote = [...nearest.section.phrasings, nearest.section.answer].flatMap(wordsOf);

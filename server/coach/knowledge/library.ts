@@ -4,6 +4,7 @@ import { EMERGENCY_CUES } from "../vocabulary/emergencies";
 import { ELSEWHERE, OTHER_FIELDS, POOL_CARE } from "../vocabulary/fields";
 import { AMOUNT_UNITS, FIGURE_CUES } from "../vocabulary/figures";
 import { WORD_GROUPS } from "../vocabulary/groups";
+import { HAZARD_CUES } from "../vocabulary/hazards";
 import { INTENT_RULES } from "../vocabulary/intents";
 import { SYNONYMS } from "../vocabulary/synonyms";
 import { FILLER, NAMES } from "../vocabulary/words";
@@ -17,7 +18,11 @@ export interface Library extends NoteSearch {
 }
 
 export function createLibrary(sections: Section[]): Library {
-  const cues = [...Object.values(EMERGENCY_CUES).flat(), ...INTENT_RULES.flatMap((rule) => rule.cues)];
+  const cues = [
+    ...Object.values(EMERGENCY_CUES),
+    ...Object.values(HAZARD_CUES),
+    ...INTENT_RULES.map((rule) => rule.cues),
+  ].flat();
   const vocabulary = [
     ELSEWHERE,
     FILLER,
@@ -28,6 +33,6 @@ export function createLibrary(sections: Section[]): Library {
     ...cues.flatMap(({ all, unless = "" }) => [...all, unless]),
   ].map((list) => list.replace(/{\w+}/g, ""));
   const notes = sections.flatMap(({ phrasings, keywords, answer }) => [...phrasings, ...keywords, answer]);
-  const mend = createSpeller([...vocabulary, ...notes].flatMap(wordsOf));
+  const mend = createSpeller(wordsOf([...vocabulary, ...notes].join("\n")));
   return { ...createNoteSearch(sections), sections, spell: (text) => wordsOf(text).flatMap(mend) };
 }

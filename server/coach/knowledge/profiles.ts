@@ -19,19 +19,16 @@ const ARTICLES = ["a", "an", "the", "my", "our"];
 const anyNumber = (word: string) => (isNumber(word) ? "#" : word);
 
 export function cluesIn(terms: Term[]): Views<string[]> {
-  const names = terms.map(({ name }) => anyNumber(name));
-  return {
-    topics: [...new Set(terms.filter(({ topical }) => topical).map(({ name }) => name))],
-    stems: [
-      ...new Set(
-        terms
-          .flatMap(({ text }) => text.split(" "))
-          .map(anyNumber)
-          .map(stemOf),
-      ),
-    ],
-    pairs: [...new Set(names.slice(1).map((name, at) => `${names[at]} ${name}`))],
-  };
+  const topics = new Set<string>();
+  const stems = new Set<string>();
+  const pairs = new Set<string>();
+  terms.forEach(({ name, text, topical }, at) => {
+    const next = terms[at + 1];
+    if (topical) topics.add(name);
+    for (const word of text.split(" ")) stems.add(stemOf(anyNumber(word)));
+    if (next) pairs.add(`${anyNumber(name)} ${anyNumber(next.name)}`);
+  });
+  return { topics: [...topics], stems: [...stems], pairs: [...pairs] };
 }
 
 /** The same for two texts that differ only in inflections, synonyms and articles. */

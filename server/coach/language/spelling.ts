@@ -11,13 +11,13 @@ const lettersOf = (word: string) => [...word].sort().join("");
 
 /** Mends typos toward the given words, the most used first. A real English word is never changed. */
 export function createSpeller(ownWords: string[]): (word: string) => string[] {
-  const uses = new SearchableMap<number>();
-  for (const word of COMMON_WORDS) uses.set(word, 0);
-  for (const word of ownWords) uses.update(word, (count = 0) => count + 1);
+  const uses = new Map(COMMON_WORDS.map((word) => [word, 0]));
+  for (const word of ownWords) uses.set(word, (uses.get(word) ?? 0) + 1);
+  const spellings: SearchableMap<number> = SearchableMap.from(uses);
 
   function nearest(typed: string): string | undefined {
     const slipsAllowed = typed.length >= LONG_WORD ? 2 : 1;
-    return [...uses.fuzzyGet(typed, 2)]
+    return [...spellings.fuzzyGet(typed, 2)]
       .map(([word, [count, distance]]) => {
         const swapped = lettersOf(word) === lettersOf(typed);
         const likely = swapped || word.length > typed.length;

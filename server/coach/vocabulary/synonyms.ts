@@ -3,7 +3,8 @@ import { PRODUCT_NAMES, READING_NAMES } from "./chemistry";
 const THINGS = {
   acid: "acid",
   sanitizer: "sanitizer, disinfectant",
-  hottub: "hot tub, hottub, spa, tub, jacuzzi, whirlpool, swim spa, lay z spa, lazy spa, saluspa, hot spring",
+  hottub: `hot tub, hottub, spa, tub, jacuzzi, whirlpool, swim spa, lay z spa, lazy spa, saluspa, hot spring, layzspa,
+    lazyspa, softub`,
   container: "container, tub of, pail",
   pool: "pool, swimming pool",
   cell: `cell, salt cell, swg, swcg, salt generator, salt water generator, saltwater generator, chlorine generator,
@@ -94,9 +95,9 @@ const SYMPTOMS = {
   stain: "stain, discolor, discoloration, mark, streak",
   scale: "scale, limescale, lime, crust, crusty, deposit, calcium buildup, calcium build up",
   scum: "scum, scummy, greasy, grease, oily, oil",
-  poop: "poop, poo, pooed, feces, fecal, stool, turd, crap, droppings",
+  poop: "poop, poo, pooed, feces, fecal, stool, turd, crap, droppings, shit, number two",
   pee: "pee, peed, urine, urinate, wee",
-  vomit: "vomit, puke, threw up, throw up, thrown up, barf",
+  vomit: "vomit, puke, threw up, throw up, thrown up, barf, hurled, spewed up",
   blood: "blood, bleed, bled, nosebleed",
   broken: "broken, broke, cracked, crack, busted, snapped",
   tear: "tear, torn, rip, hole, puncture",
@@ -109,7 +110,7 @@ const SYMPTOMS = {
 
 const EVENTS = {
   rain: `rain, rainy, rainfall, rainwater, rainstorm, downpour, deluge, monsoon, it poured, supposed to pour,
-    going to pour tomorrow, pouring rain, chucking it down, bucketing down, wet weather, cloudburst`,
+    going to pour tomorrow, pouring rain, chucking it down, bucketing down, wet weather, cloudburst, showers forecast`,
   storm: "storm, stormy, hurricane, cyclone, tornado, squall, typhoon, hail",
   lightning: "lightning, lightening, thunder, thunderstorm, electrical storm",
   freeze: "freeze, froze, frozen, frost, cold snap, sub zero, below zero",
