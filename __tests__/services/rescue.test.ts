@@ -109,11 +109,11 @@ test("no top-up is offered in the night, and a second evening test replaces the 
   }
   assert.deepEqual(
     [await stageOf(owner), await owner.plan(), await owner.reminders()],
-    ["night", null, ["retest 720"]],
+    ["night", null, ["retest 480"]],
   );
   owner.pass(NIGHT);
   await owner.test({ fc: 13.5 });
-  assert.equal(await stageOf(owner), "finish");
+  assert.deepEqual([await stageOf(owner), await owner.reminders()], ["finish", ["retest 720"]]);
 });
 
 test("the night's result follows a correction to the morning test", async () => {

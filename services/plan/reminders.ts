@@ -1,5 +1,6 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { openPlanReminders, remindersOfPlan } from "@/database/plans";
+import { poolHistory } from "@/database/poolHistory";
 import {
   HOUR_MS,
   RETEST_AFTER_MIN,
@@ -26,6 +27,7 @@ const SLOW_PRODUCTS: [ProductType, ReadingKey][] = [
 ];
 /** A test this much before a slow product's retest counts as that retest. */
 const NEAR_ENOUGH_MS = 6 * HOUR_MS;
+const NIGHT_MIN = 8 * 60;
 
 const retestId = (planId: string | null, product: ProductType | null) => derivedId(`${planId}`, `retest ${product}`);
 
@@ -66,6 +68,14 @@ const dueRetests = (current: CurrentPlan) =>
     dueAt ? [{ id: retestId(current.plan.id, product), kind: "retest", dueAt, text }] : [],
   );
 
+/** Twelve hours after the evening's test the sun is up, so the overnight test has a sooner retest of its own. */
+async function morningTest({ db }: Transaction, { plan, test }: CurrentPlan): Promise<Wanted[] | null> {
+  const [stage] = plan.kind === "algae" ? await poolHistory(db, plan.poolId).rescueEvents(1) : [];
+  if (stage?.rescueEvent !== "night_started" || test.takenAt < stage.at) return null;
+  const dueAt = addMinutes(test.takenAt, NIGHT_MIN).toISOString();
+  return [{ id: retestId(plan.id, null), kind: "retest", dueAt, text: "Test before the sun is on the water" }];
+}
+
 async function setOwnReminders(tx: Transaction, { plan }: CurrentPlan, wanted: Wanted[]) {
   const stored = await remindersOfPlan(tx.db, plan.id);
   for (const { id } of stored) if (wanted.every((reminder) => reminder.id !== id)) await tx.remove("reminders", id);
@@ -101,7 +111,7 @@ function fateOf(
 /** Brings a pool's plan reminders in line with its current plan. */
 export async function setReminders(tx: Transaction, current: CurrentPlan): Promise<void> {
   const { plan, test } = current;
-  const wanted = [...endOfWait(current), ...dueRetests(current)];
+  const wanted = [...endOfWait(current), ...((await morningTest(tx, current)) ?? dueRetests(current))];
   await setOwnReminders(tx, current, wanted);
   for (const reminder of await openPlanReminders(tx.db, plan.poolId)) {
     const fate = reminder.planId === plan.id ? "keep" : fateOf(reminder, current, wanted);

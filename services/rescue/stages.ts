@@ -6,6 +6,7 @@ import type { Pool, RescueEvent } from "@/records/schemas";
 import { amend, derivedId } from "../derivedRecords";
 import { situationOf, type Logbook, type Transaction } from "../logbook";
 import type { CurrentPlan } from "../plan/current";
+import { setReminders } from "../plan/reminders";
 import { settlePlans } from "../plan/replan";
 import { exitCriteria, loadRescue, type Rescue, type RescueStage } from "./state";
 
@@ -70,6 +71,7 @@ export async function followUp(tx: Transaction, poolId: string, options?: { edit
   if (!current || !rescue) return;
   if (rescue.stage !== "raise") await judgeNight(tx, current, rescue);
   else if (hasReachedLevel(current)) await logMove(tx, poolId, MOVES.raise);
+  await setReminders(tx, current); // The retest depends on the stage.
 }
 
 /** A move that doesn't fit the stage, as a second tap doesn't, does nothing. To finish is to say that the water is clear. */
