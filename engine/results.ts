@@ -88,6 +88,20 @@ export interface Step {
   why: Explanation;
 }
 
+/** The fields of a step that holds nothing but its words. */
+export const BLANK_STEP: Omit<Step, "title" | "why"> = {
+  action: "task",
+  amountText: "",
+  dose: null,
+  drainShare: null,
+  readings: [],
+  change: null,
+  howTo: [],
+  safety: null,
+  waitMin: 0,
+  waitReason: null,
+};
+
 export interface Retest {
   /** Minutes after the last step, or after the step that adds `product`. */
   afterMin: number;

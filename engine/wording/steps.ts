@@ -65,15 +65,8 @@ export function describeMoves({ situation, timeline }: Survey, moves: Move[]): S
   return moves.map((move, index) => {
     const wait = waits[index];
     return {
-      action: "task",
-      amountText: "",
-      dose: null,
-      drainShare: null,
-      readings: [],
-      change: null,
-      safety: null,
-      waitMin: wait?.minutes ?? 0,
-      waitReason: wait ? waitReason(wait) : null,
+      ...BLANK_STEP,
+      ...(wait && { waitMin: wait.minutes, waitReason: waitReason(wait) }),
       ...moveInWords(move, situation),
     };
   });

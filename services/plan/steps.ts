@@ -1,4 +1,5 @@
 import {
+  BLANK_STEP,
   PRODUCTS,
   describePortion,
   everydayName,
@@ -38,16 +39,7 @@ export const reopened = ({ detail, amount }: DetailedStep) => ({
 
 /** A step that is only words. */
 export const plainStep = (words: Pick<Step, "title"> & Partial<Step>, why: string, ...notes: string[]): Step => ({
-  action: "task",
-  amountText: "",
-  dose: null,
-  drainShare: null,
-  readings: [],
-  change: null,
-  howTo: [],
-  safety: null,
-  waitMin: 0,
-  waitReason: null,
+  ...BLANK_STEP,
   why: { title: "Why?", lead: why, inputs: [], formula: null, notes },
   ...words,
 });
