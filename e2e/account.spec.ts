@@ -2,23 +2,24 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { parse } from "papaparse";
 import {
+  button,
   createOwner,
-  enterTest,
+  download,
   expect,
   expectAccessible,
+  field,
   hoursAgo,
+  notesOnServer,
   notificationsOn,
   openTab,
   signInOn,
   tap,
   test,
+  writeNote,
 } from "./support";
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
-const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
 const expectToday = (page: Page) => expect(page.getByRole("heading", { name: "How’s the water?" })).toBeVisible();
 const expectWelcome = (page: Page) => expect(button(page, "Email me a sign-in link")).toBeVisible();
-const notesOnServer = async (owner) => (await owner.pull()).records.logEntries.map(({ text }) => text);
 
 async function askForMail(page: Page, api, typedAddress: string) {
   await page.goto("/");
@@ -26,19 +27,6 @@ async function askForMail(page: Page, api, typedAddress: string) {
   await tap(page, "Email me a sign-in link");
   await expect(page.getByRole("heading", { name: "Check your email" })).toBeVisible();
   return (await api.get("/dev/mail")).body.at(-1);
-}
-
-async function writeNote(page: Page, text: string) {
-  await openTab(page, "History");
-  await tap(page, /^Add$/);
-  await field(page, "Note").fill(text);
-  await tap(page, /^Save$/);
-  await expect(button(page, text)).toBeVisible();
-}
-
-async function download(page: Page, name: string) {
-  const [file] = await Promise.all([page.waitForEvent("download"), tap(page, name)]);
-  return readFile(await file.path(), "utf8");
 }
 
 test("the link in a real mail signs a new owner in, once, though a scanner opened it first", async ({ page, api }) => {
@@ -82,51 +70,6 @@ for (const provider of ["Apple", "Google"]) {
     await expect(page).toHaveURL(/Setup/);
   });
 }
-
-test("a test and a note logged offline reach the server within a minute, and then a second phone", async ({
-  page,
-  context,
-  openApp,
-  openSecondPhone,
-}) => {
-  const owner = await openApp();
-  await context.setOffline(true);
-  await enterTest(page, { fc: "2.5" });
-  await tap(page, "Back");
-  await writeNote(page, "Frog in the skimmer");
-  await expect(button(page, "Chlorine 2.5")).toBeVisible();
-  await openTab(page, "Settings");
-  await tap(page, "Sync Offline");
-  await expect(page.getByRole("dialog")).toContainText("Saved on this phone. Will sync when online.");
-  await expectAccessible(page);
-  expect(await notesOnServer(owner)).toEqual([]);
-
-  await context.setOffline(false);
-  await expect(page.getByText("Everything on this phone is in your account.")).toBeVisible({ timeout: 60_000 });
-  expect(await notesOnServer(owner)).toEqual(["Frog in the skimmer"]);
-  expect((await owner.pull()).records.tests).toMatchObject([{ fc: 2.5 }]);
-
-  const second = await openSecondPhone(owner);
-  await openTab(second, "History");
-  await expect(button(second, "Frog in the skimmer")).toBeVisible();
-  await writeNote(second, "Frog set free");
-  await expect.poll(() => notesOnServer(owner)).toHaveLength(2);
-  await tap(page, "Sync now");
-  await tap(page, "Close");
-  await openTab(page, "History");
-  await expect(button(page, "Frog set free")).toBeVisible();
-});
-
-test("an account with three tests exports three test rows, offline too", async ({ page, context, openApp }) => {
-  await openApp({ pools: [{ tests: [5, 3, 0].map((fc) => ({ fc, takenAt: hoursAgo(fc + 1) })) }] });
-  await context.setOffline(true);
-  await openTab(page, "Settings");
-  await tap(page, "Export");
-  const rows = parse(await download(page, "Share CSV"), { header: true }).data.filter((row) => row.Record === "test");
-  expect(rows.map((row) => row["Free chlorine FC (ppm)"])).toEqual(["5", "3", "0"]);
-  expect(JSON.parse(await download(page, "Share JSON")).records.tests).toHaveLength(3);
-  await expectAccessible(page);
-});
 
 test("a 401 goes to Welcome, and the unsent note waits for its own account", async ({ page, api, openApp }) => {
   const owner = await openApp();

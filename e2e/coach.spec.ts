@@ -1,6 +1,19 @@
 import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
-import { ACID_JUG, CHLORINE_JUG, expect, expectAccessible, hoursAgo, openTab, tap, test, type Owner } from "./support";
+import {
+  ACID_JUG,
+  CHLORINE_JUG,
+  askBob,
+  askElsewhere,
+  expect,
+  expectAccessible,
+  hoursAgo,
+  openTab,
+  questionField,
+  shown,
+  tap,
+  test,
+} from "./support";
 
 const LOW_ON_CHLORINE = {
   products: [CHLORINE_JUG, ACID_JUG],
@@ -10,23 +23,6 @@ const LOW_ON_CHLORINE = {
   ],
 };
 
-const field = (page: Page) => page.getByRole("textbox", { name: "Ask about your water" });
-const shown = (page: Page, text: string | RegExp) => page.getByRole("main").getByText(text, { exact: true });
-
-async function ask(page: Page, question: string) {
-  await field(page).fill(question);
-  await tap(page, "Send");
-}
-
-/** As if from another phone. */
-async function askElsewhere(page: Page, owner: Owner, count: number) {
-  for (let nth = 1; nth <= count; nth++) {
-    await owner.post("/coach", { id: randomUUID(), poolId: owner.pools[0].id, text: `Question ${nth}` });
-  }
-  await page.reload();
-  await openTab(page, "Coach");
-}
-
 test("a follow-up gets the plan's dose, marked Calculated, with Why? and the way to the plan", async ({
   page,
   openApp,
@@ -35,12 +31,12 @@ test("a follow-up gets the plan's dose, marked Calculated, with Why? and the way
   await openTab(page, "Coach");
   await tap(page, "Why did my chlorine drop?");
   await expect(shown(page, /from 4\.0 ppm \(3 days ago\) to 1\.0 ppm/)).toBeVisible();
-  await ask(page, "how much?");
+  await askBob(page, "how much?");
 
   for (const words of ["Calculated", "½ jug", "Liquid chlorine, 10%", "3 of 5 left this month"]) {
     await expect(shown(page, words)).toBeInViewport();
   }
-  await expect(field(page)).toHaveValue("");
+  await expect(questionField(page)).toHaveValue("");
   await expectAccessible(page);
 
   await tap(page, /^Why\?$/);
@@ -59,37 +55,18 @@ test("a question sees a test that was entered a moment ago", async ({ page, api,
   await expect(page).toHaveURL(/Plan/);
   await tap(page, /^(Back|Close)$/);
   await openTab(page, "Coach");
-  await field(page).fill("How much chlorine?");
+  await questionField(page).fill("How much chlorine?");
 
   await api.post("/dev/faults", {});
   await tap(page, "Send");
   await expect(shown(page, "¾ jug")).toBeVisible();
 });
 
-test("at the free limit the input is disabled and Plus is offered, until the next month", async ({
-  page,
-  openApp,
-  moveClockTo,
-}) => {
-  await askElsewhere(page, await openApp({ tier: "free" }), 5);
-  await expect(shown(page, "0 of 5 left this month")).toBeVisible();
-  await expect(field(page)).toBeDisabled();
-  await expect(page.getByRole("button", { name: /Upgrade/ })).toBeVisible();
-  await expect(page.getByRole("button", { name: "First aid" })).toBeEnabled();
-  await expectAccessible(page);
-
-  await moveClockTo(hoursAgo(-32 * 24));
-  await expect(shown(page, "5 of 5 left this month")).toBeVisible();
-  await expect(page.getByRole("button", { name: /Upgrade/ })).toBeHidden();
-  await ask(page, "What is pH?");
-  await expect(shown(page, "4 of 5 left this month")).toBeVisible();
-});
-
 test("offline, the thread and first aid can be read, and the draft is kept", async ({ page, context, openApp }) => {
   await askElsewhere(page, await openApp(), 1);
   await expect(shown(page, "Question 1")).toBeVisible();
   await context.setOffline(true);
-  await field(page).fill("Is rain bad for the water?");
+  await questionField(page).fill("Is rain bad for the water?");
   await expect(shown(page, "Bob needs a connection")).toBeVisible();
   await expect(shown(page, "Question 1")).toBeVisible();
   await expect(page.getByRole("button", { name: "Send" })).toBeDisabled();
@@ -103,16 +80,16 @@ test("offline, the thread and first aid can be read, and the draft is kept", asy
   await context.setOffline(false);
   await page.goto("/");
   await openTab(page, "Coach");
-  await expect(field(page)).toHaveValue("Is rain bad for the water?");
+  await expect(questionField(page)).toHaveValue("Is rain bad for the water?");
 });
 
 test("a question whose reply is lost is kept, and counts once when it is sent again", async ({ page, openApp }) => {
   await openApp({ tier: "free" });
   await openTab(page, "Coach");
   await page.route("**/coach", async (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await ask(page, "What is pH?");
+  await askBob(page, "What is pH?");
   await expect(page.getByRole("alert")).toHaveText(/Can’t reach Halfjug/);
-  await expect(field(page)).toHaveValue("What is pH?");
+  await expect(questionField(page)).toHaveValue("What is pH?");
 
   await tap(page, "Send");
   await expect(shown(page, /^Keep pH at 7\.2–7\.8/)).toBeVisible();

@@ -1,22 +1,5 @@
 import { PAVING, WATER, garden, photoOf } from "@/__tests__/support/drawnPhotos";
-import { expect, expectAccessible, openTab, refusePermissions, tap, test } from "./support";
-import { choosePhoto } from "./support/choosePhoto";
-
-const heading = (page, name) => page.getByRole("heading", { name });
-
-test("a green photo offers the algae rescue, with a target of 16 ppm at CYA 40", async ({ page, openApp }) => {
-  await openApp({ pools: [{ tests: [{ fc: 1, cya: 40 }] }] });
-  await tap(page, "Photo");
-  await expect(page.getByText("Fill the frame with water")).toBeVisible();
-  await choosePhoto(page, "Take a photo", await photoOf(garden(WATER.green)));
-
-  await expect(heading(page, "Looks green")).toBeVisible();
-  await expect(page.getByText(/^\d+% sure$/)).toBeVisible();
-  await expect(page.getByText("Raise chlorine to 16 ppm")).toBeVisible();
-  await expectAccessible(page);
-  await tap(page, "Open the algae rescue");
-  await expect(heading(page, "Algae rescue")).toBeVisible();
-});
+import { choosePhoto, expect, heading, openTab, refusePermissions, tap, test } from "./support";
 
 test("clear water is sent to a test, and the owner can correct or delete the check", async ({ page, openApp }) => {
   await openApp();

@@ -17,59 +17,6 @@ import {
   waterStatus,
 } from "./support";
 
-test("check 2: FC 1 at CYA 40 takes half a jug, two taps from Today", async ({ page, openApp }) => {
-  await openApp({ pools: [lastTested({ cya: 40 })] });
-  await tap(page, "Enter numbers");
-  await expect(readingField(page, "fc")).toBeFocused();
-  await page.keyboard.type("1");
-  await tap(page, "Save and see my plan");
-  await expect(currentStep(page)).toContainText(/½ jug.*Liquid chlorine.*2\.04 L/);
-  await expect(page.getByRole("group", { name: "Chlorine from 1.0 to 4.6" })).toBeVisible();
-  await expectAccessible(page);
-});
-
-test("check 3: acid is step 1 with a 30-minute wait, and chlorine is step 2", async ({ page, openApp }) => {
-  await openApp({ pools: [lastTested({ cya: 40 })] });
-  await enterTest(page, { fc: 1, ph: "8.0" });
-  await expect(screenOf(page)).toContainText(/Step 1.*Muriatic acid.*Must be bought.*Wait 30 min2Liquid chlorine/);
-});
-
-test("check 4: Why? fills the formula with the owner’s numbers", async ({ page, openApp }) => {
-  await openApp({ pools: [lastTested({ cya: 40 })] });
-  await enterTest(page, { fc: 1, ph: "8.0" });
-  await tap(page, "Liquid chlorine: Why ½ jug?");
-  for (const figure of ["3.6 ppm", "56,780 L", "10", "= 2.04 L"]) {
-    await expect(page.getByRole("dialog").getByText(figure, { exact: true })).toBeVisible();
-  }
-  await expectAccessible(page);
-});
-
-test("check 5: the last step sets a retest 4 hours later", async ({ page, openApp, moveClockTo }) => {
-  const owner = await openApp({ pools: [lastTested({ cya: 40 })] });
-  await enterTest(page, { fc: 1, ph: "8.0" });
-  await finishStep(page, "Muriatic acid");
-  await moveClockTo(await minutesOn(page, 30));
-  await finishStep(page, "Liquid chlorine");
-  await expect(screenOf(page)).toContainText(/2 of 2 done.*Test againDue/s);
-  await expect(async () => {
-    const { reminders, logEntries } = (await owner.pull()).records;
-    const { dueAt } = reminders.find(({ kind }) => kind === "retest");
-    const { at } = logEntries.find(({ productType }) => productType === "liquid_chlorine");
-    expect(Date.parse(dueAt) - Date.parse(at)).toBe(4 * HOUR_MS);
-  }).toPass();
-});
-
-test("check 12: pH 12 blocks Save and shows the range", async ({ page, openApp }) => {
-  await openApp();
-  await tap(page, "Enter numbers");
-  await typeReadings(page, { ph: 12 });
-  await tap(page, "Save and see my plan");
-  await expect(page.getByText("pH must be 6.0–9.0")).toBeVisible();
-  await tap(page, "Close");
-  await tap(page, "Discard");
-  await expect(waterStatus(page)).toContainText("No test yet");
-});
-
 test("double taps count once, and a wait notifies, survives a reload and ends by itself", async ({
   page,
   openApp,

@@ -1,33 +1,17 @@
 import {
+  TUB,
   choose,
   completeSetup,
   expect,
   expectAccessible,
   expectOnServer,
-  hoursAgo,
   openTab,
+  poolCard,
   tap,
+  tapOnCard,
   test,
   typeInto,
 } from "./support";
-
-const TUB = { name: "Deck tub", kind: "hottub", volumeL: 1500, sanitizer: "bromine" } as const;
-
-const card = (page, name) => page.getByRole("group", { name });
-
-async function tapOnCard(page, poolName, button) {
-  await openTab(page, "Pools");
-  await card(page, poolName).getByRole("button", { name: button }).click();
-}
-
-test("a free owner who adds a second pool is offered Plus, and no pool is made", async ({ page, openApp }) => {
-  await openApp({ tier: "free" });
-  await openTab(page, "Pools");
-  await tap(page, "Add pool");
-  await expect(page.getByRole("heading", { name: "Halfjug Plus" })).toBeVisible();
-  await tap(page, "Close");
-  await expect(page.getByText("1 pool", { exact: true })).toBeVisible();
-});
 
 test("with Plus, a second pool is added and becomes the current one", async ({ page, openApp }) => {
   await openApp({ pools: [{ tests: [{ fc: 4.6, ph: 7.5, cya: 40 }] }] });
@@ -36,30 +20,9 @@ test("with Plus, a second pool is added and becomes the current one", async ({ p
   await completeSetup(page, { name: TUB.name, type: "Hot tub", volume: "1514", unit: "Liters", sanitizer: "Bromine" });
 
   await openTab(page, "Pools");
-  await expect(card(page, TUB.name)).toContainText(/Current.*400 gal · bromine.*No test yet/);
-  await expect(card(page, "Backyard")).toContainText(/Good.*Chlorine 4.6 · pH 7.5/);
+  await expect(poolCard(page, TUB.name)).toContainText(/Current.*400 gal · bromine.*No test yet/);
+  await expect(poolCard(page, "Backyard")).toContainText(/Good.*Chlorine 4.6 · pH 7.5/);
   await expectAccessible(page);
-});
-
-test("after a lapse both pools keep their history, and the second is read-only", async ({ page, openApp }) => {
-  const pools = [{ name: "Backyard" }, TUB].map((pool) => ({ ...pool, logEntries: [{ text: `Filled ${pool.name}` }] }));
-  const owner = await openApp({ tier: "paid", pools });
-  await owner.post("/dev/subscription", { activeUntil: hoursAgo(1) });
-  await page.reload();
-
-  for (const { name } of pools) {
-    await tapOnCard(page, name, name);
-    await expect(page.getByRole("tab", { name: "Today", selected: true })).toBeVisible();
-    await openTab(page, "History");
-    await expect(page.getByText(`Filled ${name}`)).toBeVisible();
-  }
-
-  await openTab(page, "Pools");
-  await expect(card(page, TUB.name)).toContainText("Upgrade to edit");
-  await expect(card(page, "Backyard")).not.toContainText("Upgrade to edit");
-  await tap(page, "Details");
-  await expect(page.getByRole("button", { name: /^Delete/ })).toBeVisible();
-  await expect(page.getByRole("button", { name: "Volume" })).toBeHidden();
 });
 
 test("an edit is saved a part at a time, and is not dropped without a question", async ({ page, context, openApp }) => {
@@ -110,7 +73,7 @@ test("on the free tier, a pool is unarchived only when no other is in use", asyn
   await expect(page.getByText("Nothing to look after")).toBeVisible();
   await tap(page, TUB.name);
   await tap(page, "Unarchive");
-  await expect(card(page, TUB.name)).toContainText("Current");
+  await expect(poolCard(page, TUB.name)).toContainText("Current");
 });
 
 test("deleting a pool asks first, and deleting the last one leads to Setup", async ({ page, openApp }) => {

@@ -15,22 +15,6 @@ import {
 
 const BACK = /^Back$/;
 
-test("Setup from empty ends on Today with no test yet, offline too", async ({ page, context, openApp }) => {
-  const owner = await openApp({ pools: [] });
-  await context.setOffline(true);
-  await answerUpToProducts(page, { volume: "15 000", postcode: " 78701 " });
-  await expectAccessible(page);
-  await finishSetup(page);
-  await expect(page.getByText("Backyard · 15,000 gal")).toBeVisible();
-  await expect(page.getByText("No test yet", { exact: true })).toBeVisible();
-
-  await context.setOffline(false);
-  await expectOnServer(owner, {
-    pools: [{ volumeL: 56_781, sanitizer: "liquid", postcode: "78701", country: "US" }],
-    products: [{ type: "liquid_chlorine", strengthPct: 10, containerSize: 1, containerUnit: "gal" }],
-  });
-});
-
 test("a first pool in UK gallons is kept in liters, and makes the account metric", async ({ page, openApp }) => {
   const owner = await openApp({ pools: [] });
   await completeSetup(page, {

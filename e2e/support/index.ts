@@ -1,5 +1,8 @@
 export { expect } from "@playwright/test";
 export { test } from "./fixtures";
+export * from "./choosePhoto";
+export * from "./coach";
+export * from "./notes";
 export * from "./owners";
 export * from "./phone";
 export * from "./plans";

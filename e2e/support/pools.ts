@@ -1,7 +1,9 @@
 import { aPool, aProduct, aReminder, aTest, anEntry } from "@/__tests__/support/wireRecords";
 import { HOUR_MS } from "@/engine";
 import type { LogEntry, Pool, Product, Reminder, Test } from "@/records/schemas";
+import { openTab, tap } from "./phone";
 
+export const TUB = { name: "Deck tub", kind: "hottub", volumeL: 1500, sanitizer: "bromine" } as const;
 export const CHLORINE_JUG = { type: "liquid_chlorine", strengthPct: 10 } as const;
 export const ACID_JUG = { type: "muriatic_acid", strengthPct: 31.45 } as const;
 
@@ -27,4 +29,11 @@ export function recordsOf(seed: PoolSeed, order = 0) {
     logEntries: logEntries.map((entry) => anEntry(pool, { at: now, text: "", ...entry })),
     reminders: reminders.map((reminder) => aReminder(pool, { kind: "chore", dueAt: now, ...reminder })),
   };
+}
+
+export const poolCard = (page, name) => page.getByRole("group", { name });
+
+export async function tapOnCard(page, poolName, button) {
+  await openTab(page, "Pools");
+  await poolCard(page, poolName).getByRole("button", { name: button }).click();
 }
