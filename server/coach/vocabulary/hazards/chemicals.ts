@@ -30,8 +30,8 @@ export const CHEMICAL_HAZARDS: Record<string, Cue[]> = {
   "How do I dispose of old pool chemicals?": [
     {
       all: [
-        `{dispose}, rubbish, landfill, wheelie, in the bin, down the|a .. drain|toilet|sink, unlabeled, unlabelled,
-        unmarked, no label|labels, label|labels .. off|gone|faded, rid of .. old|leftover|unused|expired|{container},
+        `{dispose}, rubbish, landfill, wheelie, in the bin, down the|a .. drain|toilet|sink, unlabeled, unmarked,
+        no label|labels, label|labels .. off|gone|faded, rid of .. old|leftover|unused|expired|{container},
         rid of ... dont|longer need|use|want, moving house|out`,
         "{chemical}",
       ],

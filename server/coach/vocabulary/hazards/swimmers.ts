@@ -9,7 +9,7 @@ export const SWIMMER_HAZARDS: Record<string, Cue[]> = {
   "How do I keep the pool electrically safe?": [
     {
       all: [
-        `gfci, gfi, rcd, socket, plug ... adapter|adaptor|outlet, wire .. loose|attached|connected|off,
+        `gfci, gfi, rcd, socket, plug ... adapter|outlet, wire .. loose|attached|connected|off,
         extension cord|lead|cable, power strip|board, bonding, bonded, frayed, safety switch,
         bare|exposed|chewed|copper .. wire|wires, trip|trips|tripping|popping|pops .. breaker|electrics|power,
         breaker .. trips|tripping|popping|pops, water .. inside|behind|in .. light|lens $|lens|fixture|is|but|can|and,
