@@ -1,3 +1,4 @@
+import { parse } from "papaparse";
 import { WATER, garden, photoOf } from "@/__tests__/support/drawnPhotos";
 import { HOUR_MS } from "@/engine";
 import {

@@ -2,7 +2,7 @@ import type { Survey } from "../knowledge/survey";
 import { scheduleWaits } from "../planner/waits";
 import { PRODUCTS } from "../products";
 import type { Dosing, Move } from "../reasons";
-import type { ReadingChange, Step } from "../results";
+import { BLANK_STEP, type ReadingChange, type Step } from "../results";
 import type { Situation } from "../situation";
 import { describeStock, formatExact, formatPourable, measureOf } from "./amounts";
 import { drainInWords } from "./drainSteps";
