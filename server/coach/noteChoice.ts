@@ -6,14 +6,10 @@ import { termsOf, type Term } from "./language/terms";
 import { mentions, type Question } from "./question";
 import { scopeOf, type Scope } from "./scope";
 
-/** The less plainly a question is about pool care, the more a note must show, and the more its other words cost. */
-const BARS: Record<Scope, { score: number; unexplained: number }> = {
-  plain: { score: 4, unexplained: 28 },
-  near: { score: 9, unexplained: 26 },
-  unclear: { score: 11, unexplained: 30 },
-};
-/** What having no rival is worth. */
-const CERTAINTY = 6;
+/** The less plainly a question is about pool care, the better a note must fit it. */
+const SCORE_NEEDED: Record<Scope, number> = { plain: 4, near: 7, unclear: 9 };
+/** What else counts toward that score. */
+const WORTH = { chance: 10, unexplained: -34, loneWord: -10 };
 /** A second note with this chance of being meant is given too. */
 const RIVAL_CHANCE = 0.05;
 
@@ -25,9 +21,13 @@ export function traitsOf(question: Question, { kind, sanitizer, surface, equipme
 
 export const isAskedIn = (match: Match, { name }: Term) => (match.mentions.get(name) ?? 0) >= 1;
 
-function isSure({ score, chance, unexplained }: Match, question: Question): boolean {
-  const bar = BARS[scopeOf(question)];
-  return score + CERTAINTY * chance >= bar.score + bar.unexplained * unexplained;
+function isSure(best: Match, question: Question): boolean {
+  const scope = scopeOf(question);
+  // One shared word proves little: "a name for my puppy" is not about pets in the pool.
+  const shared = question.terms.filter((term) => isAskedIn(best, term));
+  const isLoneWord = scope !== "plain" && shared.length < 2 && best.unexplained > 0;
+  const doubts = WORTH.unexplained * best.unexplained + (isLoneWord ? WORTH.loneWord : 0);
+  return best.score + WORTH.chance * best.chance + doubts >= SCORE_NEEDED[scope];
 }
 
 export function notesFrom([best, second]: Match[], question: Question): Section[] {

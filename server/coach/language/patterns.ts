@@ -38,7 +38,7 @@ function readList(list: string, orPlural = false): PhraseList {
   return { byFirstWord, others, isAtEnd: entries.every((entry) => entry.endsWith(" $")) };
 }
 
-const groups = new Map([
+const groups = new Map<string, PhraseList>([
   ...Object.entries(SYNONYMS).map(([name, list]) => [`{${name}}`, readList(list, true)] as const),
   ...Object.entries(WORD_GROUPS).map(([name, list]) => [`{${name}}`, readList(list)] as const),
 ]);

@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { stemmer } from "stemmer";
 import { SYNONYMS } from "../vocabulary/synonyms";
-import { FILLER, NAMES, ODD_STEMS, UNSTEMMED } from "../vocabulary/words";
+import { FILLER, NAMES, ODD_STEMS, THINGS_WITH_AGES, UNSTEMMED } from "../vocabulary/words";
 import { entriesOf, isNumber, wordsOf } from "./words";
 
 /** A word's stem, or the name of the synonyms that a phrase is among. */
@@ -47,6 +47,11 @@ function splitVerbAt(stems: string[], at: number): string | undefined {
 const isDenied = (name: string, wordBefore = "") =>
   ["high", "low", "green", "cloudy"].includes(name) && ["not", "never", "isnt"].includes(wordBefore);
 
+const thingsWithAges = new Set(entriesOf(THINGS_WITH_AGES).map(stemOf));
+
+/** A "9 year old pump" is no child. */
+const isAgeOfThing = (phrase: string, stemAfter = "") => phrase.endsWith(" old") && thingsWithAges.has(stemAfter);
+
 /** Reads words from left to right, taking the longest known phrase each time. */
 export function termsOf(words: string[]): Term[] {
   const stems = words.map(stemOf);
@@ -56,7 +61,7 @@ export function termsOf(words: string[]): Term[] {
     let length = Math.min(longestFrom.get(stems[at]) ?? 1, words.length - at);
     while (length > 1 && !synonyms.has(phrase(length))) length--;
     const stem = phrase(length);
-    const synonym = synonyms.get(stem) ?? splitVerbAt(stems, at);
+    const synonym = isAgeOfThing(stem, stems[at + length]) ? "old" : (synonyms.get(stem) ?? splitVerbAt(stems, at));
     terms.push({
       name: synonym ?? stem,
       text: words.slice(at, at + length).join(" "),

@@ -1,7 +1,7 @@
 /** Words that alone show that a question is about pool care, besides the names of readings and products. */
 export const POOL_CARE = `acid, algae, algaecide, backwash, cartridge, chemical, clarifier, csi, de, feeder, filter,
   flocculant, heat pump, heater, impeller, liner, multiport, phosphate, plaster, pump, reagent, salt cell, saltwater,
-  sanitizer, sequestrant, shock, skimmer, strip, tds, variable speed, waterline, fiberglass, gauge, gfci, slam, prime,
+  sanitizer, sequestrant, shock, skimmer, strip, tds, variable speed, waterline, fiberglass, gauge, gfci, slam,
   legionella, strainer, weir, oclt, flo, baquacil, polaris, intex, bestway, hayward, pentair, jandy, raypak, chemistry,
   biofilm, gelcoat, kreepy, astral, dpd, oto, polyquat`;
 
@@ -12,7 +12,7 @@ export const ONLY_POOLS =
 /** Words that pool questions share with many others. */
 export const NEAR_POOLS = `pool, deep end, hot tub, water, swim, soak, salt, temperature, calcium, tablet, test, robot,
   jet, return, valve, basket, motor, ladder, tile, green, cloudy, foam, lightning, storm, winterize, freeze, poop,
-  diarrhea, diaper, drain cover, jug, granule, coping, suction, ppm, refill`;
+  diarrhea, diaper, drain cover, jug, granule, coping, suction, ppm, refill, prime`;
 
 /** Other fields that share words with ours. A question that names one is declined. */
 export const OTHER_FIELDS = `billiard, snooker, bank|trick shot, pool table, cue, ball pool, 8 ball, eight ball,
@@ -26,7 +26,8 @@ export const OTHER_FIELDS = `billiard, snooker, bank|trick shot, pool table, cue
   cost to build, cost to install, near me, periodic table, atomic, bleach my hair, dye my hair, fantasy football,
   tide pool, hvac, breast pump, fuel pump, oil filter, eyeliner, eye liner, cell phone, keurig, sourdough, muffin,
   tylenol, cholesterol, water polo, backstroke, breaststroke, butterfly stroke, passport, resume, cover letter,
-  horoscope, limerick, salary, home value, resale, vote, betta, brita, xbox, playstation`;
+  horoscope, limerick, salary, home value, resale, vote, betta, brita, xbox, playstation, pool stick, prime minister,
+  netflix, stock|stocks to|should`;
 
 /** Things around the house and beyond. A question that names one must show that it is about a pool. */
 export const ELSEWHERE = `car, engine, tire, bike, battery, computer, phone, iphone, android, wifi, password, email,
@@ -38,4 +39,5 @@ export const ELSEWHERE = `car, engine, tire, bike, battery, computer, phone, iph
   boat, plane, radiator, transmission, router, printer, internet, tv, camera, roof, drywall, driveway, pantry, bedroom,
   couch, sofa, rug, mattress, bathtub, dryer, microwave, fireplace, chimney, pond, orchid, cactus, vegetable, compost,
   turkey, brine, egg, rice, sauce, tea, cheese, bake, margarita, knee, tooth, pill, medicine, workout, allergy, tattoo,
-  makeup, guitar, golf, tennis, baseball, boss, job, school, exam, septic, college, hoodie, sweater, dress, shoe, ac`;
+  makeup, guitar, golf, tennis, baseball, boss, exam, septic, college, hoodie, sweater, dress, shoe, ac, driving,
+  breed, wedding`;

@@ -20,7 +20,7 @@ export const FILLER = `a, about, actually, advice, afternoon, again, ago, all, a
   literally, seriously, definitely, obviously, somehow, somewhere, whatever, themselves, itself, yourself, panic,
   panicking, freaking, procedure, involved, option, thoughts, opinion, suggestion, facebook, forum, reddit, youtube,
   tiktok, google, online, swear, claim, reckon, true, gave, took, whens, wheres, shes, hes, wed, sorta, dunno, stupid,
-  silly, damn, whoops, awful`;
+  silly, damn, whoops, awful, read`;
 
 /** Filler too, which the English word list lacks. */
 export const NAMES = `mon, tues, weds, thurs, fri, monday, tuesday, wednesday, thursday, friday, saturday, sunday,
@@ -113,3 +113,6 @@ export const ODD_STEMS: Record<string, string> = {
   warmer: "warm", hotter: "hot", cheaper: "cheap", cheapest: "cheap", bigger: "big", faster: "fast", fastest: "fast",
   weaker: "weak", stronger: "strong", corrosion: "corrod", corrosive: "corrod",
 };
+
+export const THINGS_WITH_AGES = `pump, motor, filter, cartridge, sand, heater, liner, plaster, cover, salt, cell, pool,
+  spa, hot, tub, water, kit, test, strip, reagent, bucket, jug, bleach, chlorine, chemical, tablet, shock`;
