@@ -84,6 +84,11 @@ describeOnBothStores("A pool's situation", (server) => {
       additions.sort((a, b) => (a.type < b.type ? 1 : -1));
       assertAlike(makePlan(onPhone), makePlan({ ...onPhone, additions }));
     });
-    await fc.assert(property, { seed: 4, numRuns: 20, endOnFailure: true, includeErrorInReport: true });
+    await fc.assert(property, {
+      seed: 4,
+      numRuns: Number(process.env.PROPERTY_RUNS ?? 20),
+      endOnFailure: true,
+      includeErrorInReport: true,
+    });
   });
 });

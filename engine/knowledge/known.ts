@@ -57,13 +57,14 @@ function carryForward(timeline: Timeline, reading: ReadingKey, { at, value }: Me
 
 /** A test taken while stabilizer or salt is still dissolving reads low, and must not order it again. */
 function allowForUndissolved(timeline: Timeline, reading: "cya" | "salt", newest: Measurement): number {
-  const windowStart = newest.at - DAYS_TO_SHOW_ON_A_TEST[reading] * DAY_MS;
-  const recent = timeline.additions.filter(({ type, at }) => type === reading && at > windowStart && at < newest.at);
+  const windowStart = newest.at - DAYS_TO_SHOW_ON_A_TEST[reading] * DAY_MS + 1;
+  const recent = addedSince(timeline, windowStart, newest.at).filter(({ type }) => type === reading);
   const firstAt = recent[0]?.at;
   if (firstAt === undefined) return newest.value;
-  const earlier = measurementsOf(timeline, reading).findLast(({ at }) => at <= firstAt) ?? { at: firstAt, value: 0 };
-  const expected = carryForward(timeline, reading, earlier, newest.at);
-  return Math.min(Math.max(newest.value, expected), newest.value + totalRise(recent, reading, timeline.volumeL));
+  const added = totalRise(recent, reading, timeline.volumeL);
+  const earlier = measurementsOf(timeline, reading).findLast(({ at }) => at <= firstAt);
+  const expected = earlier ? carryForward(timeline, reading, earlier, newest.at) : added;
+  return Math.min(Math.max(newest.value, expected), newest.value + added);
 }
 
 function currentValue(timeline: Timeline, reading: ReadingKey, newest: Measurement, fresh: boolean): number {
