@@ -1,6 +1,4 @@
-import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
-import { parse } from "papaparse";
 import {
   button,
   createOwner,

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-import type { Page } from "@playwright/test";
 import {
   ACID_JUG,
   CHLORINE_JUG,

@@ -1,7 +1,7 @@
 import { aPool, aProduct, aReminder, aTest, anEntry } from "@/__tests__/support/wireRecords";
 import { HOUR_MS } from "@/engine";
 import type { LogEntry, Pool, Product, Reminder, Test } from "@/records/schemas";
-import { openTab, tap } from "./phone";
+import { openTab } from "./phone";
 
 export const TUB = { name: "Deck tub", kind: "hottub", volumeL: 1500, sanitizer: "bromine" } as const;
 export const CHLORINE_JUG = { type: "liquid_chlorine", strengthPct: 10 } as const;
