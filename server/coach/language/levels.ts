@@ -38,6 +38,7 @@ function aimAt(spot: Spot, reading: ReadingKey): Role | undefined {
   if (lead(FIGURE_CUES.target) || lead(FIGURE_CUES.ideal)) return "target";
   if (lead(FIGURE_CUES.shift)) return "shift";
   if (lead(FIGURE_CUES.needed)) return reading !== "ph" && startsWith(spot.after, "ppm") ? "targetOrShift" : "target";
+  if (startsWith(spot.after, "to #")) return "former";
   // Nobody asks for acid for a pH that is already good, so that one is the aim.
   if (soFar(FIGURE_CUES.doseFor))
     return reading !== "ph" ? "targetOrShift" : GOOD_PH.test(spot.typed) ? "target" : undefined;

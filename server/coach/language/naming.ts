@@ -48,6 +48,9 @@ export function readingImplied(spot: Spot, named: ReadingKey[], last: ReadingKey
   const isPh = !isPpm && LOOKS_LIKE_PH.test(spot.typed);
   if (named.length === 0) return isPh ? "ph" : isPpm && level <= FEW_PPM ? "fc" : last;
 
+  // A rescue or a jug hints at chlorine, but not enough to claim a 7.2.
+  if (isPh && ![...spot.earlier, ...spot.after].some(isChemical)) return undefined;
+
   const fitting = named.filter((reading) => {
     const [least = 0, most = 0] = USUAL_LEVELS[reading] ?? [];
     return (level >= least && level <= most && !(isPpm && reading === "ph")) || leadsWith(spot, FIGURE_CUES.shift);

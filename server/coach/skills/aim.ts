@@ -111,6 +111,9 @@ export function answerAim(typed: ReadingKey, inquiry: Inquiry): Passage {
   if (shift && target && target > from && target !== to) return askToOrBy(reading, from, target, shift, inquiry);
   if (reading !== "ph") return moveReading(reading, from, to, inquiry);
 
+  if (to > from && matches(question.words, "{howmuch} .. acid|muriatic")) {
+    return { text: `Add no acid: it only lowers pH. ${describeReading("ph", inquiry)}` };
+  }
   if (to < SWIMMABLE_PH.min || to > SWIMMABLE_PH.max) {
     return joined([
       { text: `A pH of ${formatReading("ph", to)} isn’t safe, so I won’t dose for it.` },

@@ -39,14 +39,15 @@ export const IMPLIED_PRODUCTS: { type: ProductType; phrases: string }[] = [
   { type: "soda_ash", phrases: "much|of ph up" },
   { type: "dry_acid", phrases: "much|of ph down" },
   { type: "cal_hypo", phrases: "many .. pounds|lb|lbs|bags|kg|grams .. shock, much powder|powdered|granular shock" },
+  { type: "cal_hypo", phrases: "48|53|65|68|70|73 %|percent shock|chlorine" },
 ];
 
 /** A chemical that is named only to rule it out, or in passing. */
 export const SET_ASIDE = `instead|place of {product} $, instead|place of the|my {product} $, not {product} $,
-  not the|my {product} $, out of {liquid_chlorine}|{muriatic_acid}|{soda_ash} $, going salt $`;
+  not the|my {product} $, out of {liquid_chlorine}|{muriatic_acid}|{soda_ash} $, going salt $, liquid stabilizer $`;
 
 /** With no chemical named, these mean chlorine. */
-export const ABOUT_CHLORINE = "jug, many|#|two|three|half jugs, whole|entire gallon, {rescue}, # %|percent, 12.5";
+export const ABOUT_CHLORINE = "jug, many|#|two|three|half|in jugs, whole|entire gallon, {rescue}, # %|percent, 12.5";
 
 /** Whether a term names a reading or a product. */
 export const isChemistry = (name: string) =>

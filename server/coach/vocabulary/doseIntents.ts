@@ -5,6 +5,7 @@ export const AMOUNT_WORDS = `gallon, gal, liter, ml, jug, bottle, bag, cup, poun
   scoop, tablespoon, teaspoon, half, quarter, percent, strength, metric, measure, add, raise, lower, drop, bring,
   boost, bump`;
 
+const UNIT_NAMES = "ounces|oz|cups|ml|liters|gallons|quarts|grams|pounds|metric";
 const NOT_AN_AMOUNT =
   "cost, costs, price, is too much, how many hours|days|minutes|times|people|years|weeks, how much time|longer";
 
@@ -16,7 +17,8 @@ export const DOSE_RULES: IntentRule[] = [
         all: [
           "{dosed}, jug, jugs, %, whole|entire gallon",
           `will, would, does, if, happens, effect, enough, too much, oops, accidentally, mistake, where, equal, equals,
-          equivalent, many ppm, whatll, what did that, gets me, raises, adds, drops, lowers, overshoot, going to`,
+          equivalent, many ppm, whatll, what did that, gets me, raises, adds, drops, lowers, overshoot, going to,
+          how much is, jug in ${UNIT_NAMES}, sound|sounds right, should i $, get away with, too many`,
         ],
         figure: "amount",
         unless: `how long, how many #, how much of .. #, {howmuch} {dosed} .. need|should|to, how much more, jugs are,
@@ -24,7 +26,7 @@ export const DOSE_RULES: IntentRule[] = [
       },
     ],
     covers: `effect, affect, change, rise, enough, end, move, shock, full, land, oops, accidentally, mistake, instead,
-      ${AMOUNT_WORDS}`,
+      overkill, overshoot, away, store, sound,      ${AMOUNT_WORDS}`,
   },
   {
     intent: "drain",
@@ -42,15 +44,28 @@ export const DOSE_RULES: IntentRule[] = [
   {
     intent: "dose",
     cues: [
+      { all: [], figure: "aim", unless: "^ why" },
+      { all: ["{howmuch}", "{dosed}, jugs, {rescue}, %, # percent, 12.5"], unless: `^ why, ${NOT_AN_AMOUNT}` },
       {
-        all: ["do|should i|we .. need|add .. {dosed} today|tonight|now|right"],
+        all: [
+          `^ .. how much $|then|now|exactly|of, how much of each|everything, todays dose|doses,
+          how much|many .. should|do|to|would|will .. add|need|pour|use|put`,
+        ],
+        unless: NOT_AN_AMOUNT,
+      },
+      {
+        all: [
+          `todays|dose|amount|number|plans .. in .. ${UNIT_NAMES}, {dosed} amount, the|my pour $, jugs to get|reach,
+        redo|recalculate .. {dosed}|dose|plan, least {product}`,
+        ],
+      },
+      {
+        all: ["do|should i|we .. need|add .. {dosed} today|tonight|now|right, can i|we skip .. {product} $|today"],
         unless: "why, when, where, how, morning",
       },
-      { all: ["{howmuch} to get|reach|go|hit|raise|lower .. # $|to|ppm"], loose: true },
-      { all: ["todays|dose|amount|plans .. in .. ounces|oz|cups|ml|liters|gallons|quarts|grams|pounds|metric"] },
       {
-        all: ["do i|we .. need any|some|it $", "{dosed}"],
-        unless: `what, why, vinyl, liner, indoor, {hottub}, {borate}`,
+        all: ["do i|we .. need any|some|it $, need ... do i|we $", "{dosed}"],
+        unless: "what, why, vinyl, liner, indoor, {hottub}, {borate}",
       },
       {
         all: ["what to pour|add $|today|now, amounts, take to get|make .. swimmable|balanced"],
@@ -58,30 +73,24 @@ export const DOSE_RULES: IntentRule[] = [
       },
       {
         all: [
-          `^ {product} to add|pour, {product} needed|required, how big ... {product}, calculate|work .. the|my {dosed},
-        how many cups|ounces|oz|ml|liters .. $, whole|full|half .. jug or`,
+          `do|should i|we .. need|add|put|adding|buy .. {dosed}, ^ need .. {dosed}, amount, take to,
+          fix my|the {reading}, {reading} needs fixing, ^ {product} to add|pour, {product} needed|required|today,
+          how big ... {product}, calculate|work .. the|my {dosed}, today a {product} day`,
+          "{dosed}",
         ],
-        unless: "cc, combined, in a",
+        unless: "why, when, where, which, time, test, what do|should, {cc}, what|whats|hows|is .. {reading} today",
         loose: true,
-      },
-      { all: [], figure: "aim", unless: "^ why" },
-      { all: ["{howmuch}", "{dosed}, jugs, {rescue}, %, # percent"], unless: `^ why, ${NOT_AN_AMOUNT}` },
-      {
-        all: ["^ .. how much $|then|now|exactly|of, how much|many .. should|do|to|would|will .. add|need|pour|use|put"],
-        unless: NOT_AN_AMOUNT,
       },
       {
         all: [
-          "do|should i|we .. need|add|put|adding .. {dosed}, ^ need .. {dosed}, amount, take to, fix my|the {reading}",
-          "{dosed}",
+          `{howmuch} to get|reach|go|hit|raise|lower .. #, how many ${UNIT_NAMES} $|today, whole|full|half .. jug or`,
         ],
-        unless: "why, when, where, which, time, test, what do|should",
         loose: true,
       },
     ],
     covers: `amount, quantity, dosage, target, goal, reach, hit, down, range, ideal, normal, tonight, shock, rescue,
-      algae, green, kill, clear, adjust, balance, require, next, bad, fine, instead, run, line, store, switch, new, swimmable, sell,
-      big, glug, calculate, full, top up,
+      algae, green, kill, clear, adjust, balance, require, next, bad, fine, instead, run, line, store, switch, new,
+      swimmable, sell, buy, skip, check, double, quick, head, gimme, big, glug, calculate, full, top up, carboy, redo,
       ${AMOUNT_WORDS}`,
   },
   {
@@ -118,8 +127,8 @@ export const NOT_FOR_A_RESCUE =
   "{mps}, liquid shock, prevent, avoid, no|not|without|after .. {algae}|green|shock|shocking";
 
 /** Products that the engine has no figures for. */
-export const LABEL_DOSED =
-  "{algaecide}, clarifier, {flocculant}, {sequestrant}, {de}, remover, defoamer, enzyme, enzymes, antifreeze";
+export const LABEL_DOSED = `{algaecide}, clarifier, {flocculant}, {sequestrant}, {de}, remover, defoamer, enzyme,
+  enzymes, antifreeze, liquid stabilizer`;
 
 /** An answer may be asked for in the other units. */
 export const IN_UNITS: Record<Units, string> = {

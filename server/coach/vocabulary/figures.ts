@@ -35,7 +35,7 @@ export const KILOGRAMS_IN: Partial<Record<AmountUnit, number>> = KILOGRAMS_PER;
 /** Words that make up a count before a unit. Those worth nothing only join the others. */
 // prettier-ignore
 export const NUMBER_WORDS: Record<string, number> = {
-  a: 0, an: 0, and: 0, of: 0, whole: 0, full: 0, entire: 0, more: 0, extra: 0, another: 1,
+  a: 0, an: 0, each: 0, and: 0, of: 0, whole: 0, full: 0, entire: 0, more: 0, extra: 0, another: 1,
   quarter: 0.25, quarters: 0.25, third: 1 / 3, thirds: 1 / 3, half: 0.5,
   one: 1, two: 2, couple: 2, three: 3, four: 4, five: 5, six: 6, seven: 7,
   eight: 8, nine: 9, ten: 10, eleven: 11, twelve: 12, fifteen: 15, sixteen: 16, twenty: 20, thirty: 30, forty: 40,
@@ -58,11 +58,11 @@ const ROUGHLY = "about|around|like|roughly|maybe|say";
 const COUNT_CUES = {
   oneNumber: "^ # $|#|k|thousand|more|whole|full|extra, ^ # and a half",
   multiplier: "k, hundred, thousand, quarters, thirds",
-  justOne: "a, an, whole, full, entire",
+  justOne: "a, an, each, whole, full, entire",
   tabletSize: "1|3 inch|in $",
   denied: "not|isnt $, not|than the|my $, instead|place of $, instead|place of my|the .. $, rather than $",
   /** Only in a request is a number in words taken for a level. */
-  request: "{howmuch}, ^ get|bring|take|bump|{raise}|{lower}, what .. add",
+  request: "{howmuch}, ^ get|bring|take|bump|{raise}|{lower}, what .. add, from .. to #",
   beforeLevel: "{reading} $, {dosed} ... is|at|to|by|reads|of|from|reach|hit|up $, # $",
 };
 
@@ -114,19 +114,19 @@ const NAMING_CUES = {
 
 const ROLE_CUES = {
   /** Without one of these, "1 to 3" is not a request. */
-  wish: `{howmuch}, get, bring, take, make, put, push, bump, boost, {raise}, {lower}, drop, want, wanna, need, like,
-    prefer, goal, target, reach, needed, required, amount, enough {product}, per #,
-    ^|to add, to go|hit, top .. up, from # .. to #,
-    ^ {dosed} to|by|up|down|from|for, ^ {reading} # to # $`,
+  wish: `{howmuch}, get, bring, take, make, put, push, bump, boost, {raise}, {lower}, drop, drain, want, wants, wanna, need,
+    needs, like, prefer, goal, target, reach, aim, aiming, short, needed, required, amount, ^ enough, per #,
+    ^|to add, to go|hit, top .. up, from .. to #, {reading} to|by #, ^ .. {dosed} up|down to, ^ {dosed} up|down|for,
+    ^ {reading} # to # $, ^ cups|pounds|lbs|ounces|jugs of`,
   target: `to|reach|hit|target|targeting|goal|want|wants $, to|target|goal|want ${ROUGHLY}|of|is $, to {reading} $,
     to a|an {reading} of $, be at {reading} $, to at least $, make .. it|{reading} $, need {reading} $,
-    reach|hit|target|goal|want .. {reading} of|$ $, want|like|prefer|need|keep .. {reading}|it .. at|around|near|nearer|be $,
+    reach|hit|target|goal|want .. {reading} of|$ $, want|wants|like|prefer|need|keep .. {reading}|it .. at|around|near|nearer|be $,
     aim|aiming|shooting for $, up at $, id|would like $, rather|prefer|want|wanna|like|better|happier .. at $,
     to be|run|sit|stay at|around|$ $, to go above|over|past $`,
   ideal: "should|to be $, should|to be at|around|about $, should .. be $",
-  shift: `by|add|extra|another|additional|up|down|gain|per $, by ${ROUGHLY} $, {raise}|{lower}|boost|bump $,
+  shift: `by|add|extra|another|additional|up|down|gain|per|short $, by ${ROUGHLY} $, {raise}|{lower}|boost|bump $,
     {raise}|{lower}|boost|bump|drop|move .. {reading}|it|{water} $`,
-  shiftAfter: `ppm worth, ppm in|equals, more ppm|points, ppm|point|points more|higher|lower|increase|rise|bump|boost|raise|drop,
+  shiftAfter: `short, ppm worth|short, ppm in|equals, more ppm|points, ppm|point|points more|higher|lower|increase|rise|bump|boost|raise|drop,
     higher, lower $|how`,
   needed: "need|needs $, to get $",
   doseFor:
@@ -153,7 +153,12 @@ export const FIGURE_CUES = { ...COUNT_CUES, ...QUANTITY_CUES, ...NAMING_CUES, ..
 /** Words that change a dose without giving the number for it. */
 export const VAGUE_FIGURES = [
   {
-    all: ["half|double|low|extra strength, low fume, weaker|stronger|weak {product}|stuff|kind"],
+    all: ["is|its|reads|around|about|between # to #", "{howmuch}"],
+    unless: "to # %|percent",
+    doubt: "Which end of that range is your reading?",
+  },
+  {
+    all: ["half|double|low|extra strength, low fume, # baume, weaker|stronger|weak {product}|stuff|kind"],
     unless: "%, percent",
     doubt: "What strength does its label give?",
   },

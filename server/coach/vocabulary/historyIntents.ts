@@ -45,6 +45,7 @@ export const HISTORY_RULES: IntentRule[] = [
       {
         all: [
           `where did|has|is .. {fc} go|gone|going, my .. {fc} loss|usage|use|consumption|demand, at this rate,
+          {fc} .. i|we go|going through, ^ daily {fc} loss|use,
           {fc}|ppm .. am|do|does|is i|my .. use|using|burn|burning|consume|consuming|lose|losing|going`,
         ],
         unless: "do i use, {fc} .. {acid}",
@@ -94,9 +95,10 @@ export const HISTORY_RULES: IntentRule[] = [
       {
         all: [
           `{reading}|{results} .. been|changed|moved|compare|compared|risen|climbed|drifted|shifted,
-          how fast|quickly|far is|has|did .. {reading} rising|climbing|going|drifting|gone|climb|jump,
+          how fast|quick|quickly|far is|has|did .. {reading} rising|climbing|going|drifting|gone|climb|jump,
           did|has ... {reading} .. change|move|rise|gone|go, {reading} .. up or down, rising or falling|dropping,
-          better or worse, whats|what changed, what has changed, compared to|with, first test`,
+          better or worse, was .. {reading} ever, biggest change|jump|drop, many times did|have i|we test|tested,
+          whats|what changed, what has changed, compared to|with, first test`,
         ],
         unless: `why, does, hasnt, ${ASKS_FOR_ADVICE}`,
       },
@@ -125,7 +127,7 @@ export const HISTORY_RULES: IntentRule[] = [
     covers: `trend, history, summary, summarize, recap, rundown, overview, sum, change, move, rise, drop, down, stable,
       steady, past, average, highest, lowest, peak, raise, lower, improve, difference, better, worse, season, summer,
       year, far, first, before, previous, range, weekly, report, card, pattern, catch, review, direction, head, fast,
-      quickly, shift, record, jump, faster, slower, howd`,
+      quickly, shift, record, jump, faster, slower, howd, biggest, quick, daily`,
   },
   {
     intent: "equipment",
@@ -150,7 +152,7 @@ export const READINGS_RULE: IntentRule = {
     {
       all: [
         `${WHEN_DID}, how old, am i due|overdue, have|did i ever|already|test|tested, havent i`,
-        "test, tested, check, checked, measure, measured, reading, result",
+        "test, tested, check, tests, checked, measure, measured, reading, result",
       ],
     },
     {
@@ -172,14 +174,15 @@ export const READINGS_RULE: IntentRule = {
         `how|hows .. my|our|the {water} $|doing|looking|look|today|now|right, {water} status,
         how|hows .. it|things|everything looking|look, latest|update on my|the, state|status|condition of my|the,
         out of range|whack, is my|our|the {water} .. ok|okay|good|fine|balanced|alright|healthy,
-        wrong with my|our|the {water}, in good|bad shape, needs .. attention, need to retest anything, ^ hows the {reading},
+        wrong|problem|issue with my|our|the {water} $|today|now|right, anything too|high|low|off .. $,
+        why .. say|says|saying .. dont|not|act|attention, in good|bad shape, needs .. attention, need to retest anything, ^ hows the {reading},
         how warm|cold is my|the {water}`,
       ],
     },
   ],
   covers: `check, measure, old, long, due, overdue, remind, range, fine, balance, alright, healthy, wrong, status,
     ideal, normal, bad, worst, value, chemistry, previous, newest, record, warm, cold, stand, enough, whack, off,
-    state, condition, full, worry, sit, enter, file, forgot, forget, remember, shape, attention`,
+    state, condition, full, worry, sit, enter, file, forgot, forget, remember, swim, act, shape, attention`,
 };
 
 export const CHORES = "backwash, clean, vacuum, brush, change, empty, filter, basket, cell";
