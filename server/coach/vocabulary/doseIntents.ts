@@ -33,7 +33,8 @@ export const DOSE_RULES: IntentRule[] = [
     cues: [
       {
         all: [
-          "{howmuch}|percent|percentage|fraction ... drain|replace|dump|dilute|swap|exchange, fraction|percent|share of .. water",
+          `{howmuch}|percent|percentage|fraction ... drain|replace|dump|dilute|swap|exchange,
+          fraction|percent|share of .. water`,
           "water, pool, drain, gallons, liters",
         ],
         unless: "dump in, {howmuch} {product}, can i",
@@ -96,8 +97,8 @@ export const DOSE_RULES: IntentRule[] = [
   {
     intent: "typed",
     cues: [{ all: [], figure: "reading" }],
-    covers:
-      "add, raise, lower, bring, down, target, range, ideal, normal, bad, fine, safe, enough, next, matter, mean, adjust, minimum",
+    covers: `add, raise, lower, bring, down, target, range, ideal, normal, bad, fine, safe, enough, next, matter, mean,
+      adjust, minimum`,
   },
   {
     intent: "plan",

@@ -54,16 +54,17 @@ const OUTDOOR_RULES: IntentRule[] = [
           weather .. today|tomorrow|tonight|week|weekend|coming|ahead|warning|warnings,
           {rain}|heat|storm warning|alert, good pool|swim|swimming day|weather, outside .. week|tomorrow|weekend,
           anything .. before|for tomorrow, # inch|inches|mm .. tomorrow|tonight|coming|expected, overflow tomorrow,
-          wet|bad|nasty|stormy weather, many inches ... tomorrow, water level ... tomorrow, wet week|weekend, worry about tomorrow,
-          heat coming|ahead, sky looking,
-          drain .. after tomorrow, tomorrow|temperature going to be $`,
+          wet|bad|nasty|stormy weather, many inches ... tomorrow, water level ... tomorrow, wet week|weekend,
+          worry about tomorrow, heat coming|ahead, sky looking, drain .. after tomorrow,
+          tomorrow|temperature going to be $`,
         ],
         unless: "weather in, weather like in",
       },
       { all: ["weather .. in the|my|our"] },
       {
         all: [
-          "{rain}, raining, rained, {storm}, {heatwave}, freeze|frost risk|coming, thunderstorm, thunderstorms, showers",
+          `{rain}, raining, rained, {storm}, {heatwave}, freeze|frost risk|coming, thunderstorm, thunderstorms,
+          showers`,
           `tomorrow, tomorrows, tonight, weekend, this|next week, coming, upcoming, expected, expecting, due, will it,
           going|supposed to, gonna, soon, on the way, before the|it, did it, how much {rain}, headed,
           heading, rolling in, ahead of, will the|this|that`,
@@ -86,7 +87,8 @@ const OUTDOOR_RULES: IntentRule[] = [
     cues: [
       {
         all: [
-          "can|could|may|should|ok|okay|safe|unsafe|ready|good|fine|alright|allowed|want|wants|begging ... {bathe}, swimmable",
+          `can|could|may|should|ok|okay|safe|unsafe|ready|good|fine|alright|allowed|want|wants|begging ... {bathe},
+          swimmable`,
         ],
         unless: `${UNSEEN_BY_TESTS}, {dependent} ... {hottub}, use .. {water} water,
           ^ what|whats|which ... level|levels, how high|low|long|soon, take to, {howmuch} {product}, what .. add|pour,
