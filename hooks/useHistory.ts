@@ -52,9 +52,17 @@ export interface TrendView {
   newest: NewestChlorine;
 }
 
-export const useTrend = (pool: Pool, view: TrendView) =>
+const useTrendQuery = (pool: Pool, view: TrendView, enabled: boolean) =>
   useLogbookQuery(
     ["trend", pool.id, pool.updatedAt, view],
     (logbook) => loadTrend(logbook, pool, view.reading, lastDays(view.days, view.today), view.newest),
-    { placeholderData: keepFor(pool), enabled: useIsFocused() },
+    { placeholderData: keepFor(pool), enabled },
   );
+
+export function useTrend(pool: Pool, view: TrendView) {
+  const isFocused = useIsFocused();
+  const trend = useTrendQuery(pool, view, isFocused);
+  // All time is the one read that grows with the history, so it is made ahead, once the chart in view has its data.
+  useTrendQuery(pool, { ...view, days: null }, isFocused && trend.isFetched);
+  return trend;
+}
