@@ -42,7 +42,9 @@ const synced = { id: id().required(), updatedAt: instant().required(), deleted: 
 const inPool = { ...synced, poolId: id().required() };
 
 const reading = (key: ReadingKey) =>
-  between(READINGS[key].min, READINGS[key].max, limitMessage(key)).nullable().default(null);
+  between(READINGS[key].min, READINGS[key].max, limitMessage(key), { coarse: key === "salt" })
+    .nullable()
+    .default(null);
 const saltLevel = () => between(500, READINGS.salt.max, "A salt target must be 500–10,000").nullable();
 const strength = () => between(1, 100, "Strength must be 1–100%");
 
@@ -50,7 +52,9 @@ export const poolSchema = object({
   ...synced,
   name: text(MAX_NAME_LENGTH).trim().required(),
   kind: oneOf(POOL_KINDS).required(),
-  volumeL: between(VOLUME_LIMITS_L.min, VOLUME_LIMITS_L.max, "Volume must be 100–500,000 L").required(),
+  volumeL: between(VOLUME_LIMITS_L.min, VOLUME_LIMITS_L.max, "Volume must be 100–500,000 L", {
+    coarse: true,
+  }).required(),
   sanitizer: oneOf(SANITIZERS).required(),
   surface: oneOf(SURFACES).required(),
   lat: between(-90, 90).nullable().default(null),

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { test } from "node:test";
-import { situation } from "../support/situations";
+import { answerPlanRequest } from "@/dev/planRequest";
+import { added, situation } from "../support/situations";
 
 test("npm run plan answers each line, and a bad line does not stop the rest", () => {
   const requests = [
@@ -24,4 +25,12 @@ test("npm run plan answers each line, and a bad line does not stop the rest", ()
     [plan.status, plan.canSwim, plan.steps[0].amountText, plan.steps[0].waitMin],
     ["act_now", false, "½ jug", 30],
   );
+});
+
+test("a request written by hand gives the same plan as a clean one, or a message that names the cause", () => {
+  const answerTo = (...parts) => answerPlanRequest(JSON.stringify(situation(...parts)));
+  const byHand = { units: " US ", now: "2027-06-01 18:00+0200", pool: { volumeL: "56 780", sanitizer: "Liquid" } };
+  assert.deepEqual(answerTo({ fc: " 1 ", ph: "7,9", cya: 40 }, byHand), answerTo({ fc: 1, ph: 7.9, cya: 40 }));
+  assert.equal(answerTo({ salt: "3,200" }).predicted.salt, 3200);
+  assert.match(answerTo({}, { additions: [added("salt", "1,500")] }).error, /decimals or thousands/);
 });
