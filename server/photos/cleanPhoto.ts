@@ -8,6 +8,7 @@ const STORED_SIDE = 1600;
 // Uploads reach only these decoders. The others (SVG, TIFF ...) can be made to do a great deal of work.
 sharp.block({ operation: ["VipsForeignLoad"] });
 sharp.unblock({ operation: ["VipsForeignLoadJpegBuffer", "VipsForeignLoadPngBuffer", "VipsForeignLoadWebpBuffer"] });
+sharp.cache(false); // No upload is seen twice.
 
 const refuse = (message: string) => () => {
   throw new ApiError("invalid_photo", message);
