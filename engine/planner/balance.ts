@@ -105,7 +105,8 @@ export function balanceWater(survey: Survey, quick: Portion[], wants: Wants): Ba
   // A second test that also finds little alkalinity settles that much, whatever else is wrong.
   const lowTwice = (measurementsOf(timeline, "ta").at(-2)?.value ?? Infinity) < ranges.ta.min;
   const opening = retest?.cause === "contradiction" && lowTwice ? raiseAlkalinity(survey, known.ta?.value ?? 0) : [];
-  if (retest) return { opening, stabilizer: [], closing: [retest], notes: [] };
+  const finalPh = opening.length === 0 ? known.ph?.value : undefined;
+  if (retest) return { opening, stabilizer: [], closing: [retest], notes: [], finalPh };
 
   const dissolving = isStabilizerDissolving(survey);
   const allowed = { ...wants, stabilizer: wants.stabilizer && !dissolving };
