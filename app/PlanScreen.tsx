@@ -10,7 +10,7 @@ import { useCurrentPool } from "@/contexts/PoolsContext";
 import { useIsCramped } from "@/hooks/useIsCramped";
 import { useWater } from "@/hooks/useWater";
 import { formatWhen, outcomeOf, progressOf } from "@/services/plan/wording";
-import type { Water } from "@/services/water";
+import type { Water } from "@/services/water/current";
 import type { ScreenProps } from "./navigation/routes";
 import { RescueScreen } from "./RescueScreen";
 

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import { createContext, use, useMemo, type ReactNode } from "react";
 import type { Pool } from "@/records/schemas";
 import { canAddPool, canEditPool } from "@/records/tiers";
-import { loadPools, selectPool, type PoolList } from "@/services/currentPool";
+import { loadPools, selectPool, type PoolList } from "@/services/pools/currentPool";
 import { useAccount, useAccountState } from "./AccountContext";
 import { logbookQuery } from "./logbookQueries";
 import { useLastPresent } from "./useLastPresent";

@@ -3,8 +3,8 @@ import { useAccount } from "@/contexts/AccountContext";
 import { useDevice } from "@/contexts/DeviceContext";
 import { useToast } from "@/contexts/FeedbackContext";
 import { MINUTE_MS } from "@/engine";
+import { summarizeSubscription } from "@/services/account/subscription";
 import type { BillingPlan, BillingStatus } from "@/services/ports";
-import { summarizeSubscription } from "@/services/subscription";
 import { useNow } from "./useNow";
 
 export function useBillingStatus() {

@@ -1,7 +1,7 @@
 import { useMutationState } from "@tanstack/react-query";
 import { useDevice } from "@/contexts/DeviceContext";
 import type { Pool } from "@/records/schemas";
-import { loadChecklist, saveTick, withTick, type Tick } from "@/services/checklist";
+import { loadChecklist, saveTick, withTick, type Tick } from "@/services/checklist/ticks";
 import { useLogbookMutation, useLogbookQuery } from "./useLogbook";
 import { useToday } from "./useToday";
 

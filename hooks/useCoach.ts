@@ -4,7 +4,7 @@ import { useAccount } from "@/contexts/AccountContext";
 import { useDevice } from "@/contexts/DeviceContext";
 import { MINUTE_MS } from "@/engine";
 import { coachMessagesLeft } from "@/records/tiers";
-import { askCoach, draftIn, loadThread, type Draft } from "@/services/coach";
+import { askCoach, draftIn, loadThread, type Draft } from "@/services/coach/thread";
 import { useLocalValue } from "./useLocalValue";
 import { useLogbookMutation, useLogbookQuery } from "./useLogbook";
 import { useNow } from "./useNow";

@@ -5,9 +5,9 @@ import { useAccount } from "@/contexts/AccountContext";
 import { logbookQuery } from "@/contexts/logbookQueries";
 import type { ReadingKey } from "@/engine";
 import type { Pool } from "@/records/schemas";
+import type { NewestChlorine } from "@/services/history/judgeSample";
 import { linesByDay, loadHistoryPage, type HistoryFilter, type HistoryPage } from "@/services/history/pages";
-import type { NewestChlorine } from "@/services/judgeSample";
-import { lastDays, loadTrend } from "@/services/trend";
+import { lastDays, loadTrend } from "@/services/history/trend";
 import { useLogbookQuery } from "./useLogbook";
 
 // These read only while their screen is in view, so that a save elsewhere never waits for a long list.

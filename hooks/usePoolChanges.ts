@@ -2,7 +2,6 @@ import { useMutation } from "@tanstack/react-query";
 import { useAccount } from "@/contexts/AccountContext";
 import { useDevice } from "@/contexts/DeviceContext";
 import type { Units } from "@/engine";
-import { selectPool } from "@/services/currentPool";
 import {
   addPool,
   deletePool,
@@ -12,6 +11,7 @@ import {
   type NewPool,
   type StockedPool,
 } from "@/services/pools/changes";
+import { selectPool } from "@/services/pools/currentPool";
 import type { PoolDraft } from "@/services/pools/drafts";
 import { useLogbookMutation, useLogbookQuery } from "./useLogbook";
 

@@ -1,8 +1,8 @@
 import { useDevice } from "@/contexts/DeviceContext";
 import { useToast } from "@/contexts/FeedbackContext";
 import { readLocal } from "@/database/localValues";
-import { remindersToDo } from "@/database/openReminders";
 import { findVersion } from "@/database/records";
+import { remindersToDo } from "@/database/reminders";
 import { NOTIFICATIONS_ON } from "@/services/reminders/preferences";
 import { deleteReminder, tickReminder, saveReminder, untickReminder } from "@/services/reminders/routines";
 import { useLogbookMutation, useLogbookQuery } from "./useLogbook";

@@ -1,5 +1,5 @@
 import type { Pool } from "@/records/schemas";
-import { deleteTest, loadTestEntry, saveTest, type TestDraft } from "@/services/tests";
+import { deleteTest, loadTestEntry, saveTest, type TestDraft } from "@/services/waterTests/changes";
 import { useLogbookMutation, useLogbookQuery } from "./useLogbook";
 
 export const useTestEntry = (pool: Pool, testId: string | undefined) =>

@@ -1,7 +1,7 @@
 import { useAccount } from "@/contexts/AccountContext";
 import type { Warning } from "@/records/schemas";
 import { hasPlus } from "@/records/tiers";
-import { currentWarnings } from "@/services/warnings";
+import { currentWarnings } from "@/services/water/warnings";
 import { useLogbookQuery } from "./useLogbook";
 import { useToday } from "./useToday";
 

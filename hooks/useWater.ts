@@ -1,5 +1,5 @@
 import type { Pool } from "@/records/schemas";
-import { loadWater, type Water } from "@/services/water";
+import { loadWater, type Water } from "@/services/water/current";
 import { usePoolQuery } from "./usePoolQuery";
 
 function untilAWaitEnds({ situation, assessment, plan }: Water): number | false {

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS } from "@/engine";
-import { loadChecklist, saveTick } from "@/services/checklist";
-import { checklistTasks } from "@/services/checklistTasks";
+import { checklistTasks } from "@/services/checklist/tasks";
+import { loadChecklist, saveTick } from "@/services/checklist/ticks";
 import { loadHistoryPage } from "@/services/history/pages";
 import { addPool, openLogbook } from "../support/logbook";
 

@@ -4,11 +4,11 @@ import * as fc from "fast-check";
 import { HOUR_MS, LITRES_PER, MINUTE_MS, PRODUCT_TYPES, PRODUCTS } from "@/engine";
 import { deleteEntry, openEntry, saveEntry } from "@/services/entries/changes";
 import { draftOf, entryForm, startingValues } from "@/services/entries/entryForm";
+import { loadHistoryPage } from "@/services/history/pages";
+import { findPlan, loadNewestTest } from "@/services/plan/current";
 import { finishStep } from "@/services/plan/progress";
 import { replan } from "@/services/plan/replan";
-import { saveTest } from "@/services/tests";
-import { findPlan, loadNewestTest } from "@/services/plan/current";
-import { loadHistoryPage } from "@/services/history/pages";
+import { saveTest } from "@/services/waterTests/changes";
 import { addPool, openLogbook } from "../support/logbook";
 
 async function openPool(readings = undefined) {

@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS, HOUR_MS, LITRES_PER, assessWater } from "@/engine";
 import { formatDay } from "@/services/dates";
+import { newestChlorine } from "@/services/history/judgeSample";
 import { PAGE_SIZE, linesByDay, loadHistoryPage } from "@/services/history/pages";
 import { describeRecord } from "@/services/history/wording";
-import { newestChlorine } from "@/services/judgeSample";
 import { situationOf } from "@/services/logbook";
 import { addEntry, addPool, addTest, openLogbook } from "../support/logbook";
 

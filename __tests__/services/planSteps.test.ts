@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setImmediate } from "node:timers/promises";
 import { finishStep } from "@/services/plan/progress";
-import { deleteTest } from "@/services/tests";
+import { deleteTest } from "@/services/waterTests/changes";
 import { assertNear } from "../support/near";
 import { BALANCED, tendedPool } from "../support/plans";
 

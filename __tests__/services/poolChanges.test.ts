@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { loadPools } from "@/services/currentPool";
 import { findPlan, loadNewestTest } from "@/services/plan/current";
 import { replan } from "@/services/plan/replan";
 import { addPool, editPool, loadStockedPool, setArchived } from "@/services/pools/changes";
+import { loadPools } from "@/services/pools/currentPool";
 import { productOf, usualEntry } from "@/services/pools/productForm";
 import { addEntry, addTest, openLogbook } from "../support/logbook";
 

@@ -1,18 +1,18 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { remindersToDo } from "@/database/openReminders";
 import { livePools, putRecords } from "@/database/records";
+import { remindersToDo } from "@/database/reminders";
 import { READING_KEYS } from "@/engine";
 import { PUSHED_SCHEMAS } from "@/records/kinds";
-import { loadChecklist } from "@/services/checklist";
-import { loadPools } from "@/services/currentPool";
+import { loadChecklist } from "@/services/checklist/ticks";
 import { saveEntry } from "@/services/entries/changes";
 import { loadHistoryPage } from "@/services/history/pages";
+import { lastDays, loadTrend } from "@/services/history/trend";
+import { loadPools } from "@/services/pools/currentPool";
 import { wantedNotifications } from "@/services/reminders/wantedNotifications";
-import { doubtsAboutTest, saveTest } from "@/services/tests";
-import { lastDays, loadTrend } from "@/services/trend";
-import { currentWarnings } from "@/services/warnings";
-import { loadWater } from "@/services/water";
+import { loadWater } from "@/services/water/current";
+import { currentWarnings } from "@/services/water/warnings";
+import { doubtsAboutTest, saveTest } from "@/services/waterTests/changes";
 import { openLogbook } from "../support/logbook";
 import { byKind, longHistory } from "../support/longHistories";
 

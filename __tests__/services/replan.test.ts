@@ -5,7 +5,7 @@ import { HOUR_MS, SANITIZERS } from "@/engine";
 import { deleteEntry, saveEntry } from "@/services/entries/changes";
 import { createLogbook } from "@/services/logbook";
 import { reconcilePlans, replan } from "@/services/plan/replan";
-import { deleteTest } from "@/services/tests";
+import { deleteTest } from "@/services/waterTests/changes";
 import { addTest } from "../support/logbook";
 import { BALANCED, tendedPool } from "../support/plans";
 import { queryPlans } from "../support/sqlite";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { deleteTest } from "@/services/tests";
+import { deleteTest } from "@/services/waterTests/changes";
 import { BALANCED, tendedPool } from "../support/plans";
 
 const GREEN = { ...BALANCED, fc: 1, ph: 7.2 };

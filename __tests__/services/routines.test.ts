@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addPool, openLogbook } from "@/__tests__/support/logbook";
 import { queryPlans } from "@/__tests__/support/sqlite";
-import { remindersToDo } from "@/database/openReminders";
 import { selectRecords } from "@/database/records";
+import { remindersToDo } from "@/database/reminders";
 import { isLive, logEntries } from "@/database/schema";
 import {
   belongsOnToday,

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { fieldFacts } from "@/services/readingFields";
-import { draftOf, fieldsFor, testFormSchema, typedTestOf } from "@/services/testForm";
-import { doubtsAboutTest, loadTestEntry } from "@/services/tests";
+import { doubtsAboutTest, loadTestEntry } from "@/services/waterTests/changes";
+import { fieldFacts } from "@/services/waterTests/readingFields";
+import { draftOf, fieldsFor, testFormSchema, typedTestOf } from "@/services/waterTests/testForm";
 import { tendedPool } from "../support/plans";
 
 const NOW = new Date("2027-06-01T16:00:00Z");

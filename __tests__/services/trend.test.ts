@@ -3,7 +3,7 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 import { MAX_SAMPLES } from "@/database/trend";
 import { DAY_MS, HOUR_MS } from "@/engine";
-import { lastDays, loadTrend } from "@/services/trend";
+import { lastDays, loadTrend } from "@/services/history/trend";
 import { addPool, addTest, openLogbook } from "../support/logbook";
 
 process.env.TZ = "America/Los_Angeles";

@@ -2,8 +2,8 @@ import { findRecord, liveRecords } from "@/database/records";
 import { MINUTE_MS } from "@/engine";
 import { finishStep, skipStep, undoStep } from "@/services/plan/progress";
 import { moveRescue } from "@/services/rescue/stages";
-import { saveTest } from "@/services/tests";
-import { loadWater } from "@/services/water";
+import { loadWater } from "@/services/water/current";
+import { saveTest } from "@/services/waterTests/changes";
 import { addPool, openLogbook } from "./logbook";
 
 export const BALANCED = { fc: 5, ph: 7.5, ta: 80, ch: 300, cya: 40 };

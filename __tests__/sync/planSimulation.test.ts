@@ -4,7 +4,7 @@ import { liveRecords } from "@/database/records";
 import { finishStep, skipStep, undoStep } from "@/services/plan/progress";
 import { replan } from "@/services/plan/replan";
 import { isPending } from "@/services/plan/steps";
-import { deleteTest, saveTest } from "@/services/tests";
+import { deleteTest, saveTest } from "@/services/waterTests/changes";
 import { addPool } from "../support/logbook";
 import { simulate } from "../support/simulation";
 

@@ -1,8 +1,8 @@
 import { Row } from "@/components/kit";
 import { useRefusedRecord } from "@/hooks/useSync";
 import type { PushedKind } from "@/records/kinds";
+import { timeOf } from "@/records/recordTime";
 import { formatMoment } from "@/services/dates";
-import { timeOf } from "@/services/recordTime";
 import type { Refusal } from "@/services/sync/push";
 
 const RECORD_NAMES: Record<PushedKind, string> = {

@@ -7,7 +7,7 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { READINGS, formatReading, formatReadingWithUnit, readingInWords, readingUnit } from "@/engine";
 import { useToday } from "@/hooks/useToday";
 import { formatMoment } from "@/services/dates";
-import type { Trend, TrendPoint } from "@/services/trend";
+import type { Trend, TrendPoint } from "@/services/history/trend";
 import { CHART_HEIGHT, nearestDot, plotTrend } from "./plot";
 import { TrendDrawing } from "./TrendDrawing";
 import { LEVEL_WORDS, bandText } from "./words";

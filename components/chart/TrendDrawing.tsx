@@ -5,7 +5,7 @@ import { TYPE } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useToday } from "@/hooks/useToday";
 import { formatMoment } from "@/services/dates";
-import type { Trend } from "@/services/trend";
+import type { Trend } from "@/services/history/trend";
 import { FLAG_HEIGHT, placeFlags } from "./flags";
 import { Markers } from "./Markers";
 import { CHART_HEIGHT, DIGIT_WIDTH, PLOT_BOTTOM, PLOT_TOP, axisDates, type Dot, type Plot } from "./plot";

@@ -1,5 +1,5 @@
 import { scaleLinear } from "d3-scale";
-import type { TrendPoint } from "@/services/trend";
+import type { TrendPoint } from "@/services/history/trend";
 import { DIGIT_WIDTH, PLOT_BOTTOM, PLOT_TOP, type Dot, type Plot } from "./plot";
 
 /** The word beside a point that is out of range. */

@@ -3,7 +3,7 @@ import { area, curveStepAfter, line } from "d3-shape";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
 import { DAY_MS, READINGS, formatNumber, toFahrenheit, type ReadingKey } from "@/engine";
-import type { Trend, TrendPoint } from "@/services/trend";
+import type { Trend, TrendPoint } from "@/services/history/trend";
 
 export const CHART_HEIGHT = 152;
 /** The band's label sits above the plot, and the dates below it. */

@@ -1,5 +1,5 @@
 import { formatReading, type Level, type Range } from "@/engine";
-import type { Trend, TrendPoint } from "@/services/trend";
+import type { Trend, TrendPoint } from "@/services/history/trend";
 
 export const LEVEL_WORDS: Record<Level, string> = { low: "Low", ok: "OK", high: "High" };
 

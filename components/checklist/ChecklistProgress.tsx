@@ -1,5 +1,5 @@
 import { Bob, Hero, Inline, ProgressBar, Stack, Text } from "@/components/kit";
-import type { Checklist } from "@/services/checklist";
+import type { Checklist } from "@/services/checklist/ticks";
 import { formatClock } from "@/services/dates";
 
 export function ChecklistProgress({ tasks, loggedAt }: Checklist) {

@@ -1,8 +1,8 @@
 import { Row, RowGroup, type IconName } from "@/components/kit";
 import { useCurrentPool } from "@/contexts/PoolsContext";
 import { useSaveTick } from "@/hooks/useChecklist";
-import type { Checklist } from "@/services/checklist";
-import type { ChecklistTask } from "@/services/checklistTasks";
+import type { ChecklistTask } from "@/services/checklist/tasks";
+import type { Checklist } from "@/services/checklist/ticks";
 
 const ICONS: Record<ChecklistTask["id"], IconName> = {
   clarity: "eye-outline",

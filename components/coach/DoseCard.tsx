@@ -4,7 +4,7 @@ import { WhyButton } from "@/components/plan/WhyButton";
 import { RADIUS, SPACE } from "@/constants/layout";
 import type { Step } from "@/engine";
 import { themedStyles } from "@/hooks/themedStyles";
-import { changeLine, productLine } from "@/services/coach";
+import { changeLine, productLine } from "@/services/coach/wording";
 
 export function DoseCard({ step }: { step: Step }) {
   const styles = useStyles();

@@ -4,7 +4,7 @@ import { Button, Stack, Text } from "@/components/kit";
 import { SPACE } from "@/constants/layout";
 import { useToday } from "@/hooks/useToday";
 import { GREETING, STARTER_QUESTIONS } from "@/records/coachGreeting";
-import type { Draft, Thread } from "@/services/coach";
+import type { Draft, Thread } from "@/services/coach/thread";
 import { formatMoment } from "@/services/dates";
 import { Answer } from "./Answer";
 import { BobBubble, OwnerBubble } from "./Bubble";

@@ -1,7 +1,7 @@
 import { Text } from "@/components/kit";
 import { STATUS_TINTS } from "@/constants/colors";
 import type { Level } from "@/engine";
-import type { FieldFacts } from "@/services/readingFields";
+import type { FieldFacts } from "@/services/waterTests/readingFields";
 
 const LEVELS: Record<Level, string> = { low: "↓ Low", ok: "In range", high: "↑ High" };
 

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { STATUS_FILLS } from "@/constants/colors";
 import { RADIUS } from "@/constants/layout";
 import { themedStyles } from "@/hooks/themedStyles";
-import type { FieldFacts } from "@/services/readingFields";
+import type { FieldFacts } from "@/services/waterTests/readingFields";
 
 /** Where the healthy range and the ends of the dot's travel lie along the bar, in percent. */
 const BAND = [32, 68] as const;

@@ -7,7 +7,7 @@ import { useIsCramped } from "@/hooks/useIsCramped";
 import { useTestForm } from "@/hooks/useTestForm";
 import { useDeleteTest } from "@/hooks/useTests";
 import type { Test } from "@/records/schemas";
-import type { TestEntry } from "@/services/tests";
+import type { TestEntry } from "@/services/waterTests/changes";
 import { ReadingFields } from "./ReadingFields";
 import { TestTime } from "./TestTime";
 

@@ -8,7 +8,7 @@ import { useCurrentPool } from "@/contexts/PoolsContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { readingLabel, readingUnit, type ReadingKey } from "@/engine";
 import type { TestControl } from "@/hooks/useTestForm";
-import type { FieldFacts } from "@/services/readingFields";
+import type { FieldFacts } from "@/services/waterTests/readingFields";
 
 export interface ReadingFieldProps {
   control: TestControl;

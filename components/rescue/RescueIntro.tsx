@@ -1,5 +1,5 @@
 import { BobHero } from "@/components/plan/BobHero";
-import type { Water } from "@/services/water";
+import type { Water } from "@/services/water/current";
 import { LaterStages } from "./StageRows";
 
 export function RescueIntro({ water }: { water: Water }) {

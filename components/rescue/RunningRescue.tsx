@@ -6,7 +6,7 @@ import { useCurrentPool } from "@/contexts/PoolsContext";
 import { useMoveRescue } from "@/hooks/useRescue";
 import type { Rescue } from "@/services/rescue/state";
 import { stageNumber } from "@/services/rescue/wording";
-import type { Water } from "@/services/water";
+import type { Water } from "@/services/water/current";
 import { StageCard } from "./StageCard";
 import { LastStage, LaterStages } from "./StageRows";
 

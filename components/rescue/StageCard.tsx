@@ -6,7 +6,7 @@ import { useCurrentPool } from "@/contexts/PoolsContext";
 import { useMoveRescue } from "@/hooks/useRescue";
 import type { Rescue } from "@/services/rescue/state";
 import { stageStep } from "@/services/rescue/wording";
-import type { Water } from "@/services/water";
+import type { Water } from "@/services/water/current";
 import { FinishActions } from "./FinishActions";
 
 /** The open stage, while it has nothing to pour. */

@@ -3,7 +3,7 @@ import type { ColorName } from "@/constants/colors";
 import { formatWhen } from "@/services/plan/wording";
 import { RESCUE_STAGES, type Rescue, type RescueStage } from "@/services/rescue/state";
 import { stageNames, stageNumber } from "@/services/rescue/wording";
-import type { Water } from "@/services/water";
+import type { Water } from "@/services/water/current";
 
 /** The water clears from stage to stage. */
 const DROPS: Record<RescueStage, ColorName> = {

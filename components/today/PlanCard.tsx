@@ -5,8 +5,8 @@ import type { Tint } from "@/constants/colors";
 import { RADIUS, SIZE, SPACE } from "@/constants/layout";
 import { themedStyles } from "@/hooks/themedStyles";
 import { useIsCramped } from "@/hooks/useIsCramped";
-import { nextUp, type NextUp } from "@/services/nextUp";
-import type { Water } from "@/services/water";
+import type { Water } from "@/services/water/current";
+import { nextUp, type NextUp } from "@/services/water/nextUp";
 
 const DISCS: Record<NextUp["kind"], { icon: IconName; tint: Tint }> = {
   step: { icon: "list-outline", tint: "link" },

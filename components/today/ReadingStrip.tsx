@@ -13,7 +13,7 @@ import {
 } from "@/engine";
 import { themedStyles } from "@/hooks/themedStyles";
 import { useIsCramped } from "@/hooks/useIsCramped";
-import type { Water } from "@/services/water";
+import type { Water } from "@/services/water/current";
 
 const LEVELS: Record<Level, string> = { low: "low", ok: "OK", high: "high" };
 

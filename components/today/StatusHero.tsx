@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { Bob, Hero, Inline, Stack, StatusBadge, Text } from "@/components/kit";
 import { SPACE } from "@/constants/layout";
 import { useIsCramped } from "@/hooks/useIsCramped";
-import type { Water } from "@/services/water";
+import type { Water } from "@/services/water/current";
 import { ReadingStrip } from "./ReadingStrip";
 
 /** The verdict on two lines, with the margins around the hero. */

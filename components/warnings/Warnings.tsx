@@ -6,7 +6,7 @@ import { useToday } from "@/hooks/useToday";
 import { useWarnings } from "@/hooks/useWarnings";
 import type { Warning } from "@/records/schemas";
 import { WEATHER_CREDIT, WEATHER_CREDIT_URL } from "@/records/weatherCredit";
-import { isAboutWeather, warningTitle } from "@/services/warnings";
+import { isAboutWeather, warningTitle } from "@/services/water/warnings";
 
 const ICONS: Record<Warning["kind"], IconName> = { rain: "rainy", heat: "sunny", fc_drop: "trending-down" };
 

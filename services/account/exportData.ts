@@ -1,9 +1,9 @@
 import { livePools, liveRecords } from "@/database/records";
 import { exportFile, type ExportFormat, type ExportSource } from "@/records/export";
+import { timeOf } from "@/records/recordTime";
 import type { User } from "@/records/tiers";
 import type { Logbook } from "../logbook";
 import type { SharedFile } from "../ports";
-import { timeOf } from "../recordTime";
 
 /** Everything on this phone, unsent records included, each kind oldest first. */
 export const exportData = (logbook: Logbook, user: User, format: ExportFormat): Promise<SharedFile> =>

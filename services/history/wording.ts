@@ -14,7 +14,7 @@ import {
 } from "@/engine";
 import type { LogEntry, Pool, Product } from "@/records/schemas";
 import { additionOf } from "@/records/situation";
-import { judgeSample, type NewestChlorine } from "../judgeSample";
+import { judgeSample, type NewestChlorine } from "./judgeSample";
 import type { HistoryRecord, HistoryTest } from "./pages";
 
 export interface EntrySetting {

@@ -3,9 +3,9 @@ import { poolHistory } from "@/database/poolHistory";
 import { findRecord, livePools } from "@/database/records";
 import type { Pool, Product } from "@/records/schemas";
 import { canAddPool, canEditPool, type Tier } from "@/records/tiers";
-import { selectPool } from "../currentPool";
 import type { Logbook, Transaction } from "../logbook";
 import { replan } from "../plan/replan";
+import { selectPool } from "./currentPool";
 import type { PoolDraft } from "./drafts";
 import type { ProductDraft } from "./productForm";
 

@@ -1,8 +1,8 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { endOfDay } from "date-fns/endOfDay";
-import { remindersToDo } from "@/database/openReminders";
 import { findRecord } from "@/database/records";
+import { remindersToDo } from "@/database/reminders";
 import type { Reminder } from "@/records/schemas";
 import type { Logbook } from "../logbook";
 

@@ -1,14 +1,14 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInDays } from "date-fns/differenceInDays";
 import { readLocal } from "@/database/localValues";
-import { remindersToNotify } from "@/database/openReminders";
 import { livePools } from "@/database/records";
+import { remindersToNotify } from "@/database/reminders";
 import { HOUR_MS } from "@/engine";
 import type { Pool, Reminder, Warning } from "@/records/schemas";
 import { canEditPool, hasPlus, type Tier } from "@/records/tiers";
 import type { Logbook } from "../logbook";
 import type { PushReminder } from "../ports";
-import { currentWarnings, warningTitle } from "../warnings";
+import { currentWarnings, warningTitle } from "../water/warnings";
 import { QUIET_HOURS } from "./preferences";
 import { afterQuietHours, type QuietHours } from "./quietHours";
 import { reminderTitle } from "./wording";

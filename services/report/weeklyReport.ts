@@ -16,10 +16,10 @@ import {
 } from "@/engine";
 import type { LogEntry, Pool, Product } from "@/records/schemas";
 import { additionOf } from "@/records/situation";
+import { judgeSample, newestChlorine, type NewestChlorine } from "../history/judgeSample";
 import { loadHistoryPage } from "../history/pages";
-import { judgeSample, newestChlorine, type NewestChlorine } from "../judgeSample";
+import { loadTrend, type Trend } from "../history/trend";
 import { situationOf, type Logbook } from "../logbook";
-import { loadTrend, type Trend } from "../trend";
 
 export interface Week {
   from: Date;

@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 import { formatReading, formatReadingWithUnit, type Units } from "@/engine";
-import type { Trend } from "../trend";
+import type { Trend } from "../history/trend";
 import type { ReadingTally, Week } from "./weeklyReport";
 
 export const timesInWords = (times: number) => ["once", "twice"][times - 1] ?? `${times} times`;

@@ -12,7 +12,7 @@ import {
 } from "@/engine";
 import { plainStep } from "../plan/steps";
 import { NO_SWIMMING, formatWhen } from "../plan/wording";
-import type { Water } from "../water";
+import type { Water } from "../water/current";
 import { RESCUE_STAGES, type Rescue, type RescueStage } from "./state";
 
 export const stageNumber = (stage: RescueStage) => RESCUE_STAGES.indexOf(stage) + 1;

@@ -13,7 +13,7 @@ import {
 } from "@/engine";
 import type { Test } from "@/records/schemas";
 import { parseTypedNumber, typedNumber, type NumberRules } from "@/records/typedNumber";
-import type { TestDraft } from "./tests";
+import type { TestDraft } from "./changes";
 
 /** The form as it is typed. */
 export type TypedTest = Record<ReadingKey, string> & {

@@ -3,7 +3,7 @@ import { format } from "date-fns/format";
 import { startOfDay } from "date-fns/startOfDay";
 import { warningsSince } from "@/database/warnings";
 import type { Warning } from "@/records/schemas";
-import type { Logbook } from "./logbook";
+import type { Logbook } from "../logbook";
 
 const SUBJECTS: Record<Warning["kind"], string> = {
   rain: "Heavy rain",

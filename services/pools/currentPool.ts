@@ -2,7 +2,7 @@ import { localValue, readLocal } from "@/database/localValues";
 import { livePools } from "@/database/records";
 import type { Pool } from "@/records/schemas";
 import { oldestFirst } from "@/records/tiers";
-import type { Logbook } from "./logbook";
+import type { Logbook } from "../logbook";
 
 const CHOSEN_POOL = localValue<string | null>("pools.chosen", null);
 

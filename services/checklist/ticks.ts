@@ -1,10 +1,10 @@
 import { localValue, readLocal } from "@/database/localValues";
 import { findRecord } from "@/database/records";
 import type { Pool } from "@/records/schemas";
-import { checklistTasks, type ChecklistTask } from "./checklistTasks";
-import { localDay } from "./dates";
-import { derivedId } from "./derivedRecords";
-import type { Logbook } from "./logbook";
+import { localDay } from "../dates";
+import { derivedId } from "../derivedRecords";
+import type { Logbook } from "../logbook";
+import { checklistTasks, type ChecklistTask } from "./tasks";
 
 export interface Tick {
   id: ChecklistTask["id"];

@@ -5,8 +5,8 @@ import { subDays } from "date-fns/subDays";
 import { samplesOf } from "@/database/trend";
 import type { Level, Range, ReadingKey, Severity, Units } from "@/engine";
 import type { Pool } from "@/records/schemas";
+import type { Logbook } from "../logbook";
 import { judgeSample, type NewestChlorine } from "./judgeSample";
-import type { Logbook } from "./logbook";
 
 export interface TrendPoint {
   at: string;

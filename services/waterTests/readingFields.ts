@@ -11,8 +11,8 @@ import {
   type Readings,
   type Severity,
 } from "@/engine";
+import type { TestEntry } from "./changes";
 import { asTyped } from "./testForm";
-import type { TestEntry } from "./tests";
 
 /** What a field of the test form says around its number. */
 export interface FieldFacts {

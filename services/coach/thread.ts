@@ -1,10 +1,10 @@
 import { newestCoachMessages } from "@/database/coach";
 import { localValue } from "@/database/localValues";
-import { HOUR_MS, PRODUCTS, formatNumber, formatReading, formatReadingWithUnit, type Dose, type Step } from "@/engine";
+import { HOUR_MS } from "@/engine";
 import type { CoachRequest } from "@/records/api";
 import type { CoachMessage } from "@/records/schemas";
-import type { Session } from "./account/session";
-import type { Logbook } from "./logbook";
+import type { Session } from "../account/session";
+import type { Logbook } from "../logbook";
 
 /** A question keeps its id until its text changes, so sending it again can't be counted twice. */
 export type Draft = Omit<CoachRequest, "poolId">;
@@ -31,15 +31,4 @@ export async function askCoach({ api, sync }: Pick<Session, "api" | "sync">, que
   await sync.records();
   await api.post("/coach", question);
   await sync.records();
-}
-
-/** "Liquid chlorine, 10%". */
-export const productLine = ({ product, strengthPct }: Dose) =>
-  PRODUCTS[product].name + (strengthPct < 100 ? `, ${formatNumber(strengthPct, 2)}%` : "");
-
-/** "1.0 → 4.6 ppm", "pH 8.0 → 7.5". */
-export function changeLine({ change }: Step): string | null {
-  if (!change) return null;
-  const { reading, from, to } = change;
-  return `${reading === "ph" ? "pH " : ""}${formatReading(reading, from)} → ${formatReadingWithUnit(reading, to)}`;
 }

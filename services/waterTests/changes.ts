@@ -3,9 +3,9 @@ import { plansOfTest } from "@/database/plans";
 import { findRecord } from "@/database/records";
 import { READING_KEYS, assessWater, doubtsAbout, type Assessment, type Readings, type Situation } from "@/engine";
 import type { Pool, Test } from "@/records/schemas";
-import { situationOf, type Logbook } from "./logbook";
-import { rollTestReminders } from "./reminders/routines";
-import { followUp } from "./rescue/stages";
+import { situationOf, type Logbook } from "../logbook";
+import { rollTestReminders } from "../reminders/routines";
+import { followUp } from "../rescue/stages";
 
 export interface TestDraft {
   /** Given when an existing test is edited. */

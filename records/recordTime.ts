@@ -1,4 +1,4 @@
-import type { SyncFields } from "@/records/schemas";
+import type { SyncFields } from "./schemas";
 
 type Times = Partial<Record<"takenAt" | "at" | "createdAt" | "dueAt" | "forAt", string | null>>;
 

@@ -1,10 +1,10 @@
 import { everydayName, listInWords, type Measure } from "@/engine";
-import { productOf, stepInWords } from "./plan/steps";
-import { numberOf, type PlanView } from "./plan/view";
-import { formatWhen, outcomeOf, progressOf } from "./plan/wording";
-import { RESCUE_STAGES } from "./rescue/state";
-import { stageNames, stageNumber, stageStep } from "./rescue/wording";
-import type { Water } from "./water";
+import { productOf, stepInWords } from "../plan/steps";
+import { numberOf, type PlanView } from "../plan/view";
+import { formatWhen, outcomeOf, progressOf } from "../plan/wording";
+import { RESCUE_STAGES } from "../rescue/state";
+import { stageNames, stageNumber, stageStep } from "../rescue/wording";
+import type { Water } from "./current";
 
 /** The plan or the rescue in three lines. */
 export interface NextUp {

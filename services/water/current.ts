@@ -1,9 +1,9 @@
 import { assessWater, type Assessment, type Situation } from "@/engine";
 import type { Pool } from "@/records/schemas";
-import type { Logbook } from "./logbook";
-import { findPlan, loadNewestTest } from "./plan/current";
-import { viewPlan, type PlanView } from "./plan/view";
-import { loadRescue, type Rescue } from "./rescue/state";
+import type { Logbook } from "../logbook";
+import { findPlan, loadNewestTest } from "../plan/current";
+import { viewPlan, type PlanView } from "../plan/view";
+import { loadRescue, type Rescue } from "../rescue/state";
 
 /** How a pool's water is now, and what is being done about it. */
 export interface Water {
