@@ -4,10 +4,10 @@ import { useWatch } from "react-hook-form";
 import { useAccount } from "@/contexts/AccountContext";
 import { useDevice } from "@/contexts/DeviceContext";
 import { usePools } from "@/contexts/PoolsContext";
-import { draftOf, formValuesOf, unitsOfVolume } from "@/services/pools/drafts";
+import { poolDraftOf, formValuesOf, unitsOfVolume } from "@/services/pools/drafts";
 import { PART_FIELDS, type PoolPart } from "@/services/pools/poolForm";
 import { likelyProducts } from "@/services/pools/presets";
-import { usualEntry } from "@/services/pools/productForm";
+import { typicalProduct } from "@/services/pools/productForm";
 import { useDiscardGuard } from "./useDiscardGuard";
 import { useAddPool } from "./usePoolChanges";
 import { usePoolForm } from "./usePoolForm";
@@ -37,7 +37,7 @@ export function useSetup() {
   function suggestShelf() {
     const { kind, sanitizer, products: ticked } = form.getValues();
     if (JSON.stringify(ticked) !== suggested.current) return;
-    const shelf = [usualEntry(likelyProducts(kind, sanitizer)[0], units)];
+    const shelf = [typicalProduct(likelyProducts(kind, sanitizer)[0], units)];
     suggested.current = JSON.stringify(shelf);
     form.setValue("products", shelf);
   }
@@ -51,7 +51,7 @@ export function useSetup() {
   function finish() {
     // After the first pool, the app opens Today by itself.
     const onSuccess = () => isFirst || leave(() => navigation.navigate("Tabs", { screen: "Today" }, { pop: true }));
-    add.mutate({ draft: { ...draftOf(form.getValues()), id }, units }, { onSuccess });
+    add.mutate({ draft: { ...poolDraftOf(form.getValues()), id }, units }, { onSuccess });
   }
 
   const productCount = products.length;

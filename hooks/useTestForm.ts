@@ -5,7 +5,13 @@ import { useConfirm, useToast } from "@/contexts/FeedbackContext";
 import { READINGS, formatReadingWithUnit, limitMessage } from "@/engine";
 import type { Pool } from "@/records/schemas";
 import { doubtsAboutTest, rememberEntersTotal, type TestDraft, type TestEntry } from "@/services/waterTests/changes";
-import { draftOf, testFormSchema, typedTestOf, type CheckedTest, type TypedTest } from "@/services/waterTests/testForm";
+import {
+  testDraftOf,
+  testFormSchema,
+  typedTestOf,
+  type CheckedTest,
+  type TypedTest,
+} from "@/services/waterTests/testForm";
 import { useDiscardGuard } from "./useDiscardGuard";
 import { useLogbook } from "./useLogbook";
 import { useSaveTest } from "./useTests";
@@ -43,7 +49,7 @@ export function useTestForm(pool: Pool, { test, asTotal }: TestEntry, onSaved: (
   }
 
   const submit = form.handleSubmit(async (checked) => {
-    const draft = await settleDoubts(draftOf(checked, units, test?.id));
+    const draft = await settleDoubts(testDraftOf(checked, units, test?.id));
     if (!draft) return;
     if (Object.keys(draft.readings).length === 0)
       return toast({ message: "Enter at least one reading.", failed: true });

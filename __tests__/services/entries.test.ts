@@ -3,7 +3,7 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 import { HOUR_MS, LITRES_PER, MINUTE_MS, PRODUCT_TYPES, PRODUCTS } from "@/engine";
 import { deleteEntry, openEntry, saveEntry } from "@/services/entries/changes";
-import { draftOf, entryForm, startingValues } from "@/services/entries/entryForm";
+import { entryDraftOf, entryForm, startingValues } from "@/services/entries/entryForm";
 import { loadHistoryPage } from "@/services/history/pages";
 import { findPlan, loadNewestTest } from "@/services/plan/current";
 import { finishStep } from "@/services/plan/progress";
@@ -22,7 +22,7 @@ async function openPool(readings = undefined) {
     const { entry, shelf } = await openEntry(logbook, pool, entryId);
     const values = { ...startingValues(shelf, entry ?? {}), ...typed };
     const checked = await entryForm(shelf, values.kind, clock.now()).validate(values);
-    return saveEntry(logbook, pool.id, draftOf(shelf, entry ?? {}, checked));
+    return saveEntry(logbook, pool.id, entryDraftOf(shelf, entry ?? {}, checked));
   }
 
   /** The plan as it is stored, with nothing worked out again. */
@@ -135,9 +135,9 @@ test("any stored addition opens as a valid form, and saving it untouched rewrite
         amount,
       };
       const checked = entryForm(shelf, "chemical", clock.now()).validateSync(startingValues(shelf, entry));
-      assert.deepEqual(Object.keys(draftOf(shelf, entry, checked)), ["id", "kind", "at", "photoId", "text"]);
+      assert.deepEqual(Object.keys(entryDraftOf(shelf, entry, checked)), ["id", "kind", "at", "photoId", "text"]);
 
-      const copy = draftOf(shelf, { ...entry, id: undefined }, checked);
+      const copy = entryDraftOf(shelf, { ...entry, id: undefined }, checked);
       assert.ok(Math.abs(copy.amount - amount) <= Math.max(0.0002, amount / 20), `${copy.amount} for ${amount}`);
     },
   );

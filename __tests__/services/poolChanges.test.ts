@@ -4,10 +4,10 @@ import { findPlan, loadNewestTest } from "@/services/plan/current";
 import { replan } from "@/services/plan/replan";
 import { addPool, editPool, loadStockedPool, setArchived } from "@/services/pools/changes";
 import { loadPools } from "@/services/pools/currentPool";
-import { productOf, usualEntry } from "@/services/pools/productForm";
+import { productDraftOf, typicalProduct } from "@/services/pools/productForm";
 import { addEntry, addTest, openLogbook } from "../support/logbook";
 
-const usual = (type) => productOf(usualEntry(type, "us"));
+const usual = (type) => productDraftOf(typicalProduct(type, "us"));
 
 /** A logbook with a pool for each name, oldest first. */
 async function withPools(...names) {

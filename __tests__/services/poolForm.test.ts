@@ -4,10 +4,10 @@ import * as fc from "fast-check";
 import { PRODUCT_TYPES, UNIT_SYSTEMS } from "@/engine";
 import { productSchema } from "@/records/schemas";
 import { findCountries } from "@/services/pools/countries";
-import { changesOf, describeTypedVolume, draftOf, formValuesOf } from "@/services/pools/drafts";
+import { changesOf, describeTypedVolume, poolDraftOf, formValuesOf } from "@/services/pools/drafts";
 import { poolForm } from "@/services/pools/poolForm";
 import { CELL_PRESETS, containerUnits } from "@/services/pools/presets";
-import { entryOf, productForm, productOf, usualEntry } from "@/services/pools/productForm";
+import { typedProductOf, productForm, productDraftOf, typicalProduct } from "@/services/pools/productForm";
 import { volumeOfShape } from "@/services/pools/shapeForm";
 
 const filled = (answers = {}) => ({
@@ -26,11 +26,11 @@ function refusals(answers) {
 
 function stored(answers) {
   assert.deepEqual(refusals(answers), []);
-  return draftOf(filled(answers));
+  return poolDraftOf(filled(answers));
 }
 
 const volume = (amount, unit) => ({ volume: { amount, unit } });
-const shelf = (type, fields = {}) => ({ products: [{ ...usualEntry(type, "us"), ...fields }] });
+const shelf = (type, fields = {}) => ({ products: [{ ...typicalProduct(type, "us"), ...fields }] });
 const percent = (amount) => ({ amount, unit: "%" });
 
 describe("volume", () => {
@@ -76,8 +76,8 @@ describe("products", () => {
   test("each type's usual product is valid, and is unchanged by reopening its form", () => {
     for (const type of PRODUCT_TYPES) {
       for (const units of UNIT_SYSTEMS) {
-        const [product] = stored({ products: [usualEntry(type, units)] }).products;
-        for (const shownIn of UNIT_SYSTEMS) assert.deepEqual(productOf(entryOf(product, shownIn)), product);
+        const [product] = stored({ products: [typicalProduct(type, units)] }).products;
+        for (const shownIn of UNIT_SYSTEMS) assert.deepEqual(productDraftOf(typedProductOf(product, shownIn)), product);
       }
     }
   });
@@ -86,7 +86,7 @@ describe("products", () => {
     const bleach = { variant: true, strength: percent("8,25"), container: { amount: "121", unit: "fl oz" } };
     const [product] = stored(shelf("liquid_chlorine", bleach)).products;
     assert.deepEqual([product.strengthPct, product.containerSize, product.containerUnit], [8.64, 0.94531, "gal"]);
-    const { variant, strength } = entryOf(product, "us");
+    const { variant, strength } = typedProductOf(product, "us");
     assert.deepEqual([variant, strength.amount], [true, 8.25]);
   });
 
@@ -113,9 +113,9 @@ describe("products", () => {
           strength: amount.map(percent),
           container: fc.record({ amount, unit: fc.constantFrom(...containerUnits(type)) }),
         })
-        .map((fields) => ({ ...usualEntry(type, "us"), ...fields })),
+        .map((fields) => ({ ...typicalProduct(type, "us"), ...fields })),
     );
-    const holds = (entry) => !productForm.isValidSync(entry) || storable.isValidSync(productOf(entry));
+    const holds = (entry) => !productForm.isValidSync(entry) || storable.isValidSync(productDraftOf(entry));
     fc.assert(fc.property(entries, holds), { seed: 1, numRuns: 500 });
   });
 });

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { doubtsAboutTest, loadTestEntry } from "@/services/waterTests/changes";
 import { fieldFacts } from "@/services/waterTests/readingFields";
-import { draftOf, fieldsFor, testFormSchema, typedTestOf } from "@/services/waterTests/testForm";
+import { testDraftOf, fieldsFor, testFormSchema, typedTestOf } from "@/services/waterTests/testForm";
 import { tendedPool } from "../support/plans";
 
 const NOW = new Date("2027-06-01T16:00:00Z");
@@ -11,7 +11,7 @@ const NOW = new Date("2027-06-01T16:00:00Z");
 function submit(typed, units = "metric") {
   try {
     const checked = testFormSchema(units, () => NOW).validateSync({ ...typedTestOf(null, units, false), ...typed });
-    return draftOf(checked, units).readings;
+    return testDraftOf(checked, units).readings;
   } catch (error) {
     return error.message;
   }

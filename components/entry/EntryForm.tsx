@@ -10,7 +10,7 @@ import { useSaveEntry } from "@/hooks/useEntries";
 import { useNow } from "@/hooks/useNow";
 import type { LogEntry, Pool } from "@/records/schemas";
 import {
-  draftOf,
+  entryDraftOf,
   entryForm,
   kindOf,
   startingValues,
@@ -49,7 +49,7 @@ export function EntryForm({ shelf, entry, kind, start = entry ?? {} }: EntryForm
   const close = () => leave(navigation.goBack);
 
   const save = handleSubmit((values) =>
-    saving.mutate(draftOf(shelf, start, values), {
+    saving.mutate(entryDraftOf(shelf, start, values), {
       onSuccess() {
         toast({ message: network.isOnline() ? "Saved in History." : "Saved on this phone. Will sync when online." });
         close();

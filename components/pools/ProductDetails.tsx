@@ -11,12 +11,12 @@ import {
   tabletPresets,
   usualStrength,
 } from "@/services/pools/presets";
-import { strengthNote, type ProductEntry } from "@/services/pools/productForm";
+import { strengthNote, type TypedProduct } from "@/services/pools/productForm";
 import { QuantityChoice } from "./QuantityChoice";
 
 interface ProductDetailsProps {
   index: number;
-  entry: ProductEntry;
+  entry: TypedProduct;
   units: Units;
 }
 

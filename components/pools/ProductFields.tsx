@@ -4,7 +4,7 @@ import { Row, RowGroup, Sheet, Stack } from "@/components/kit";
 import { PRODUCT_TYPES, type ProductType, type Units } from "@/engine";
 import { usePoolFields } from "@/hooks/usePoolForm";
 import { likelyProducts } from "@/services/pools/presets";
-import { usualEntry } from "@/services/pools/productForm";
+import { typicalProduct } from "@/services/pools/productForm";
 import { ProductDetails } from "./ProductDetails";
 import { OwnedRow, productRow } from "./ProductRow";
 
@@ -24,7 +24,7 @@ export function ProductFields({ units }: { units: Units }) {
   if (refused && refused !== open) setOpen(refused);
 
   function add(type: ProductType) {
-    append(usualEntry(type, units), { shouldFocus: false });
+    append(typicalProduct(type, units), { shouldFocus: false });
     setListed([...new Set([...listed, type])]);
     setOpen(type);
     setBrowsing(false);

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { Row, Tappable, Tick, type IconName } from "@/components/kit";
 import type { ProductType } from "@/engine";
 import { PACKAGING, productName } from "@/services/pools/presets";
-import { describeEntry, type ProductEntry } from "@/services/pools/productForm";
+import { describeProduct, type TypedProduct } from "@/services/pools/productForm";
 
 const ICONS: Record<ProductType, IconName> = {
   liquid_chlorine: "water-outline",
@@ -30,7 +30,7 @@ export const productRow = (type: ProductType) => ({
 });
 
 interface OwnedRowProps {
-  entry: ProductEntry;
+  entry: TypedProduct;
   /** Left out while its details are open. */
   onOpen?: () => void;
   onRemove: () => void;
@@ -43,7 +43,7 @@ export function OwnedRow({ entry, onOpen, onRemove }: OwnedRowProps) {
     <Row
       {...row}
       tint="link"
-      detail={onOpen ? describeEntry(entry) : row.detail}
+      detail={onOpen ? describeProduct(entry) : row.detail}
       onPress={onOpen}
       trailing={
         <Tappable role="checkbox" aria-checked label={row.title} onPress={onRemove} style={styles.tick}>

@@ -18,7 +18,7 @@ import {
 } from "@/engine";
 import { typedNumber } from "@/records/typedNumber";
 import { choiceOf, ownedProduct, productChoiceForm } from "../entries/portionForm";
-import { productOf, usualEntry } from "../pools/productForm";
+import { productDraftOf, typicalProduct } from "../pools/productForm";
 import { knownWater, levelField, type Outcome } from "./levels";
 
 export const dosableReadings = (pool: PoolProfile) =>
@@ -85,7 +85,7 @@ export function doseOutcome(situation: Situation, reading: DosableReading, value
   if (from === to) return { title: "Nothing to add", detail: "The water is at your target already." };
   if (reading !== "ph" && to < from) return whyNoDose(reading);
 
-  const typical = { ...productOf(usualEntry(type, situation.units)), strengthPct: strength };
+  const typical = { ...productDraftOf(typicalProduct(type, situation.units)), strengthPct: strength };
   const product = ownedProduct(situation, values) ?? typical;
   const steps = doseToLevel(situation, { reading, from, to, product, water: ta === null ? {} : { ta } });
   return { steps, caution: cautionAbout(situation, reading, to) };

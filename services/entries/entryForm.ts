@@ -99,7 +99,7 @@ function measuredFields(shelf: Shelf, values: EntryValues): Edits<"logEntries"> 
 }
 
 /** What to save. An amount that was not touched stays as it is, since the form shows it rounded. */
-export function draftOf(shelf: Shelf, start: EntryStart, values: EntryValues): EntryDraft {
+export function entryDraftOf(shelf: Shelf, start: EntryStart, values: EntryValues): EntryDraft {
   const shown = startingValues(shelf, start);
   const isRemeasured = OWN_FIELDS[values.kind].some((field) => !start.id || values[field] !== shown[field]);
   return {

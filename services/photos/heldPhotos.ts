@@ -42,7 +42,7 @@ export async function keepPickedPhoto(keeper: PhotoKeeper, uri: string): Promise
   return id;
 }
 
-export const markSent = (logbook: Logbook, id: string) =>
+export const markPhotoSent = (logbook: Logbook, id: string) =>
   changeHeld(logbook, (held) => held.map((photo) => (photo.id === id ? { ...photo, sent: true } : photo)));
 
 export async function dropPhoto({ logbook, photoFiles }: PhotoKeeper, id: string): Promise<void> {

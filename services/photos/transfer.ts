@@ -5,7 +5,7 @@ import type { PhotoReply } from "@/records/api";
 import type { PhotoCheck } from "@/records/schemas";
 import { isApiError, type ApiClient } from "../apiClient";
 import { answerPhotoCheck } from "./checks";
-import { dropPhoto, heldPhotos, holdPhoto, markSent, type PhotoKeeper } from "./heldPhotos";
+import { dropPhoto, heldPhotos, holdPhoto, markPhotoSent, type PhotoKeeper } from "./heldPhotos";
 
 /** No record names a photo yet while the form that it was picked for is open. */
 const UNUSED_KEEP_MS = 7 * DAY_MS;
@@ -50,7 +50,7 @@ export async function sendQueuedPhotos(link: PhotoLink): Promise<void> {
       const answer = await upload(link, id, await findRecord(logbook.db, "photoChecks", id));
       await logbook.write(async (tx) => {
         await answerPhotoCheck(tx, id, answer);
-        await markSent(tx, id);
+        await markPhotoSent(tx, id);
       });
     }
   }

@@ -2,7 +2,7 @@ import { describeVolume, type PoolKind, type Units } from "@/engine";
 import type { Pool, SyncFields } from "@/records/schemas";
 import { PART_FIELDS, poolForm, volumeForm, type PoolForm, type PoolPart } from "./poolForm";
 import { CELL_PRESETS, CELL_UNITS } from "./presets";
-import { entryOf, productOf, type ProductDraft } from "./productForm";
+import { typedProductOf, productDraftOf, type ProductDraft } from "./productForm";
 import { amountIn, quantityOf, sizeOf, type Quantity, type Unit } from "./quantity";
 
 // Between a pool as the owner words it in the form, and as it is stored.
@@ -40,7 +40,7 @@ export function formValuesOf(pool: Partial<PoolDraft>, units: Units): StartingVa
     volume: { amount: pool.volumeL ? volumeIn(volumeUnit, pool.volumeL) : null, unit: volumeUnit },
     equipment: { filter, pumpHours, heater, cover, cell },
     targets: { fc, salt, saltMin, saltMax },
-    products: (pool.products ?? []).map((product) => entryOf(product, units)),
+    products: (pool.products ?? []).map((product) => typedProductOf(product, units)),
   };
 }
 
@@ -48,7 +48,7 @@ const unlessEmpty = <Group extends object>(group: Group) =>
   Object.values(group).some((value) => value !== null) ? group : null;
 
 /** Only the parts that have passed their check mean anything. */
-export function draftOf(typed: PoolForm): PoolDraft {
+export function poolDraftOf(typed: PoolForm): PoolDraft {
   const { volume, equipment, targets, products, postcode, country, ...plain } = poolForm.cast(typed, { assert: false });
   const { cell, ...gear } = equipment;
   const cellGramsPerHour = (plain.sanitizer === "salt" && amountIn("g an hour", sizeOf(cell), 4)) || null;
@@ -59,13 +59,13 @@ export function draftOf(typed: PoolForm): PoolDraft {
     country: postcode ? country : null,
     equipment: unlessEmpty({ ...gear, cellGramsPerHour }),
     targets: unlessEmpty(targets),
-    products: products.map(productOf),
+    products: products.map(productDraftOf),
   };
 }
 
 /** What saving one part changes. The rest is left as stored, so that it is never rounded or overwritten. */
 export function changesOf(typed: PoolForm, part: PoolPart): Partial<PoolDraft> {
-  const draft = draftOf(typed);
+  const draft = poolDraftOf(typed);
   const keys = PART_FIELDS[part].map((field) => (field === "volume" ? "volumeL" : field));
   return Object.fromEntries(keys.map((key) => [key, draft[key]]));
 }

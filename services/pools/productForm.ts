@@ -42,10 +42,10 @@ export const productForm = object({
   tablet: typedQuantity({ name: "A tablet", limits: { min: 0.001, max: 1 } }),
 });
 
-export type ProductEntry = InferType<typeof productForm>;
+export type TypedProduct = InferType<typeof productForm>;
 
 /** The product as shops most often sell it. */
-export const usualEntry = (type: ProductType, units: Units): ProductEntry => ({
+export const typicalProduct = (type: ProductType, units: Units): TypedProduct => ({
   type,
   label: "",
   variant: false,
@@ -54,7 +54,7 @@ export const usualEntry = (type: ProductType, units: Units): ProductEntry => ({
   tablet: tabletPresets(type, units)[0] ?? NO_WEIGHT,
 });
 
-export function entryOf(product: ProductDraft, units: Units): ProductEntry {
+export function typedProductOf(product: ProductDraft, units: Units): TypedProduct {
   const { id, type, label, strengthPct, tabletGrams } = product;
   const variant = variantOf(type, label === LABEL_VARIANTS[type]?.name);
   const tablets = tabletPresets(type, units);
@@ -69,17 +69,17 @@ export function entryOf(product: ProductDraft, units: Units): ProductEntry {
   };
 }
 
-/** Takes an entry that `productForm` has read. */
-export function productOf({
+/** Takes what `productForm` has read. */
+export function productDraftOf({
   productId,
   type,
   label,
   strength,
   container,
   tablet,
-  ...entry
-}: ProductEntry): ProductDraft {
-  const variant = variantOf(type, entry.variant);
+  ...typed
+}: TypedProduct): ProductDraft {
+  const variant = variantOf(type, typed.variant);
   const containerUnit = STORED_UNITS[container.unit] ?? "kg";
   return {
     id: productId,
@@ -93,16 +93,16 @@ export function productOf({
 }
 
 /** "Laundry bleach · 6% · 121 fl oz". */
-export function describeEntry({ type, variant, strength, container }: ProductEntry): string {
+export function describeProduct({ type, variant, strength, container }: TypedProduct): string {
   const amounts = [strength, container].filter(({ amount }) => amount).map(quantityText);
   return [variantOf(type, variant)?.name, ...amounts].filter(Boolean).join(" · ");
 }
 
 /** Says so when plans will show another percent than the label does. */
-export function strengthNote(typed: ProductEntry): string | undefined {
+export function strengthNote(typed: TypedProduct): string | undefined {
   if (!productForm.isValidSync(typed)) return undefined;
-  const entry = productForm.cast(typed);
-  const { strengthPct } = productOf(entry);
-  if (strengthPct === entry.strength.amount) return undefined;
-  return `Plans count this as ${strengthPct}% ${PRODUCTS[entry.type].effects.fc ? "available chlorine" : "active ingredient"}.`;
+  const read = productForm.cast(typed);
+  const { strengthPct } = productDraftOf(read);
+  if (strengthPct === read.strength.amount) return undefined;
+  return `Plans count this as ${strengthPct}% ${PRODUCTS[read.type].effects.fc ? "available chlorine" : "active ingredient"}.`;
 }

@@ -37,7 +37,7 @@ export interface ReadingTally {
   worst: Severity;
 }
 
-export interface AdditionTotal extends Portion {
+export interface ProductTotal extends Portion {
   times: number;
   amountText: string;
 }
@@ -47,7 +47,7 @@ export interface WeeklyReport {
   testCount: number;
   choreCount: number;
   readings: ReadingTally[];
-  additions: AdditionTotal[];
+  additions: ProductTotal[];
   /** Of chlorine or bromine. */
   trend: Trend;
   hasEarlier: boolean;
@@ -75,7 +75,7 @@ function tallyReadings(pool: Pool, tests: Awaited<ReturnType<typeof testsBetween
 }
 
 /** Products of different strengths are kept apart, since their amounts do not add up. The most used comes first. */
-function totalAdditions(entries: LogEntry[], products: Product[], units: Units): AdditionTotal[] {
+function totalAdditions(entries: LogEntry[], products: Product[], units: Units): ProductTotal[] {
   const totals = new Map<string, Portion & { times: number }>();
   for (const entry of entries) {
     const addition = entry.kind === "chemical" && additionOf(entry, products);

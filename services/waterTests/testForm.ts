@@ -106,7 +106,7 @@ export function readingsSoFar(typed: TypedTest, units: Units): Readings {
   return readingsOf(numbers, typed.asTotal, units);
 }
 
-export const draftOf = (checked: CheckedTest, units: Units, id?: string): TestDraft => ({
+export const testDraftOf = (checked: CheckedTest, units: Units, id?: string): TestDraft => ({
   id,
   takenAt: checked.takenAt?.toISOString(),
   readings: readingsOf(checked, checked.asTotal, units),
