@@ -3,7 +3,7 @@ import type { CoachReply } from "@/records/api";
 import { STARTER_QUESTIONS } from "@/records/coachGreeting";
 import { FIRST_AID, firstAidText } from "@/records/firstAid";
 import { encodeSubject, followOn, lastSubject, whyInFull, withAntecedent, type Subject } from "./followUp";
-import { inquire, sentences, type Passage, type PoolContext } from "./inquiry";
+import { askBack, inquire, sentences, type Passage, type PoolContext } from "./inquiry";
 import type { Library } from "./knowledge/library";
 import type { Section } from "./knowledge/notes";
 import { FigureError } from "./language/numbers";
@@ -18,12 +18,13 @@ export type Answer = CoachReply["reply"];
 
 const MOST_SUGGESTIONS = 3;
 
-function toAnswer({ text, steps = [], suggestions = [] }: Passage, subject: string | null = null): Answer {
+function toAnswer({ text, steps = [], suggestions = [], asksBack }: Passage, subject: string | null = null): Answer {
   const doses = steps.flatMap((step) => {
     const { dose, amountText } = step;
     return dose ? { product: dose.product, amount: dose.amount, amountText, whyText: whyText(step), detail: step } : [];
   });
-  return { kind: "answer", text, doses, suggestions: suggestions.slice(0, MOST_SUGGESTIONS), subject };
+  const kind = asksBack ? "unsure" : "answer";
+  return { kind, text, doses, suggestions: suggestions.slice(0, MOST_SUGGESTIONS), subject };
 }
 
 function unsure(nearest: Section[], words: string[] = []): Answer {
@@ -38,7 +39,7 @@ function unsure(nearest: Section[], words: string[] = []): Answer {
       : "Try one of these.",
   );
   const suggestions = offered.length > 0 ? offered.map(({ question }) => question) : STARTER_QUESTIONS;
-  return { ...toAnswer({ text, suggestions }), kind: "unsure" };
+  return toAnswer({ ...askBack(text), suggestions });
 }
 
 /** First aid, if the text reports an emergency. It needs nothing about the pool, so nothing can hold it up. */
@@ -65,7 +66,7 @@ export async function answerQuestion(text: string, context: PoolContext, library
     const { intent, notes, nearest } = understand(question, library, context.situation.pool);
     if (intent === "why") return await answerWhy(last, context, library);
 
-    const followed = followOn({ intent, question }, last);
+    const followed = followOn({ intent, question }, last, context.situation.units);
     const subject = followed ?? { intent, question };
     const given = followed ? [] : withWarning(question.words, notes, library);
     const passage = await answerWith(subject.intent, given, inquire(context, subject.question));
@@ -73,6 +74,8 @@ export async function answerQuestion(text: string, context: PoolContext, library
   } catch (error) {
     if (!(error instanceof FigureError)) throw error;
     const [warning] = withWarning(library.spell(text), [], library);
-    return toAnswer({ text: warning?.answer ?? `${error.message}. Check that number and ask me again.` });
+    return toAnswer(
+      warning ? { text: warning.answer } : askBack(`${error.message}. Check that number and ask me again.`),
+    );
   }
 }

@@ -1,14 +1,20 @@
-import { HOUR_MS, readingInWords } from "@/engine";
+import { HOUR_MS, readingInWords, type ReadingKey, type Units } from "@/engine";
 import type { Inquiry, PoolContext } from "./inquiry";
+import { hasAim, leftOver } from "./intentChoice";
+import { readingOf, readingsIn } from "./language/chemicals";
 import { matches } from "./language/patterns";
+import { termsOf } from "./language/terms";
 import { isNumber } from "./language/words";
-import { readQuestion, type Question } from "./question";
+import { readQuestion, readingsToDose, type Question } from "./question";
 import { isChemistry } from "./vocabulary/chemistry";
-import type { Intent } from "./vocabulary/intentRule";
-import { ABOUT_THE_SAME, INTENT_RULES, SAME_AGAIN } from "./vocabulary/intents";
+import { UNIT_NAMES } from "./vocabulary/doseIntents";
+import { WORKS_OUT_AMOUNTS, type Intent } from "./vocabulary/intentRule";
+import { ABOUT_THE_SAME, AMENDED, INTENT_RULES, SAME_AGAIN } from "./vocabulary/intents";
 
 const SUBJECT_WORDS = 80;
 const TYPED_READINGS_LAST_MS = HOUR_MS;
+/** Stands between a question's words and those of each amendment to it. */
+const THEN = ";";
 
 export interface Subject {
   intent: Intent | null;
@@ -19,6 +25,46 @@ export interface Subject {
 export const encodeSubject = ({ intent, question }: Subject) =>
   `${intent ?? "note"}:${question.words.slice(-SUBJECT_WORDS).join("|")}`;
 
+/** The question with the figures and products of "same but with 6%" in place of its own. */
+function amend(asked: Question, words: string[], units: Units): Question {
+  const [dosed] = readingsToDose(asked);
+  const chemical = asked.terms.findLast(({ name }) => dosed && readingOf(name).includes(dosed))?.text ?? dosed;
+  const subject = chemical && readingsIn(termsOf(words)).length === 0 ? chemical.split(" ") : [];
+  const change = readQuestion(["how", "much", ...subject, ...words], units);
+  const [was, now] = [asked.figures, change.figures];
+  const { targets, shifts } = hasAim(change) ? now : was;
+  const isOtherProduct = change.products.some((type) => !asked.products.includes(type));
+  return {
+    words: [...asked.words, THEN, ...words],
+    terms: [...asked.terms, ...change.terms],
+    readings: asked.readings,
+    products: isOtherProduct ? change.products : asked.products,
+    figures: {
+      ...now,
+      readings: { ...was.readings, ...now.readings },
+      targets,
+      shifts,
+      strengths: now.strengths.length > 0 || isOtherProduct ? now.strengths : was.strengths,
+      amounts: now.amounts.length > 0 ? now.amounts : was.amounts,
+      volumeL: now.volumeL ?? was.volumeL,
+      doubt: was.doubt ?? now.doubt,
+    },
+  };
+}
+
+function isAmendment(question: Question, last: Subject): boolean {
+  const { words, terms, figures } = question;
+  const dosed = readingsToDose(last.question);
+  const isOnSame = (reading: ReadingKey) => dosed.includes(reading) || reading in figures.readings;
+  const isOnPlan = dosed.length === 0 && figures.strengths.length > 0;
+  return (
+    matches(words, AMENDED) &&
+    matches(words, `#, {product}, ${UNIT_NAMES}, jug, jugs`) &&
+    (isOnPlan || readingsIn(terms).every(isOnSame)) &&
+    INTENT_RULES.some((rule) => rule.intent === "dose" && leftOver(question, rule).length === 0)
+  );
+}
+
 /** What the last reply was about. Readings typed for it lapse soon, or when anything is logged. */
 export function lastSubject({ lastReply, situation }: PoolContext): Subject | null {
   const [name, text] = lastReply?.reply?.subject?.split(":") ?? [];
@@ -26,10 +72,13 @@ export function lastSubject({ lastReply, situation }: PoolContext): Subject | nu
   const logged = [...situation.tests.map(({ takenAt }) => takenAt), ...situation.additions.map(({ at }) => at)];
   const isRecent = Date.parse(situation.now) - Date.parse(lastReply.at) < TYPED_READINGS_LAST_MS;
   const numbersHold = isRecent && logged.every((at) => at <= lastReply.at);
-  const words = text.split("|").filter((word) => numbersHold || !isNumber(word));
+  const [words = [], ...amendments] = text
+    .split(`|${THEN}|`)
+    .map((part) => part.split("|").filter((word) => numbersHold || !isNumber(word)));
+  const { units } = situation;
   return {
     intent: INTENT_RULES.find(({ intent }) => intent === name)?.intent ?? null,
-    question: readQuestion(words, situation.units),
+    question: amendments.reduce((asked, change) => amend(asked, change, units), readQuestion(words, units)),
   };
 }
 
@@ -60,9 +109,17 @@ const REPEATED_AS: Partial<Record<Intent, Intent>> = {
   plan: "dose",
 };
 
-/** Fills in what "how much?" and "and pH?" leave out. Any other question stands alone. */
-export function followOn({ intent, question }: Subject, last: Subject | null): Subject | null {
+/** Fills in what "how much?", "and pH?" and "same but with 6%" leave out. Any other question stands alone. */
+export function followOn({ intent, question }: Subject, last: Subject | null, units: Units): Subject | null {
   if (!last) return null;
+  if (last.intent && WORKS_OUT_AMOUNTS.includes(last.intent) && isAmendment(question, last)) {
+    const amended = amend(last.question, question.words, units);
+    const isWhatIf = question.figures.amounts.some(({ isContainer }) => !isContainer);
+    return { intent: isWhatIf ? "whatIf" : hasAim(amended) ? "dose" : last.intent, question: amended };
+  }
+  // A question with numbers of its own is never swapped for the last one.
+  if (question.words.some(isNumber) || hasAim(question)) return null;
+
   const { readings, volumeL } = last.question.figures;
   const isBare =
     question.readings.length === 0 && question.terms.every(({ topical, name }) => !topical || name === "add");

@@ -40,9 +40,13 @@ export interface Passage {
   text: string;
   steps?: Step[];
   suggestions?: string[];
+  /** It answers nothing, and only asks the owner for more. */
+  asksBack?: boolean;
 }
 
 export const sentences = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(" ");
+
+export const askBack = (text: string): Passage => ({ text, asksBack: true });
 
 export function inquire(context: PoolContext, question: Question): Inquiry {
   const { readings: typed, volumeL } = question.figures;
@@ -86,4 +90,5 @@ export const joined = (passages: Passage[], separator = "\n\n"): Required<Passag
   text: passages.flatMap(({ text }) => text || []).join(separator),
   steps: passages.flatMap(({ steps = [] }) => steps),
   suggestions: [...new Set(passages.flatMap(({ suggestions = [] }) => suggestions))],
+  asksBack: passages.every(({ text, asksBack }) => asksBack || !text),
 });

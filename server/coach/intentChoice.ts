@@ -1,14 +1,19 @@
-import { fits } from "./language/patterns";
+import { fits, matches } from "./language/patterns";
 import { topicsOf } from "./language/terms";
 import { entriesOf } from "./language/words";
 import type { Question } from "./question";
 import { isChemistry } from "./vocabulary/chemistry";
-import type { IntentCue, IntentRule } from "./vocabulary/intentRule";
-import { ALWAYS_COVERED, INTENT_RULES } from "./vocabulary/intents";
+import { WORKS_OUT_AMOUNTS, type IntentCue, type IntentRule } from "./vocabulary/intentRule";
+import { ALWAYS_COVERED, INTENT_RULES, LAST_RESORTS } from "./vocabulary/intents";
 
-function holdsFigure({ figures }: Question, { figure }: IntentCue): boolean {
+const ASKS_OF_THE_PAST = "^ when|why|did|has|have|was|were, how long|fast, many days, what was|were|did";
+
+export const hasAim = ({ figures }: Question) => Object.keys({ ...figures.targets, ...figures.shifts }).length > 0;
+
+function holdsFigure(question: Question, { figure }: IntentCue): boolean {
+  const { figures } = question;
   if (figure === "amount") return figures.amounts.length > 0;
-  if (figure === "aim") return Object.keys({ ...figures.targets, ...figures.shifts }).length > 0;
+  if (figure === "aim") return hasAim(question);
   return figure === undefined || Object.keys(figures.readings).length > 0;
 }
 
@@ -18,10 +23,20 @@ export function leftOver({ terms }: Question, { covers }: IntentRule) {
   return terms.filter(({ name, topical }) => topical && !covered.has(name) && !isChemistry(name));
 }
 
+const isCued = (question: Question, cue: IntentCue) => holdsFigure(question, cue) && fits(question.words, cue);
+
 export function ruleFor(question: Question): IntentRule | undefined {
-  const isCued = (cue: IntentCue) => holdsFigure(question, cue) && fits(question.words, cue);
+  // No answer about the weather or the last test may swallow a target.
+  const wantsAmount = hasAim(question) && !matches(question.words, ASKS_OF_THE_PAST);
+  const rules = [
+    ...INTENT_RULES.filter(({ intent }) => wantsAmount && WORKS_OUT_AMOUNTS.includes(intent)),
+    ...INTENT_RULES,
+  ];
   return (
-    INTENT_RULES.find(({ cues }) => cues.some((cue) => !cue.loose && isCued(cue))) ??
-    INTENT_RULES.find((rule) => rule.cues.some(isCued) && leftOver(question, rule).length === 0)
+    rules.find(({ cues }) => cues.some((cue) => !cue.loose && isCued(question, cue))) ??
+    rules.find((rule) => rule.cues.some((cue) => isCued(question, cue)) && leftOver(question, rule).length === 0)
   );
 }
+
+export const lastResortFor = (question: Question) =>
+  LAST_RESORTS.find(({ cues }) => cues.some((cue) => isCued(question, cue)));

@@ -1,4 +1,5 @@
 import {
+  LABEL_VARIANTS,
   PRODUCTS,
   RAISED_BY,
   dosingStrength,
@@ -11,8 +12,10 @@ import {
 } from "@/engine";
 import { isProduct, readingOf } from "./language/chemicals";
 import { FigureError } from "./language/numbers";
+import { matches } from "./language/patterns";
 import type { Question } from "./question";
 import { KILOGRAMS_IN, LITRES_IN } from "./vocabulary/figures";
+import { LAUNDRY_BLEACH } from "./vocabulary/impliedFigures";
 
 interface Asked {
   question: Question;
@@ -42,6 +45,17 @@ export const likeliestOf = (types: readonly ProductType[], { question, situation
   types.find((type) => situation.products.some((own) => own.type === type)) ??
   types[0];
 
+/** Each strength in the question, with its product and, for laundry bleach, the strength that it doses as. */
+export function strengthsTyped(asked: Asked) {
+  const { question } = asked;
+  const bleach = LABEL_VARIANTS.liquid_chlorine;
+  return question.figures.strengths.map(({ pct, of }) => {
+    const type = likeliestOf(typesCalled(of, question), asked);
+    const isBleach = type === "liquid_chlorine" && matches(question.words, LAUNDRY_BLEACH);
+    return { type, labelPct: pct, pct: isBleach && bleach && pct < bleach.maxPct ? bleach.toDosing(pct) : pct };
+  });
+}
+
 /** The owner's products, with any strength or container size that the question gives. */
 export function shelfAsTyped(asked: Asked): ShelfProduct[] {
   const { question, situation } = asked;
@@ -54,8 +68,7 @@ export function shelfAsTyped(asked: Asked): ShelfProduct[] {
     shelf = [{ ...product, ...changes }, ...shelf.filter((own) => own.type !== type)];
   };
 
-  for (const { pct, of } of question.figures.strengths) {
-    const type = likeliestOf(typesCalled(of, question), asked);
+  for (const { type, pct } of strengthsTyped(asked)) {
     if (!type) continue;
     const { name, maxPct } = PRODUCTS[type];
     if (dosingStrength(type, pct) > maxPct) throw new FigureError(`${name} is at most ${maxPct}%`);

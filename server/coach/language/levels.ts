@@ -9,7 +9,7 @@ import {
 } from "@/engine";
 import { FIGURE_CUES } from "../vocabulary/figures";
 import { askedFor, readingOf, readingsIn } from "./chemicals";
-import { isSmallTalk, nameBeside, readingImplied } from "./naming";
+import { nameBeside, readingAssumed, readingImplied } from "./naming";
 import { ANY_SIZE, leadsWith, parseNumber, startsWith, textsOf, type Spot } from "./numbers";
 import { matches } from "./patterns";
 import type { Term } from "./terms";
@@ -21,7 +21,10 @@ export interface Levels {
   targets: Readings;
   /** "Raise TA by 20"; negative to lower. "How much for 5 ppm?" may mean either, so it is a target and a shift. */
   shifts: Readings;
+  /** The reading that the levels were taken to be of, when the question names none. */
+  assumed?: ReadingKey;
   doubt?: string;
+  unused: Spot[];
 }
 
 /** A `former` reading yields to any other, and a `newer` one replaces it. An `aside` is no part of the sum. */
@@ -35,7 +38,8 @@ function aimAt(spot: Spot, reading: ReadingKey): Role | undefined {
   const lead = (phrases: string) => leadsWith(spot, phrases);
   const soFar = (phrases: string) => matches(textsOf(spot.earlier), phrases);
   if (startsWith(spot.after, FIGURE_CUES.shiftAfter)) return "shift";
-  if (lead(FIGURE_CUES.target) || lead(FIGURE_CUES.ideal)) return "target";
+  if (lead(FIGURE_CUES.target) || lead(FIGURE_CUES.ideal) || startsWith(spot.after, FIGURE_CUES.targetAfter))
+    return "target";
   if (lead(FIGURE_CUES.shift)) return "shift";
   if (lead(FIGURE_CUES.needed)) return reading !== "ph" && startsWith(spot.after, "ppm") ? "targetOrShift" : "target";
   if (startsWith(spot.after, "to #")) return "former";
@@ -78,21 +82,22 @@ function shiftAt({ typed, earlier, after }: Spot): number {
 }
 
 export function levelsOf(spots: Spot[], terms: Term[], named: ReadingKey[], units: Units): Levels {
-  const levels: Levels = { readings: {}, targets: {}, shifts: {} };
+  const assumed = named.length === 0 ? readingAssumed(spots) : undefined;
+  const levels: Levels = { readings: {}, targets: {}, shifts: {}, assumed, unused: [] };
   const former: Readings = {};
   const [asked] = readingsIn(askedFor(terms));
   let name: Term | undefined;
   let last: ReadingKey | undefined;
 
   for (const spot of spots) {
-    if (startsWith(spot.after, FIGURE_CUES.otherUnit) || leadsWith(spot, FIGURE_CUES.otherLevel)) continue;
     name = nameBeside(spot, name);
-    if (!name && isSmallTalk(spot)) continue;
-    const reading: ReadingKey | undefined = name ? readingOf(name.name)[0] : readingImplied(spot, named, last);
-    if (reading !== "tempC" && startsWith(spot.after, FIGURE_CUES.degrees)) continue;
+    const reading: ReadingKey | undefined = name
+      ? readingOf(name.name)[0]
+      : (assumed ?? readingImplied(spot, named, last));
 
     let role = reading && roleAt(spot, reading, textsOf(terms));
-    const isUnexplained = !name && reading !== "ph" && role === "reading" && !leadsWith(spot, FIGURE_CUES.sameReading);
+    const isStated = leadsWith(spot, FIGURE_CUES.sameReading) || startsWith(spot.after, FIGURE_CUES.readingAfter);
+    const isUnexplained = !name && reading !== "ph" && role === "reading" && !isStated;
     if (!reading || isUnexplained || (spot.typed.includes("/") && spot.typed !== "1/2")) {
       levels.doubt ??= `What does the ${spot.typed} stand for?`;
       continue;
@@ -101,7 +106,10 @@ export function levelsOf(spots: Spot[], terms: Term[], named: ReadingKey[], unit
 
     // "How much chlorine for 60 CYA?" asks for no stabilizer.
     if (role === "targetOrShift" && asked && asked !== reading) role = "reading";
-    if (role === "aside" || (reading === "tempC" && role !== "reading" && role !== "newer")) continue;
+    if (role === "aside" || (reading === "tempC" && role !== "reading" && role !== "newer")) {
+      levels.unused.push(spot);
+      continue;
+    }
     if (role === "shift" || role === "targetOrShift") levels.shifts[reading] = shiftAt(spot);
     if (role === "shift") continue;
 
@@ -111,5 +119,8 @@ export function levelsOf(spots: Spot[], terms: Term[], named: ReadingKey[], unit
       levels.doubt ??= `You gave ${readingInWords(reading)} as both ${kept[reading]} and ${level}. Which should I use?`;
     kept[reading] = level;
   }
+  // A lone "it reads 8" could as well be pH, and the two call for opposite things.
+  if (assumed === "fc" && spots.length === 1 && matches([String(levels.readings.fc)], "7, 8"))
+    levels.doubt ??= `Is the ${levels.readings.fc} your chlorine or your pH?`;
   return { ...levels, readings: { ...former, ...levels.readings } };
 }

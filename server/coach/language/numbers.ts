@@ -86,12 +86,20 @@ function withPlainLevels(terms: Term[]): Term[] {
   const plain: Term[] = [];
   for (const [at, term] of terms.entries()) {
     const lead = textsOf(plain);
-    const value = matches([term.text], "zero, nothing, nil")
+    const value = matches([term.text], "zero, nothing, nil, none")
       ? 0
       : (Object.hasOwn(NUMBER_WORDS, term.text) && NUMBER_WORDS[term.text]) || NaN;
-    const isLevel = matches(lead, FIGURE_CUES.beforeLevel) || startsWith(terms.slice(at + 1), FIGURE_CUES.levelUnit);
-    if (value >= 100 && matches(lead, "# $")) {
-      plain.splice(-1, 1, numberTerm(Math.round(parseNumber(lead.at(-1) ?? "", ANY_SIZE) * value)));
+    // "One" and "nothing" are more often plain words.
+    const isLevel =
+      value > 1 || matches(lead, FIGURE_CUES.beforeLevel) || startsWith(terms.slice(at + 1), FIGURE_CUES.levelUnit);
+    const isCompound = isRequest && value < 10 && matches(textsOf(terms.slice(0, at)), FIGURE_CUES.tens);
+    if (matches([...lead, term.text], FIGURE_CUES.scaled)) {
+      const count = matches(lead, "# $") ? parseNumber(lead.at(-1) ?? "", ANY_SIZE) : 1;
+      plain.splice(-1, 1, numberTerm(Number((count * value).toFixed(1))));
+    } else if (isCompound) {
+      plain.splice(-1, 1, numberTerm(Number(lead.at(-1)) + value));
+    } else if (matches([...lead, term.text], "# and a half $")) {
+      plain.splice(-3, 3, numberTerm(parseNumber(lead.at(-3) ?? "", ANY_SIZE) + value));
     } else if ((value < 10 || isNumber(term.text)) && matches(lead, "# point $")) {
       plain.splice(-2, 2, numberTerm(`${lead.at(-2)}.${isNumber(term.text) ? term.text : value}`));
     } else {

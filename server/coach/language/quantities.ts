@@ -21,6 +21,7 @@ export interface Quantities {
   strengths: { pct: number; of?: string }[];
   volumeL?: number;
   doubt?: string;
+  unused: Spot[];
 }
 
 const STRENGTH = { min: 1, max: 100, rangeMessage: "Strength must be 1–100%" };
@@ -33,12 +34,16 @@ const REACH = 4;
 /** "12.5%", or "the 12.5 stuff". */
 const isStrength = (spot: Spot) =>
   startsWith(spot.after, "%, percent") ||
-  (leadsWith(spot, "of|the|much|with $") &&
+  (leadsWith(spot, "of|the|much|with|have|bought|buy|using|use $") &&
+    !startsWith(spot.after, "ppm, fc") &&
     matches([spot.typed], FIGURE_CUES.labelStrength) &&
     !leadsWith(spot, "{reading} of $")) ||
   (leadsWith(spot, "much|the $") &&
     startsWith(spot.after, FIGURE_CUES.soldByStrength) &&
     Number.parseFloat(spot.typed) >= WEAKEST_SOLD_PCT);
+
+const isOtherShare = (spot: Spot) =>
+  leadsWith(spot, FIGURE_CUES.otherShare) || startsWith(spot.after.slice(1), FIGURE_CUES.shareOf);
 
 export function isQuantity(spot: Spot): boolean {
   const unit = unitAt(spot.after);
@@ -80,18 +85,20 @@ function amountAt(spot: Spot, unit: AmountUnit): Amount {
 }
 
 export function quantitiesOf(spots: Spot[]): Quantities {
-  const found: Quantities = { amounts: [], strengths: [] };
+  const found: Quantities = { amounts: [], strengths: [], unused: [] };
   for (const spot of spots) {
     const unit = unitAt(spot.after);
     const volumeL = unit && volumeAt(spot, unit);
-    if (volumeL) {
-      // A label's "1 lb per 10,000 gal" is not the owner's water.
-      if (found.amounts.length > 0 && leadsWith(spot, FIGURE_CUES.rate)) continue;
+    // A label's "1 lb per 10,000 gal" is not the owner's water.
+    const isRate = volumeL && found.amounts.length > 0 && leadsWith(spot, FIGURE_CUES.rate);
+    if (isRate || (!unit && isOtherShare(spot))) {
+      found.unused.push(spot);
+    } else if (volumeL) {
       if (found.volumeL && found.volumeL !== volumeL) found.doubt = "You gave two volumes. Which one should I use?";
       found.volumeL = volumeL;
     } else if (unit) {
       found.amounts.push(amountAt(spot, unit));
-    } else if (!leadsWith(spot, FIGURE_CUES.otherShare) && !startsWith(spot.after.slice(1), FIGURE_CUES.shareOf)) {
+    } else {
       const strength = { pct: parseNumber(spot.typed, STRENGTH), of: chemicalAt(spot) };
       if (found.strengths.some(({ pct, of }) => of === strength.of && pct !== strength.pct))
         found.doubt = "You gave two strengths. Which one will you pour?";

@@ -14,7 +14,7 @@ import {
   sanitizerReading,
   type ReadingKey,
 } from "@/engine";
-import { joined, sentences, type Inquiry, type Passage } from "../inquiry";
+import { askBack, joined, sentences, type Inquiry, type Passage } from "../inquiry";
 import { FigureError } from "../language/numbers";
 import { matches } from "../language/patterns";
 import { isDosable, likeliestOf, moversOf } from "../shelf";
@@ -102,9 +102,9 @@ export function answerAim(typed: ReadingKey, inquiry: Inquiry): Passage {
   const startsAnywhere = target === undefined && (shift ?? 0) > 0 && reading !== "ph";
   const from = freshValue(reading, inquiry) ?? (startsAnywhere ? 0 : undefined);
   if (from === undefined) {
-    return {
-      text: `I need a fresh ${nameOf(reading)} reading for that. Enter a test, or put the reading in your question.`,
-    };
+    return askBack(
+      `I need a fresh ${nameOf(reading)} reading for that. Enter a test, or put the reading in your question.`,
+    );
   }
   const to = shift === undefined ? (target ?? from) : from + shift;
   if (to < READINGS[reading].min || to > READINGS[reading].max) throw new FigureError(limitMessage(reading));
@@ -112,7 +112,7 @@ export function answerAim(typed: ReadingKey, inquiry: Inquiry): Passage {
   if (reading !== "ph") return moveReading(reading, from, to, inquiry);
 
   if (to > from && matches(question.words, "{howmuch} .. acid|muriatic")) {
-    return { text: `Add no acid: it only lowers pH. ${describeReading("ph", inquiry)}` };
+    return { text: `Use no acid: it only lowers pH. ${describeReading("ph", inquiry)}` };
   }
   if (to < SWIMMABLE_PH.min || to > SWIMMABLE_PH.max) {
     return joined([

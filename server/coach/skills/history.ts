@@ -14,24 +14,18 @@ import {
 import { additionOf } from "@/records/situation";
 import { sentences, type Inquiry, type Passage } from "../inquiry";
 import { sum } from "../knowledge/weights";
+import { LONGEST_DAYS, daysSpanned } from "../language/dates";
 import { matches } from "../language/patterns";
 import { topicsOf } from "../language/terms";
 import { ADDED_FOR } from "../language/chemicals";
-import { CHORES, PERIODS } from "../vocabulary/historyIntents";
+import { CHORES } from "../vocabulary/historyIntents";
 import { describeReading, nextQuestions } from "./readings";
+import { MOST_TESTS } from "./tests";
 import { dayOf, nameOf, productOf } from "./wording";
 
 const USUAL_DAYS = 30;
-const LONGEST_DAYS = 365;
-const MOST_TESTS = 400;
+const FEWEST_TESTS = 3;
 const LISTED = 5;
-
-/** How far back the question looks: "this week", "the last 10 days". */
-function daysAsked({ question: { words } }: Inquiry): number | undefined {
-  const period = PERIODS.find(({ phrases }) => matches(words, phrases));
-  const count = words.find((word, at) => period && matches([word, words[at + 1] ?? ""], `# ${period.unit}`));
-  return period && Math.min(LONGEST_DAYS, period.days * (Number.parseInt(count ?? "1") || 1));
-}
 
 const startOf = (days: number, { situation }: Inquiry) =>
   new Date(Date.parse(situation.now) - days * DAY_MS).toISOString();
@@ -39,9 +33,9 @@ const startOf = (days: number, { situation }: Inquiry) =>
 /** "Your pH has been rising: 7.5 (6 days ago), 7.7 (3 days ago) and 8.0 (today)." */
 export async function describeTrend(reading: ReadingKey, inquiry: Inquiry): Promise<string> {
   const tests = await inquiry.history.tests({ having: reading, limit: MOST_TESTS });
-  const since = startOf((daysAsked(inquiry) ?? USUAL_DAYS) + 1, inquiry);
+  const since = startOf((daysSpanned(inquiry.question.words) ?? USUAL_DAYS) + 1, inquiry);
   const points = tests
-    .filter(({ takenAt }, newer) => takenAt >= since || newer < 2)
+    .filter(({ takenAt }, newer) => takenAt >= since || newer < FEWEST_TESTS)
     .map((test) => ({ at: test.takenAt, value: test[reading] ?? 0 }))
     .reverse();
   const [first, last] = [points[0], points.at(-1)];
@@ -84,7 +78,7 @@ export async function answerTrend(inquiry: Inquiry): Promise<Passage> {
 
 export async function answerAdded(inquiry: Inquiry): Promise<Passage> {
   const { question, situation, history } = inquiry;
-  const days = daysAsked(inquiry);
+  const days = daysSpanned(question.words);
   const isAsked = ({ type }: Addition) =>
     question.products.length > 0
       ? question.products.includes(type)

@@ -1,10 +1,11 @@
 import { GREETING, STARTER_QUESTIONS } from "@/records/coachGreeting";
-import { joined, type Inquiry, type Passage } from "../inquiry";
+import { askBack, joined, type Inquiry, type Passage } from "../inquiry";
 import type { Section } from "../knowledge/notes";
 import { matches } from "../language/patterns";
 import { shelfAsTyped } from "../shelf";
 import { LABEL_DOSED } from "../vocabulary/doseIntents";
-import type { Intent } from "../vocabulary/intentRule";
+import { WORKS_OUT_AMOUNTS, type Intent } from "../vocabulary/intentRule";
+import { describeAssumptions } from "./assumptions";
 import { answerChlorineLoss } from "./chlorineLoss";
 import { answerDose, answerDrain, answerTyped } from "./dose";
 import { answerEquipment } from "./facts";
@@ -12,6 +13,7 @@ import { answerAdded, answerChores, answerTrend } from "./history";
 import { answerFromNotes } from "./note";
 import { answerPlan } from "./plan";
 import { answerReadings, answerSwim } from "./readings";
+import { answerTests, answerUntested } from "./tests";
 import { answerWeather } from "./weather";
 import { answerWhatIf } from "./whatIf";
 
@@ -29,6 +31,8 @@ const SKILLS: Record<Exclude<Intent, "why">, (inquiry: Inquiry) => Passage | Pro
   chores: answerChores,
   chlorineLoss: answerChlorineLoss,
   trend: answerTrend,
+  tests: answerTests,
+  untested: answerUntested,
   equipment: answerEquipment,
   weather: answerWeather,
   swim: answerSwim,
@@ -41,15 +45,15 @@ const SKILLS: Record<Exclude<Intent, "why">, (inquiry: Inquiry) => Passage | Pro
 };
 
 /** These answer the question themselves, and a note only adds to them. For the others, a note that fits is the answer. */
-const BEFORE_A_NOTE: Intent[] = ["dose", "drain", "whatIf", "added", "chlorineLoss", "trend", "weather"];
+const BEFORE_A_NOTE: Intent[] = ["dose", "drain", "whatIf", "added", "chlorineLoss", "trend", "tests", "weather"];
 
-const WORKS_OUT_AMOUNTS: Intent[] = ["dose", "drain", "whatIf", "typed", "plan"];
-
-function answerFromRecords(intent: keyof typeof SKILLS, inquiry: Inquiry): Passage | Promise<Passage> {
+async function answerFromRecords(intent: keyof typeof SKILLS, inquiry: Inquiry): Promise<Passage> {
   if (!WORKS_OUT_AMOUNTS.includes(intent)) return SKILLS[intent](inquiry);
   const { doubt } = inquiry.question.figures;
-  if (doubt) return { text: `${doubt} ${ASK_AGAIN}` };
-  return SKILLS[intent]({ ...inquiry, situation: { ...inquiry.situation, products: shelfAsTyped(inquiry) } });
+  if (doubt) return askBack(`${doubt} ${ASK_AGAIN}`);
+  const situation = { ...inquiry.situation, products: shelfAsTyped(inquiry) };
+  const answer = await SKILLS[intent]({ ...inquiry, situation });
+  return answer.asksBack ? answer : joined([answer, { text: describeAssumptions(intent, inquiry) }], "\n");
 }
 
 /** Null when there is neither an intent nor a note to answer with. */
@@ -69,7 +73,7 @@ export async function answerWith(intent: Intent | null, notes: Section[], inquir
   if (aboutAnotherTub && question.figures.volumeL === undefined && intent !== "weather") {
     const isTyped = Object.keys(question.figures.readings).length > 0;
     if (isTyped && intent === "swim") return answerSwim(inquiry);
-    return joined([...(isTyped ? [answerReadings(inquiry)] : []), background, { text: ANOTHER_TUB }]);
+    return joined([...(isTyped ? [answerReadings(inquiry)] : []), background, askBack(ANOTHER_TUB)]);
   }
   const own = await answerFromRecords(intent, inquiry);
   return joined(BEFORE_A_NOTE.includes(intent) ? [own, background] : [background, own]);

@@ -90,7 +90,7 @@ export function answerFromPlan(readings: ReadingKey[], inquiry: Inquiry): Passag
   const isShock = plan.kind === "algae" && readings.includes(sanitizerReading(situation.pool));
   const lines = [
     sentences(
-      unused.length > 0 && `Add no ${listInWords(unused.map((type) => productOf(type)))} for now.`,
+      unused.length > 0 && `You need no ${listInWords(unused.map((type) => productOf(type)))} for now.`,
       ...standings,
     ),
     describeSteps(steps, inquiry).text,

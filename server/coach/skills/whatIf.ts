@@ -15,7 +15,7 @@ import {
   type ProductType,
 } from "@/engine";
 import { MAX_AMOUNT } from "@/records/schemas";
-import { sentences, type Inquiry, type Passage } from "../inquiry";
+import { askBack, sentences, type Inquiry, type Passage } from "../inquiry";
 import { ADDED_FOR } from "../language/chemicals";
 import { FigureError } from "../language/numbers";
 import type { Amount } from "../language/quantities";
@@ -94,8 +94,8 @@ function describeAdding(amount: Amount, inquiry: Inquiry): string {
 export function answerWhatIf(inquiry: Inquiry): Passage {
   const { amounts } = inquiry.question.figures;
   const types = new Set(amounts.map((amount) => productMeant(amount, inquiry)));
-  if (types.size < amounts.length) return { text: ASK_FOR_AMOUNT };
   const lines = amounts.map((amount) => describeAdding(amount, inquiry));
+  if (types.size < amounts.length || lines.every((line) => line === ASK_FOR_AMOUNT)) return askBack(ASK_FOR_AMOUNT);
   if (lines.length > 1) lines.push("Each is worked out by itself. Never add them together.");
   return { text: lines.join("\n"), suggestions: [ASK_FOR_PLAN] };
 }

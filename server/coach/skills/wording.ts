@@ -14,11 +14,16 @@ export function nameOf(reading: ReadingKey): string {
   return reading === "ph" ? name : sentences(name.toLowerCase(), abbreviation && `(${abbreviation})`);
 }
 
-/** "today", "yesterday", "6 days ago", by the owner's calendar. */
-export function dayOf(at: string, { situation, timeZone }: Inquiry): string {
-  const [then, today] = [at, situation.now].map((time) => Date.parse(localDate(new Date(time), timeZone)));
-  const ageMs = Math.max(0, (today ?? 0) - (then ?? 0));
-  return ["today", "yesterday"][ageMs / DAY_MS] ?? formatAge(ageMs);
+/** Whole days, by the owner's calendar. */
+export function daysSince(at: string, { situation, timeZone }: Inquiry): number {
+  const [then = 0, today = 0] = [at, situation.now].map((time) => Date.parse(localDate(new Date(time), timeZone)));
+  return Math.max(0, today - then) / DAY_MS;
+}
+
+/** "today", "yesterday", "6 days ago". */
+export function dayOf(at: string, inquiry: Inquiry): string {
+  const days = daysSince(at, inquiry);
+  return ["today", "yesterday"][days] ?? formatAge(days * DAY_MS);
 }
 
 /** "9:40 AM". */

@@ -37,7 +37,7 @@ export const PRODUCT_NAMES: Record<Exclude<ProductType, ReadingKey>, string> = {
 /** Products known only by how they are asked for: "pH Up" is one where it can't be "bring pH up". */
 export const IMPLIED_PRODUCTS: { type: ProductType; phrases: string }[] = [
   { type: "soda_ash", phrases: "much|of ph up" },
-  { type: "dry_acid", phrases: "much|of ph down" },
+  { type: "dry_acid", phrases: "much|of ph down, ph|acid ... dry stuff|kind|one, dry stuff|kind ... ph" },
   { type: "cal_hypo", phrases: "many .. pounds|lb|lbs|bags|kg|grams .. shock, much powder|powdered|granular shock" },
   { type: "cal_hypo", phrases: "48|53|65|68|70|73 %|percent shock|chlorine" },
 ];

@@ -1,11 +1,12 @@
 import type { Units } from "@/engine";
+import { FIGURE_CUES } from "./figures";
 import type { IntentRule } from "./intentRule";
 
 export const AMOUNT_WORDS = `gallon, gal, liter, ml, jug, bottle, bag, cup, pound, lb, oz, ounce, fl, kg, gram, quart,
   scoop, tablespoon, teaspoon, half, quarter, percent, strength, metric, measure, add, raise, lower, drop, bring,
   boost, bump`;
 
-const UNIT_NAMES = "ounces|oz|cups|ml|liters|gallons|quarts|grams|pounds|metric";
+export const UNIT_NAMES = "ounces|oz|cups|ml|liters|gallons|quarts|grams|pounds|lbs|kg|metric";
 const NOT_AN_AMOUNT =
   "cost, costs, price, is too much, how many hours|days|minutes|times|people|years|weeks, how much time|longer";
 
@@ -18,7 +19,8 @@ export const DOSE_RULES: IntentRule[] = [
           "{dosed}, jug, jugs, %, whole|entire gallon",
           `will, would, does, if, happens, effect, enough, too much, oops, accidentally, mistake, where, equal, equals,
           equivalent, many ppm, whatll, what did that, gets me, raises, adds, drops, lowers, overshoot, going to,
-          how much is, jug in ${UNIT_NAMES}, sound|sounds right, should i $, get away with, too many`,
+          how much is, jug in ${UNIT_NAMES}, sound|sounds right, should i $, get away with, too many,
+          worth, in ppm, ppm from|in|per, good for`,
         ],
         figure: "amount",
         unless: `how long, how many #, how much of .. #, {howmuch} {dosed} .. need|should|to, how much more, jugs are,
@@ -26,7 +28,7 @@ export const DOSE_RULES: IntentRule[] = [
       },
     ],
     covers: `effect, affect, change, rise, enough, end, move, shock, full, land, oops, accidentally, mistake, instead,
-      overkill, overshoot, away, store, sound,      ${AMOUNT_WORDS}`,
+      overkill, overshoot, away, store, sound, ${AMOUNT_WORDS}`,
   },
   {
     intent: "drain",
@@ -57,7 +59,7 @@ export const DOSE_RULES: IntentRule[] = [
       {
         all: [
           `todays|dose|amount|number|plans .. in .. ${UNIT_NAMES}, {dosed} amount, the|my pour $, jugs to get|reach,
-        redo|recalculate .. {dosed}|dose|plan, least {product}`,
+        redo|recalculate .. {dosed}|dose|plan, least {product}, whole|full|half|one .. jug|gallon .. or .. half|whole|full|two|more|less`,
         ],
       },
       {
@@ -83,16 +85,15 @@ export const DOSE_RULES: IntentRule[] = [
         loose: true,
       },
       {
-        all: [
-          `{howmuch} to get|reach|go|hit|raise|lower .. #, how many ${UNIT_NAMES} $|today, whole|full|half .. jug or`,
-        ],
+        all: [`{howmuch} to get|reach|go|hit|raise|lower .. #, how many ${UNIT_NAMES} $|today`],
         loose: true,
       },
+      { all: ["{dosed}", `${UNIT_NAMES}|glug|glugs|scoops`], unless: "^ why|is|does|can|which|are", loose: true },
     ],
     covers: `amount, quantity, dosage, target, goal, reach, hit, down, range, ideal, normal, tonight, shock, rescue,
       algae, green, kill, clear, adjust, balance, require, next, bad, fine, instead, run, line, store, switch, new,
       swimmable, sell, buy, skip, check, double, quick, head, gimme, big, glug, calculate, full, top up, carboy, redo,
-      ${AMOUNT_WORDS}`,
+      same, meant, before, weekend, tomorrow, storm, rain, party, child, guest, swim, cell, shoot, drop kit, ${FIGURE_CUES.links}, ${AMOUNT_WORDS}`,
   },
   {
     intent: "typed",
@@ -120,6 +121,24 @@ export const DOSE_RULES: IntentRule[] = [
     covers: "add, plan, next, step, first, order, adjust, balance, tonight, besides, full, list, walk, game, range",
   },
 ];
+
+/** A request for an amount that names nothing is one for the plan. */
+export const ANY_AMOUNT_RULE: IntentRule = {
+  intent: "dose",
+  cues: [
+    {
+      all: [
+        `{howmuch} $|in|for|today|tonight|goes|stuff|chemicals, amount, amounts, quantities, ${UNIT_NAMES}|jug|jugs today|tonight,
+        what|whats|anything .. goes|going|go in, what|whats|anything ... pour|pouring|dump|dumping|dosing, the damage,
+        what .. i|we chuck|throw|toss|bung|tip|stick in, todays|tonights recipe|mix|menu|prescription|order,
+        say when, with|holding the jug, glug|glugs|splash|scoops|capfuls of|$, fraction of a jug`,
+      ],
+      unless: `why, where, ${NOT_AN_AMOUNT}`,
+    },
+  ],
+  covers: `amount, quantity, dump, damage, tonight, glug, splash, hold, chuck, throw, toss, bung, stick, recipe, mix, menu,
+    prescription, order, ${AMOUNT_WORDS}`,
+};
 
 export const WANTS_LESS = "{lower}, drop, down, drain, dilute, replace, swap, exchange, much water, from # to";
 

@@ -36,7 +36,7 @@ export const KILOGRAMS_IN: Partial<Record<AmountUnit, number>> = KILOGRAMS_PER;
 // prettier-ignore
 export const NUMBER_WORDS: Record<string, number> = {
   a: 0, an: 0, each: 0, and: 0, of: 0, whole: 0, full: 0, entire: 0, more: 0, extra: 0, another: 1,
-  quarter: 0.25, quarters: 0.25, third: 1 / 3, thirds: 1 / 3, half: 0.5,
+  tenth: 0.1, tenths: 0.1, quarter: 0.25, quarters: 0.25, third: 1 / 3, thirds: 1 / 3, half: 0.5,
   one: 1, two: 2, couple: 2, three: 3, four: 4, five: 5, six: 6, seven: 7,
   eight: 8, nine: 9, ten: 10, eleven: 11, twelve: 12, fifteen: 15, sixteen: 16, twenty: 20, thirty: 30, forty: 40,
   fifty: 50, sixty: 60, seventy: 70, eighty: 80, ninety: 90, hundred: 100, k: 1000, thousand: 1000,
@@ -55,6 +55,8 @@ export const USUAL_LEVELS: Partial<Record<ReadingKey, [number, number]>> = {
 
 const ROUGHLY = "about|around|like|roughly|maybe|say";
 
+const MOVE = "{raise}|{lower}|boost|bump|lift|hike|nudge|knock|cut";
+
 const COUNT_CUES = {
   oneNumber: "^ # $|#|k|thousand|more|whole|full|extra, ^ # and a half",
   multiplier: "k, hundred, thousand, quarters, thirds",
@@ -62,8 +64,11 @@ const COUNT_CUES = {
   tabletSize: "1|3 inch|in $",
   denied: "not|isnt $, not|than the|my $, instead|place of $, instead|place of my|the .. $, rather than $",
   /** Only in a request is a number in words taken for a level. */
-  request: "{howmuch}, ^ get|bring|take|bump|{raise}|{lower}, what .. add, from .. to #",
-  beforeLevel: "{reading} $, {dosed} ... is|at|to|by|reads|of|from|reach|hit|up $, # $",
+  request: `{howmuch}, ^ get|bring|take|bump|{raise}|{lower}|from|plus|up|top|knock|drop|push|boost, what|whats .. add|pour|takes|gets,
+    from .. to #, aim, aiming, target, want, id like, need .. ppm, tenths, ^ .. {dosed} up|down|to|by`,
+  scaled: "#|a|one hundred|thousand|tenth|tenths $, # k $",
+  tens: "twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety $",
+  beforeLevel: "{reading}|from|plus|reads $, {dosed} ... is|at|to|by|reads|of|from|reach|hit|up $, # $",
 };
 
 const QUANTITY_CUES = {
@@ -78,7 +83,7 @@ const QUANTITY_CUES = {
   holds: "jug|jugs|bottle|bottles|bag|bags|container|containers is|are|hold|holds $, comes|come|sold in $",
   retested: "{reading}|it|test .. is|at|reads|shows .. #, {reading}|its|now|still #, its at|only #",
   /** The unit after "hardness to 400, pounds?" is that of the answer. */
-  aimed: "{reading} to|by $, {reading} up|down to|by $",
+  aimed: "{reading} to|by $, ^|{reading} up|down to|by $",
   rate: "per|treats|every|each $, treats up to $",
   poured: "added|poured|dumped|threw|tossed|used .. $, already|just|ive|weve put .. $, ^ i|we put .. $",
 };
@@ -97,15 +102,18 @@ const NAMING_CUES = {
   links: `add, read, level, test, show, measure, check, result, number, raise, lower, rise, drop, down, reach, hit,
     target, goal, ppm, sit, stuck, morning, tonight, under, below, above, high, low, bring, current, keep, sink, time,
     last, roughly, pool, hot tub, water, strip, kit, aim, approx, near, jump, extra, barely, register, hover, nearly,
-    closer, nearer, worth, run, move, bump, boost`,
+    closer, nearer, worth, run, move, bump, boost, plus, lift, hike, nudge, knock, push`,
   /** After a name: it has a number of its own. */
   ownNumber: "is|at|of|reads|was #, is|tested|reads at|only|about #",
   nameFollows: "much|many {dosed} $, for|with|and|given|have|got $, for|with|and|have a|my $",
   surelyLevel: `reach|hit|target $, get|bring|take|raise|lower|bump|push it|that .. to|by $, get|bring to $,
     aim|aiming|shooting for $, want|like|need|keep|run|hold it at|around $, want|wants $, better|happier at $,
-    measured|tested|reads $, to be at $`,
+    measured|tested|reads $, to be at $, plus|goal $, id|would like $, get|gets|take|takes|bring|brings me|us .. $,
+    from ... to $, to sit|run|stay|hold|land at|on $, top .. up to $, shoot for $, to|wanna see $,
+    nudge|lift|hike it .. to|by $, {cell} needs|likes $`,
   sameReading: `to|its|have|got|tested|measured|reads|read|showing|currently $, im|its|shes|hes|were .. at $,
-    it|strip|kit|test|reading .. is|at|says|shows $, its ${ROUGHLY}|only $, tested|sitting|currently at $`,
+    it|strip|kit|test|reading .. is|at|says|shows $, its ${ROUGHLY}|only $, tested|sitting|currently|stuck at|on $, ^ at $`,
+  readingAfter: "now, currently, right now, at the moment, this morning",
   purpose: "{howmuch} ... to .. $",
   /** A number that carries on from the one before it. */
   runsOn: `^|ppm to|from|was $, ^|ppm up|down to $, ^ .. now|today|its $, ^ .. now|today .. is|at|reads|its $,
@@ -114,20 +122,22 @@ const NAMING_CUES = {
 
 const ROLE_CUES = {
   /** Without one of these, "1 to 3" is not a request. */
-  wish: `{howmuch}, get, bring, take, make, put, push, bump, boost, {raise}, {lower}, drop, drain, want, wants, wanna,
+  wish: `{howmuch}, ${MOVE}, get, bring, take, make, put, push, drop, drain, want, wants, wanted, wanna, {reading} up|down #,
     need, needs, like, prefer, goal, target, reach, aim, aiming, short, needed, required, amount, ^ enough, per #,
     ^|to add, to go|hit, top .. up, from .. to #, {reading} to|by #, ^ .. {dosed} up|down to, ^ {dosed} up|down|for,
-    ^ {reading} # to # $, ^ cups|pounds|lbs|ounces|jugs of`,
-  target: `to|reach|hit|target|targeting|goal|want|wants $, to|target|goal|want ${ROUGHLY}|of|is $, to {reading} $,
+    ^ {reading} # to # $, ^ cups|pounds|lbs|ounces|jugs of, what|whatll .. takes|gets|brings|puts|raises,
+    plus #, ^ by|to|up .. #, ^ # .. to #, the|my pour, shooting for`,
+  target: `to|reach|hit|target|targeting|goal|want|wants $, {cell} needs|likes $, to|target|goal|want ${ROUGHLY}|of|is $, to {reading} $,
     to a|an {reading} of $, be at {reading} $, to at least $, make .. it|{reading} $, need {reading} $,
     reach|hit|target|goal|want .. {reading} of|$ $,
     want|wants|like|prefer|need|keep .. {reading}|it .. at|around|near|nearer|be $, aim|aiming|shooting for $, up at $,
     id|would like $, rather|prefer|want|wanna|like|better|happier .. at $, to be|run|sit|stay at|around|$ $,
-    to go above|over|past $`,
+    to go above|over|past $, to|wanna see $, wanna be $`,
+  targetAfter: "wanted, desired, is the|my goal|target|aim, goal|target $, would be nice|good|ideal",
   ideal: "should|to be $, should|to be at|around|about $, should .. be $",
-  shift: `by|add|extra|another|additional|up|down|gain|per|short $, by ${ROUGHLY} $, {raise}|{lower}|boost|bump $,
-    {raise}|{lower}|boost|bump|drop|move .. {reading}|it|{water} $`,
-  shiftAfter: `short, ppm worth|short, ppm in|equals, more ppm|points,
+  shift: `by|plus|add|extra|another|additional|up|down|gain|per|short $, by ${ROUGHLY} $, ${MOVE} $,
+    ${MOVE}|drop|move .. {reading}|it|{water} $`,
+  shiftAfter: `short, ppm worth|short, ppm in|equals, more, extra, less,
     ppm|point|points more|higher|lower|increase|rise|bump|boost|raise|drop, higher, lower $|how`,
   needed: "need|needs $, to get $",
   doseFor: `{howmuch}|needed|amount|enough ... for|per|equals|gives|makes $, ^ {dosed} for $,
@@ -135,9 +145,10 @@ const ROLE_CUES = {
   start: "from $, from about|around|like $, brings|takes|gets $",
   given: "if|with|when|and .. $, is|its|im at $",
   lowering: `{howmuch}, {lower}, {acid}, {muriatic_acid}, bring, get, take, knock, want, need, drain, from|for # down to,
-    ^ {reading} down`,
+    ^ {reading}|# down`,
   up: "{raise}, up, boost, bump, add, extra, higher, more",
-  down: "{lower}, drop, down, knock, acid",
+  lowered: "{lower}|drop|knock .. $, get|bring|take .. down .. $",
+  down: "{lower}, drop, down, knock, acid, cut, less",
   moved: `{moved} to|by $, {moved} up|down $, {moved} up|down|back .. to|by $, is|its up|down|back to|by $,
     {moved} .. from # .. to $, keeps|always .. to $,
     swings|swung|bounces|ranges|varies|changed|moved|increased|decreased|slid|sank|dipped ... to $`,
@@ -150,27 +161,3 @@ const ROLE_CUES = {
 
 /** The words around a number that say what it is. */
 export const FIGURE_CUES = { ...COUNT_CUES, ...QUANTITY_CUES, ...NAMING_CUES, ...ROLE_CUES };
-
-/** Words that change a dose without giving the number for it. */
-export const VAGUE_FIGURES = [
-  {
-    all: ["is|its|reads|around|about|between # to #", "{howmuch}"],
-    unless: "to # %|percent",
-    doubt: "Which end of that range is your reading?",
-  },
-  {
-    all: ["half|double|low|extra strength, low fume, # baume, weaker|stronger|weak {product}|stuff|kind"],
-    unless: "%, percent",
-    doubt: "What strength does its label give?",
-  },
-  {
-    all: ["double|triple|halve my|the {reading}"],
-    unless: "to #",
-    doubt: "What level do you want to reach?",
-  },
-  {
-    all: ["for a|an # ft|foot|feet|m|x|by ... pool, neighbors|friends|moms|dads|parents|sisters|brothers|kiddie pool"],
-    unless: "# .. gal|gals|gallon|gallons|l|liter|liters",
-    doubt: "How much water does that pool hold, and what are its readings?",
-  },
-];

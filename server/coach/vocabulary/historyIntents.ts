@@ -1,8 +1,8 @@
 import { AMOUNT_WORDS } from "./doseIntents";
 import type { IntentRule } from "./intentRule";
+import { ASKS_FOR_ADVICE, TREND_WORDS } from "./testIntents";
 
 const WHEN_DID = "when did|have i|we, when was, last time, how long ago|since, long has it been, days since";
-const ASKS_FOR_ADVICE = "{howmuch} ... add|need|pour, how do|can|to|should|often, what do|should|can";
 const LOSING = `drop, drops, dropped, dropping, fall, fell, fallen, falling, lose, loses, losing, lost, loss,
   go|gone|going|went down, is|has|all gone, disappear, disappeared, disappearing, vanished, crashed, plummeted, tanked,
   tanking, why ... low`;
@@ -46,7 +46,7 @@ export const HISTORY_RULES: IntentRule[] = [
       {
         all: [
           `where did|has|is .. {fc} go|gone|going, my .. {fc} loss|usage|use|consumption|demand, at this rate,
-          {fc} .. i|we go|going through, ^ daily {fc} loss|use,
+          {fc} .. i|we go|going through, ^ daily {fc} loss|use, {fc} loss|use|usage ... for me,
           {fc}|ppm .. am|do|does|is i|my .. use|using|burn|burning|consume|consuming|lose|losing|going`,
         ],
         unless: "do i use, {fc} .. {acid}",
@@ -74,7 +74,7 @@ export const HISTORY_RULES: IntentRule[] = [
         loose: true,
       },
       { all: ["list|all|every .. {reading} {results}, list .. my .. {results}, all my .. {results} $|so|for"] },
-      { all: ["last time .. {reading} was, previous|prior|earlier {results}, last|past few|two|three|# {results}"] },
+      { all: ["last time .. {reading} was, last|past few|two|three|# {results}"] },
       {
         all: [
           `trend, trends, trending, trended, my|test .. history, summary, summarize, summarise, sum up, recap, rundown,
@@ -97,9 +97,10 @@ export const HISTORY_RULES: IntentRule[] = [
         all: [
           `{reading}|{results} .. been|changed|moved|compare|compared|risen|climbed|drifted|shifted,
           how fast|quick|quickly|far is|has|did .. {reading} rising|climbing|going|drifting|gone|climb|jump,
-          did|has ... {reading} .. change|move|rise|gone|go, {reading} .. up or down, rising or falling|dropping,
+          did|has ... {reading} .. change|move|rise|gone|go, ^ .. has {reading} {moved}, {reading} .. up or down, rising or falling|dropping,
           better or worse, was .. {reading} ever, biggest change|jump|drop, many times did|have i|we test|tested,
-          whats|what changed, what has changed, compared to|with, first test`,
+          whats|what changed, which|what .. moved|changed, {howmuch} ... lost|gained|moved since,
+          what has changed, compared to|with, first test`,
         ],
         unless: `why, does, hasnt, ${ASKS_FOR_ADVICE}`,
       },
@@ -125,10 +126,7 @@ export const HISTORY_RULES: IntentRule[] = [
         unless: `should, weather, {rain}, ${ASKS_FOR_ADVICE}`,
       },
     ],
-    covers: `trend, history, summary, summarize, recap, rundown, overview, sum, change, move, rise, drop, down, stable,
-      steady, past, average, highest, lowest, peak, raise, lower, improve, difference, better, worse, season, summer,
-      year, far, first, before, previous, range, weekly, report, card, pattern, catch, review, direction, head, fast,
-      quickly, shift, record, jump, faster, slower, howd, biggest, quick, daily`,
+    covers: TREND_WORDS,
   },
   {
     intent: "equipment",
@@ -177,22 +175,16 @@ export const READINGS_RULE: IntentRule = {
         how|hows .. it|things|everything looking|look, latest|update on my|the, state|status|condition of my|the,
         out of range|whack, is my|our|the {water} .. ok|okay|good|fine|balanced|alright|healthy,
         wrong|problem|issue with my|our|the {water} $|today|now|right, anything too|high|low|off .. $,
-        why .. say|says|saying .. dont|not|act|attention, in good|bad shape, needs .. attention,
-        need to retest anything, ^ hows the {reading}, how warm|cold is my|the {water}`,
+        why .. say|says|saying .. dont|not|act|attention, in good|bad shape, where am|are|do i|we at|stand $,
+        ^ anything red|flagged|wrong $, {reading} .. last known|reading|result|value, last known {reading}, needs .. attention,
+        read me|back|out .. everything|{results}|them|it, ^ hows the {reading}, how warm|cold is my|the {water}`,
       ],
     },
   ],
   covers: `check, measure, old, long, due, overdue, remind, range, fine, balance, alright, healthy, wrong, status,
     ideal, normal, bad, worst, value, chemistry, previous, newest, record, warm, cold, stand, enough, whack, off,
-    state, condition, full, worry, sit, enter, file, forgot, forget, remember, swim, act, shape, attention`,
+    state, condition, full, worry, sit, enter, file, forgot, forget, remember, swim, act, shape, attention,
+    store, pool store, counter`,
 };
 
 export const CHORES = "backwash, clean, vacuum, brush, change, empty, filter, basket, cell";
-
-export const PERIODS = [
-  { phrases: "year, years, season, summer", unit: "years", days: 365 },
-  { phrases: "month, months", unit: "months", days: 30 },
-  { phrases: "week, weeks", unit: "weeks", days: 7 },
-  { phrases: "yesterday", unit: "days", days: 2 },
-  { phrases: "# days, today", unit: "days", days: 1 },
-];

@@ -8,6 +8,8 @@ export type Intent =
   | "chores"
   | "chlorineLoss"
   | "trend"
+  | "tests"
+  | "untested"
   | "equipment"
   | "weather"
   | "swim"
@@ -17,6 +19,8 @@ export type Intent =
   | "typed"
   | "plan"
   | "readings";
+
+export const WORKS_OUT_AMOUNTS: Intent[] = ["dose", "drain", "whatIf", "typed", "plan"];
 
 export interface IntentCue extends Cue {
   /** A kind of number that the question must also hold. */

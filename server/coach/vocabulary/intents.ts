@@ -1,10 +1,12 @@
-import { DOSE_RULES } from "./doseIntents";
+import { ANY_AMOUNT_RULE, DOSE_RULES } from "./doseIntents";
 import { HISTORY_RULES, READINGS_RULE } from "./historyIntents";
 import type { IntentRule } from "./intentRule";
+import { ANY_TESTS_RULE, TEST_RULES } from "./testIntents";
 
 /** Words that every answer about the owner's own water accounts for. */
 export const ALWAYS_COVERED = `sanitizer, pool, hot tub, water, level, reading, number, result, test, ppm, last,
-  latest, current, recent, morning, day, week, month, time, show, log, chemical, high, low, moment, point`;
+  latest, current, recent, morning, day, week, month, time, show, log, chemical, high, low, moment, point, worth, sit,
+  stand, roughly, gimme, quick, fine, bad, nasty, wreck, ruin, mess`;
 
 const CHAT_RULES: IntentRule[] = [
   {
@@ -44,6 +46,26 @@ const UNSEEN_BY_TESTS = `{lightning}, {green}, {algae}, {cloudy}, cant see, {poo
   {dead}, {baby}, glass, alone, unsupervised, while i, by themselves, drain cover, {pregnant}, {gfci}, shocked,
   shocking, just {poured}`;
 
+const WEATHER_WORDS = `weather, forecast, rain, storm, thunderstorm, heat wave, hot, warm, cold, sunny, tomorrow, tonight,
+  weekend, next, upcoming, expect, due, soon, affect, mean, before, prepare, heavy, big, ahead, worry, care,
+  warning, add, extra, chemistry, alert, outside, inch, mm, wet, dry, shower, sky, heat, head, roll, brolly,
+  umbrella, fill, drain, overflow, cloud, sun, outlook, front, temperature, soaker, deluge, prep, chuck,
+  bucket, down, meant, move, vacuum, clean`;
+
+const ANY_WEATHER_RULE: IntentRule = {
+  intent: "weather",
+  cues: [
+    {
+      all: [
+        `tomorrow, tomorrows, ahead $, on the|its way, whats|anything .. coming, sky, skies, brolly, umbrella, outlook,
+        next few days, many mm|inches .. we getting|due, prep|prepare .. for anything, chuck|bucket|pour|tip .. down, let .. water out`,
+      ],
+      unless: "{dosed}, {bathe}",
+    },
+  ],
+  covers: WEATHER_WORDS,
+};
+
 const OUTDOOR_RULES: IntentRule[] = [
   {
     intent: "weather",
@@ -55,7 +77,7 @@ const OUTDOOR_RULES: IntentRule[] = [
           {rain}|heat|storm warning|alert, good pool|swim|swimming day|weather, outside .. week|tomorrow|weekend,
           anything .. before|for tomorrow, # inch|inches|mm .. tomorrow|tonight|coming|expected, overflow tomorrow,
           wet|bad|nasty|stormy weather, many inches ... tomorrow, water level ... tomorrow, wet week|weekend,
-          worry about tomorrow, heat coming|ahead, sky looking, drain .. after tomorrow,
+          worry about tomorrow, heat coming|ahead, sky looking, front|system moving|coming|rolling in|through, drain .. after tomorrow,
           tomorrow|temperature going to be $`,
         ],
         unless: "weather in, weather like in",
@@ -78,9 +100,7 @@ const OUTDOOR_RULES: IntentRule[] = [
         ],
       },
     ],
-    covers: `weather, forecast, rain, storm, thunderstorm, heat wave, hot, warm, cold, sunny, tomorrow, tonight,
-      weekend, next, upcoming, expect, due, soon, affect, mean, before, prepare, heavy, big, ahead, worry, care,
-      warning, add, extra, chemistry, mess, alert, outside, inch, mm, wet, dry, shower, sky, heat, head, roll`,
+    covers: WEATHER_WORDS,
   },
   {
     intent: "swim",
@@ -103,7 +123,31 @@ const OUTDOOR_RULES: IntentRule[] = [
 ];
 
 /** Questions that the owner's own records answer. The first rule with a cue that fits is taken. */
-export const INTENT_RULES = [...CHAT_RULES, ...HISTORY_RULES, ...OUTDOOR_RULES, ...DOSE_RULES, READINGS_RULE];
+export const INTENT_RULES = [
+  ...CHAT_RULES,
+  ...TEST_RULES,
+  ...HISTORY_RULES,
+  ...OUTDOOR_RULES,
+  ...DOSE_RULES,
+  READINGS_RULE,
+];
+
+/** Tried when no other rule fits, and kept only if no note says more. */
+export const LAST_RESORTS = [ANY_AMOUNT_RULE, ANY_WEATHER_RULE, ANY_TESTS_RULE];
+
+/** An owner who tells of a struggle wants its cause, whatever numbers and products are in the story. */
+export const COMPLAINT = {
+  all: [
+    `hardly|barely|never|wont|doesnt|didnt|hasnt|isnt|not .. move|moved|moves|moving|budge|budged|budging|stay|hold,
+    hardly|barely|hasnt changed, no change|difference|matter, whenever, every|each time i|we, fights, fighting,
+    bounces|creeps|climbs|goes|shoots|springs|drifts|right|straight back, back .. next day|morning`,
+  ],
+  unless: "{howmuch}, what .. add|pour, ^ has|have|did",
+};
+
+/** "Same but with 6%" asks the last question again, with one figure changed. */
+export const AMENDED = `same, instead, redo, ^ .. what|how about, ^ .. if its|i|it, ^ .. make it|that, ^ .. meant,
+  ^ and|but|now|ok|actually|sorry|no|with|using|for|in|to, ^ .. that in|with|for`;
 
 /** "And pH?" asks the last question again, of something else. */
 export const SAME_AGAIN = "^ and {dosed} $, ^ and the|my {dosed} $, ^ .. what|how about .. {dosed} $|instead";

@@ -1,0 +1,79 @@
+import {
+  READING_KEYS,
+  formatReadingWithUnit,
+  listInWords,
+  readingInWords,
+  readingsFor,
+  type ReadingKey,
+} from "@/engine";
+import { localDate } from "@/records/localTime";
+import type { Test } from "@/records/schemas";
+import type { Inquiry, Passage } from "../inquiry";
+import { daysAgoNamed } from "../language/dates";
+import { matches } from "../language/patterns";
+import { WHICH_TEST } from "../vocabulary/testIntents";
+import { answerReadings, describeReading } from "./readings";
+import { dayOf, daysSince } from "./wording";
+
+export const MOST_TESTS = 400;
+const LISTED = 4;
+
+const measuredIn = (test: Test, readings: readonly ReadingKey[] = READING_KEYS) =>
+  readings.filter((reading) => test[reading] != null);
+
+/** "Tested 3 days ago: chlorine 4.0 ppm and pH 7.7." */
+function describeTest(test: Test, readings: readonly ReadingKey[], inquiry: Inquiry): string {
+  const values = measuredIn(test, readings).map(
+    (key) => `${readingInWords(key)} ${formatReadingWithUnit(key, test[key] ?? 0, inquiry.situation.units)}`,
+  );
+  return `Tested ${dayOf(test.takenAt, inquiry)}: ${listInWords(values)}.`;
+}
+
+/** The one of these tests, newest first, that the question points to, with a word on it if it is only the nearest. */
+function testMeant(tests: Test[], inquiry: Inquiry): { test?: Test; caveat?: string | false } {
+  const { question, situation, timeZone } = inquiry;
+  const daysAgo = daysAgoNamed(question.words, new Date(localDate(new Date(situation.now), timeZone)).getUTCDay());
+  if (daysAgo !== undefined) {
+    const daysOff = ({ takenAt }: Test) => Math.abs(daysSince(takenAt, inquiry) - daysAgo);
+    const test = tests.reduce((nearest, other) => (daysOff(other) < daysOff(nearest) ? other : nearest));
+    return { test, caveat: daysOff(test) > 0 && "You have no such test from that day, so here is the nearest." };
+  }
+  if (matches(question.words, WHICH_TEST.full))
+    return { test: tests.reduce((full, other) => (measuredIn(other).length > measuredIn(full).length ? other : full)) };
+  if (matches(question.words, WHICH_TEST.first))
+    return { test: tests.at(-1), caveat: tests.length === MOST_TESTS && "History has tests older than these." };
+  return matches(question.words, WHICH_TEST.previous) ? { test: tests[1] } : {};
+}
+
+/** The test that is asked for, if any one is, and then the recent ones in brief. */
+export async function answerTests(inquiry: Inquiry): Promise<Passage> {
+  const [only, another] = inquiry.readings;
+  const readings = only ? inquiry.readings : READING_KEYS;
+  const stored = await inquiry.history.tests({ having: another ? undefined : only, limit: MOST_TESTS });
+  const tests = stored.filter((test) => measuredIn(test, readings).length > 0);
+  if (tests.length === 0) return answerReadings(inquiry);
+
+  const { test: meant, caveat } = testMeant(tests, inquiry);
+  const others = tests.slice(0, LISTED).filter((test) => test !== meant);
+  const lines = [
+    caveat,
+    meant && describeTest(meant, readings, inquiry),
+    meant && others.length > 0 && "\nTo compare:",
+    ...others.map((test) => describeTest(test, readings, inquiry)),
+  ];
+  return { text: lines.filter(Boolean).join("\n") };
+}
+
+/** What the last day of testing left out, and how old each of those readings is. */
+export function answerUntested(inquiry: Inquiry): Passage {
+  const { lastTestAt, readings } = inquiry.water;
+  if (!lastTestAt) return answerReadings(inquiry);
+  const day = dayOf(lastTestAt, inquiry);
+  const untested = readingsFor(inquiry.situation.pool).filter((reading) => {
+    const takenAt = readings[reading]?.takenAt;
+    return !takenAt || daysSince(takenAt, inquiry) > daysSince(lastTestAt, inquiry);
+  });
+  const leftOut = untested.length > 0 ? listInWords(untested.map(readingInWords)) : "nothing";
+  const ages = untested.filter((reading) => readings[reading]).map((reading) => describeReading(reading, inquiry));
+  return { text: [`Your last test, ${day}, left out ${leftOut}.`, ...ages].join("\n") };
+}

@@ -1,0 +1,54 @@
+import type { ReadingKey } from "@/engine";
+import type { Cue } from "../language/patterns";
+
+const FOR_A_DOSE = "{howmuch}, to|for|reach|hit|want|wants|need|needs #, goal, target, what .. add|pour";
+
+const noneOf = (name: string): Cue => ({
+  all: [
+    `no|zero ${name}, nothing|zero for|on ${name}, without any ${name}, never .. any ${name}, ${name} is|reads|at none|nothing|zero|nil`,
+    FOR_A_DOSE,
+  ],
+  unless: `no ${name} {results}|kit|number|strips|system|needed|loss|smell, no ${name} .. hand|shed|garage|home|store`,
+});
+/** Tap water has neither salt nor stabilizer to speak of. */
+const FRESH_FILL: Cue = {
+  all: ["fresh|new fill|refill, freshly|just filled, brand new water, from scratch", FOR_A_DOSE],
+  unless: "partial, partly, half, third, top, topped, %",
+};
+/** An owner with "no chlorine" may only have run out of it. */
+const AS_TESTED =
+  "in the|my {water}, in it, from no|zero, zero, shows|showing|reads|reading|says|tested|registers no|nothing";
+
+/** Words that put a reading at zero. */
+export const NONE_IN_THE_WATER: Partial<Record<ReadingKey, Cue[]>> = {
+  fc: [{ ...noneOf("{fc}"), all: [...noneOf("{fc}").all, AS_TESTED] }],
+  salt: [noneOf("{salt}"), FRESH_FILL],
+  cya: [noneOf("{cya}"), FRESH_FILL],
+};
+
+/** Its label gives the strength by weight. Pool chlorine is not sold at these strengths. */
+export const LAUNDRY_BLEACH = "bleach, clorox, laundry, household, 5.25|6|7.5 %|percent, 8.25";
+
+/** Words that change a dose without giving the number for it. */
+export const VAGUE_FIGURES = [
+  {
+    all: ["is|its|reads|around|about|between # to #", "{howmuch}"],
+    unless: "to # %|percent",
+    doubt: "Which end of that range is your reading?",
+  },
+  {
+    all: ["half|double|low|extra strength, low fume, # baume, weaker|stronger|weak {product}|stuff|kind"],
+    unless: "%, percent",
+    doubt: "What strength does its label give?",
+  },
+  {
+    all: ["double|triple|halve my|the {reading}"],
+    unless: "to #",
+    doubt: "What level do you want to reach?",
+  },
+  {
+    all: ["for a|an # ft|foot|feet|m|x|by ... pool, neighbors|friends|moms|dads|parents|sisters|brothers|kiddie pool"],
+    unless: "# .. gal|gals|gallon|gallons|l|liter|liters",
+    doubt: "How much water does that pool hold, and what are its readings?",
+  },
+];
