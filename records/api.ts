@@ -12,6 +12,7 @@ export type ErrorCode =
   | "invalid_sign_in"
   | "invalid_photo"
   | "unauthorized"
+  | "account_deleted"
   | "upgrade_required"
   | "not_found"
   | "too_large"

@@ -40,7 +40,7 @@ export function createApp(deps: Dependencies): Express {
     response.json({ ok: true });
   });
 
-  app.use(PRIVATE_PATHS, requireSession(deps.store.sessions), limitRate(deps, "account"));
+  app.use(PRIVATE_PATHS, requireSession(deps), limitRate(deps, "account"));
   app.use(syncRoutes(deps), authRoutes(deps));
 
   const limitUploads = limitRate(deps, "photos");

@@ -53,7 +53,7 @@ export type ApiClient = AxiosInstance;
 
 interface ApiOptions extends Pick<CreateAxiosDefaults, "signal"> {
   sessionToken?: string;
-  onUnauthorized?(): void;
+  onUnauthorized?(refusal: ApiError): void;
 }
 
 export function createApiClient(baseURL: string, { sessionToken, signal, onUnauthorized }: ApiOptions = {}): ApiClient {
@@ -61,7 +61,9 @@ export function createApiClient(baseURL: string, { sessionToken, signal, onUnaut
   const client = create({ baseURL, headers, signal, timeout: TIMEOUT_MS, ...STRICT_JSON });
   client.interceptors.response.use(undefined, (cause: unknown) => {
     const error = toApiError(cause);
-    if (isApiError(error) && error.status === 401) onUnauthorized?.();
+    // A reply that is read as bytes does not say why it refused, so the next sync is left to find out.
+    const isReadAsJson = isAxiosError(cause) && cause.config?.responseType === "json";
+    if (isReadAsJson && isApiError(error) && error.status === 401) onUnauthorized?.(error);
     throw error;
   });
   return client;

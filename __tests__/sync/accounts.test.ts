@@ -140,6 +140,29 @@ test("a deletion whose reply is lost is finished by the next sync", async (t) =>
   assert.deepEqual([await stateOf(phone), ...leftovers()], ["deleted", 0, 0, 0, 0]);
 });
 
+test("a deletion that is tried again after a lost reply succeeds", async (t) => {
+  const { phone, leftovers } = await usedPhone(t);
+  phone.link.once("/account", loseReply);
+  await assert.rejects(phone.accounts.deleteAccount());
+  await phone.accounts.deleteAccount();
+  assert.deepEqual([await stateOf(phone), ...leftovers()], ["deleted", 0, 0, 0, 0]);
+});
+
+test("a deletion made on another phone erases this one at its next sync, even after a refused photo", async (t) => {
+  const { owner, phone, leftovers } = await usedPhone(t);
+  await owner.request("DELETE", "/account");
+  await assert.rejects(phone.session.api.get(`/photos/${owner.user.id}`, { responseType: "arraybuffer" }));
+  await assert.rejects(phone.sync(), { code: "account_deleted", status: 401 });
+  assert.deepEqual([await stateOf(phone), ...leftovers()], ["deleted", 0, 0, 0, 0]);
+});
+
+test("an account that the server has merely lost keeps its database and photos on the phone", async (t) => {
+  const { owner, phone } = await usedPhone(t);
+  await server.deps.store.users.remove(owner.user.id);
+  await assert.rejects(phone.sync(), { code: "unauthorized" });
+  assert.deepEqual([await stateOf(phone), phone.files.size, phone.photos.size], ["expired", 1, 1]);
+});
+
 test("a deletion that the server turns away deletes nothing on the phone", async (t) => {
   const { owner, phone } = await usedPhone(t);
   phone.link.once("/account", () => new Response("", { status: 401 }));

@@ -66,7 +66,7 @@ export function devRoutes(deps: DevDependencies, caughtMail: CaughtMail[], issue
     response.json({ idToken: await issuer.issue(provider, nonce, clock.now()) });
   });
 
-  router.post("/subscription", requireSession(store.sessions), async (request, response) => {
+  router.post("/subscription", requireSession(deps), async (request, response) => {
     const { activeUntil } = readSubscription(request.body);
     const user = await changeUser(signedInUser(response).id, { subscribedUntil: activeUntil?.toISOString() ?? null });
     await refreshWarnings(deps, user);

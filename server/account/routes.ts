@@ -5,6 +5,7 @@ import { oneOf } from "@/records/fields";
 import { signedInUser } from "@/server/auth/bearer";
 import type { Dependencies } from "@/server/dependencies";
 import { bodyReader } from "@/server/http/body";
+import { deleteAccount } from "./deletion";
 import { sendExport } from "./exportRoute";
 import { isTimeZone, presentUser } from "./users";
 
@@ -31,7 +32,7 @@ export function accountRoutes(deps: Dependencies): Router {
   });
 
   router.delete("/account", async (_request, response) => {
-    await store.users.remove(signedInUser(response).id);
+    await deleteAccount(deps, signedInUser(response).id);
     response.status(204).end();
   });
 

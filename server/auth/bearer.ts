@@ -1,9 +1,12 @@
 import type { Request, RequestHandler, Response } from "express";
+import { endedByDeletion } from "@/server/account/deletion";
+import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/errors";
-import type { Sessions, StoredUser } from "@/server/store/types";
+import type { StoredUser } from "@/server/store/types";
 import { hashSecret } from "./secrets";
 
 export const signInAgain = () => new ApiError("unauthorized", "Sign in to continue.");
+const accountDeleted = () => new ApiError("account_deleted", "This account was deleted.");
 
 export function bearerTokenHash(request: Request): string {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
@@ -12,10 +15,11 @@ export function bearerTokenHash(request: Request): string {
 }
 
 export const requireSession =
-  (sessions: Sessions): RequestHandler =>
+  (deps: Dependencies): RequestHandler =>
   async (request, response, next) => {
-    const user = await sessions.user(bearerTokenHash(request));
-    if (user === null) throw signInAgain();
+    const tokenHash = bearerTokenHash(request);
+    const user = await deps.store.sessions.user(tokenHash);
+    if (user === null) throw (await endedByDeletion(deps, tokenHash)) ? accountDeleted() : signInAgain();
     response.locals.user = user;
     next();
   };

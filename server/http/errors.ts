@@ -5,6 +5,7 @@ const STATUS: Record<ErrorCode, number> = {
   invalid_photo: 400,
   invalid_sign_in: 401,
   unauthorized: 401,
+  account_deleted: 401,
   upgrade_required: 403,
   not_found: 404,
   too_large: 413,

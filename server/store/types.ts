@@ -92,6 +92,7 @@ export interface Users {
 export interface Sessions {
   add(tokenHash: string, userId: string, createdAt: Date): Promise<void>;
   user(tokenHash: string): Promise<StoredUser | null>;
+  tokenHashesOf(userId: string): Promise<string[]>;
   remove(tokenHash: string): Promise<void>;
 }
 

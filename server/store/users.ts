@@ -90,6 +90,11 @@ export const sessions = (sql: Sql): Sessions => ({
     ]);
   },
 
+  async tokenHashesOf(userId) {
+    const rows = await sql<{ hash: string }>("SELECT token_hash AS hash FROM sessions WHERE user_id = $1", [userId]);
+    return rows.map(({ hash }) => hash);
+  },
+
   async remove(tokenHash) {
     await sql("DELETE FROM sessions WHERE token_hash = $1", [tokenHash]);
   },

@@ -1,7 +1,6 @@
-import { localValue, readLocal } from "@/database/localValues";
 import { createQueue } from "@/database/queue";
 import type { SignInReply } from "@/records/api";
-import { createApiClient, isApiError } from "../apiClient";
+import { createApiClient, isApiError, type ApiError } from "../apiClient";
 import { createObservable, type Observable } from "../observable";
 import { heldPhotos } from "../photos/heldPhotos";
 import type { DeviceServices, SecretStore } from "../ports";
@@ -9,9 +8,6 @@ import { databaseName, openSession, type Credentials, type Session } from "./ses
 
 const CREDENTIALS_KEY = "session";
 const SIGN_OUT_TIMEOUT_MS = 5000;
-
-/** The last sync before a deletion that got no clear answer. A 401 before any later sync means that it went through. */
-const SYNC_BEFORE_DELETION = localValue<string | null>("account.syncBeforeDeletion", null);
 
 export type SignOutReason = "expired" | "deleted" | null;
 
@@ -28,7 +24,7 @@ export interface Accounts {
   signIn(reply: SignInReply): Promise<void>;
   /** The account's records stay on this phone, so unsent ones go out at its next sign-in. */
   signOut(): Promise<void>;
-  /** On the server and then on this phone. */
+  /** On the server and then on this phone. Other phones follow at their next sync. */
   deleteAccount(): Promise<void>;
 }
 
@@ -65,12 +61,9 @@ export function createAccounts(device: DeviceServices): Accounts {
       if (session) await job(session);
     });
 
-  const onUnauthorized = (refused: Session) =>
+  const onUnauthorized = (refused: Session, { code }: ApiError) =>
     withSession(async (session) => {
-      if (session !== refused) return;
-      const beforeDeletion = await readLocal(session.logbook.db, SYNC_BEFORE_DELETION);
-      const wasDeleted = beforeDeletion !== null && beforeDeletion === session.sync.status.get().syncedAt;
-      await leave(session, wasDeleted ? "deleted" : "expired");
+      if (session === refused) await leave(session, code === "account_deleted" ? "deleted" : "expired");
     }).catch(device.reportError);
 
   return {
@@ -113,14 +106,9 @@ export function createAccounts(device: DeviceServices): Accounts {
 
     deleteAccount: () =>
       withSession(async (session) => {
-        const remember = (at: string | null) => session.logbook.write((tx) => tx.setLocal(SYNC_BEFORE_DELETION, at));
-        await remember(session.sync.status.get().syncedAt);
-        try {
-          await session.api.delete("/account");
-        } catch (error) {
-          if (isApiError(error) && !error.isTemporary) await remember(null);
-          throw error;
-        }
+        await session.api.delete("/account").catch((error: unknown) => {
+          if (!isApiError(error, "account_deleted")) throw error;
+        });
         await leave(session, "deleted");
       }),
   };

@@ -1,7 +1,7 @@
 import { prepareDatabase } from "@/database/database";
 import type { Units } from "@/engine";
 import type { User } from "@/records/tiers";
-import { createApiClient, type ApiClient } from "../apiClient";
+import { createApiClient, type ApiClient, type ApiError } from "../apiClient";
 import { createLogbook, type Change, type Logbook } from "../logbook";
 import { createEvents, type Events, type Observable } from "../observable";
 import { reconcilePlans } from "../plan/replan";
@@ -31,7 +31,7 @@ export interface Credentials {
 interface SessionOptions {
   /** As sign-in gave it. Without one, the user that this phone remembers. */
   freshUser?: User;
-  onUnauthorized(session: Session): void;
+  onUnauthorized(session: Session, refusal: ApiError): void;
 }
 
 /** Each account has a database to itself, so none can see or push another's records. */
@@ -57,7 +57,7 @@ export async function openSession(
   const api = createApiClient(device.apiUrl, {
     sessionToken,
     signal: closing.signal,
-    onUnauthorized: () => onUnauthorized(session),
+    onUnauthorized: (refusal) => onUnauthorized(session, refusal),
   });
   const logbook = createLogbook({
     database,

@@ -76,6 +76,7 @@ export function createMemoryStore(): Store {
       async add(tokenHash, userId) {
         userIdBySession.set(tokenHash, userId);
       },
+      tokenHashesOf: async (userId) => [...userIdBySession].filter(([, id]) => id === userId).map(([hash]) => hash),
       async remove(tokenHash) {
         userIdBySession.delete(tokenHash);
       },
