@@ -1,4 +1,4 @@
-import { and, gt, sql } from "drizzle-orm";
+import { and, sql } from "drizzle-orm";
 import { PUSHED_KINDS, type PushedKind } from "@/records/kinds";
 import type { SyncFields } from "@/records/schemas";
 import type { Db } from "./database";
@@ -7,8 +7,10 @@ import { TABLES } from "./schema";
 
 const isDirty = (kind: PushedKind) => sql`${TABLES[kind].dirty} = 1`;
 
-export const unsentAfter = <Kind extends PushedKind>(db: Db, kind: Kind, afterId: string, limit: number) =>
-  selectRecords(db, kind, and(isDirty(kind), gt(TABLES[kind].id, afterId)), limit);
+export function unsentRecords<Kind extends PushedKind>(db: Db, kind: Kind, exceptIds: string[], limit: number) {
+  const isWanted = sql`${TABLES[kind].id} not in (select value from json_each(${JSON.stringify(exceptIds)}))`;
+  return selectRecords(db, kind, and(isDirty(kind), isWanted), limit);
+}
 
 export async function countUnsent(db: Db): Promise<number> {
   const counts = PUSHED_KINDS.map((kind) => db.$count(TABLES[kind], isDirty(kind)));
@@ -16,12 +18,14 @@ export async function countUnsent(db: Db): Promise<number> {
   return total;
 }
 
-/** Only these very versions: a record that was edited since stays dirty. */
-export async function markSent(db: Db, kind: PushedKind, versions: SyncFields[]): Promise<void> {
+/** Only these very versions: a record that was edited since stays dirty. Gives the ids that it marked. */
+export async function markSent(db: Db, kind: PushedKind, versions: SyncFields[]): Promise<Set<string>> {
   const table = TABLES[kind];
   const sent = JSON.stringify(versions.map(({ id, updatedAt }) => [id, updatedAt]));
-  await db
+  const marked = await db
     .update(table)
     .set({ dirty: false })
-    .where(sql`(${table.id}, ${table.updatedAt}) in (select value ->> 0, value ->> 1 from json_each(${sent}))`);
+    .where(sql`(${table.id}, ${table.updatedAt}) in (select value ->> 0, value ->> 1 from json_each(${sent}))`)
+    .returning({ id: table.id });
+  return new Set(marked.map(({ id }) => id));
 }

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { poolHistory } from "@/database/poolHistory";
-import { countUnsent, markSent, unsentAfter } from "@/database/unsent";
+import { countUnsent, markSent, unsentRecords } from "@/database/unsent";
 import { DAY_MS, READING_KEYS } from "@/engine";
 import { addEntry, addPool, addTest, openLogbook } from "../support/logbook";
 import { queryPlans } from "../support/sqlite";
@@ -44,7 +44,7 @@ test("history and sync queries go straight to their rows, however many others th
     ["log_entries_by_product", () => history.additionTotals([])],
     ["log_entries_drains", () => history.drains(30)],
     ["log_entries_rescue", () => history.rescueEvents(1)],
-    ["tests_dirty", () => unsentAfter(logbook.db, "tests", "", 500)],
+    ["tests_dirty", () => unsentRecords(logbook.db, "tests", [], 500)],
     ["_dirty", () => countUnsent(logbook.db)],
     ["(id=?)", () => markSent(logbook.db, "tests", [])],
   ];

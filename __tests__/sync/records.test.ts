@@ -70,6 +70,19 @@ test("an edit made while its push is in flight stays, and goes out next time", a
   assert.equal((await serverRecords(owner)).logEntries[0].text, "Second");
 });
 
+test("a record written while a push is in flight never goes out ahead of its parent", async (t) => {
+  const [owner, phone] = await phonesOfOneOwner(t, server, {});
+  await addPool(phone.logbook, { id: "ffffffff-0000-4000-8000-000000000000" });
+  async function addPoolWithNote() {
+    const pool = await addPool(phone.logbook, { id: "11111111-0000-4000-8000-000000000000" });
+    await addEntry(phone.logbook, pool, { text: "Filled" });
+  }
+  phone.link.once("/sync/push", (forward) => forward().finally(addPoolWithNote));
+  await phone.sync();
+  assert.deepEqual(phone.session.sync.status.get().refusals, []);
+  assert.equal((await serverRecords(owner)).logEntries[0].text, "Filled");
+});
+
 test("a refused record blocks no other, stays on the phone, and is reported until it is mended", async (t) => {
   const [owner, phone] = await phonesOfOneOwner(t, server, {});
   const pool = await addPool(phone.logbook);
