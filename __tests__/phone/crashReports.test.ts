@@ -10,11 +10,12 @@ const EMAIL = "owner@example.com";
 const QUESTION = "Why is there a rash?\n    at grandmother (cottage.js:10:30)";
 const PRIVATE = new RegExp([POOL_NAME, PLACE, READING, EMAIL, "rash\\?", "grandmother", "cottage"].join("|"));
 
-// The real SDK runs, down to the native half that would send each envelope.
+// The real SDK runs, down to its native half and the request that would send each envelope.
 let onEnvelope;
+const sentry = jest.fn(async () => ({ status: 200, headers: new Map() }));
 const native = {
   initNativeSdk: jest.fn(async () => true),
-  captureEnvelope: async (base64) => onEnvelope(Buffer.from(base64, "base64").toString()),
+  captureEnvelope: jest.fn(),
   fetchNativeRelease: async () => ({ id: "com.halfjug.app", version: "1.0.0", build: "1" }),
   fetchNativeDeviceContexts: async () => ({
     user: { email: EMAIL },
@@ -29,6 +30,10 @@ let reportError;
 beforeAll(() => {
   jest.useFakeTimers({ advanceTimers: true });
   jest.replaceProperty(globalThis, "__DEV__", false);
+  globalThis.fetch = (_url, { body }) => {
+    onEnvelope(body);
+    return sentry(body);
+  };
   ErrorUtils.setGlobalHandler(() => {});
   const { startCrashReports } = jest.requireActual("@/services/device/crashReports");
   reportError = startCrashReports("https://key@sentry.test/1");
@@ -70,6 +75,18 @@ test("an unhandled error is reported by its type, without its message or its cau
   const { envelope, event } = await sentFor(() => ErrorUtils.getGlobalHandler()(error, true));
   expect(envelope).not.toMatch(PRIVATE);
   expect(event.exception.values.map(({ type }) => type)).toContain("TypeError");
+});
+
+test("a report that cannot reach Sentry is dropped", async () => {
+  sentry.mockRejectedValueOnce(new TypeError("Network request failed"));
+  await sentFor(() => reportError(new RangeError()));
+  sentry.mockClear();
+
+  const { envelope } = await sentFor(() => reportError(new SyntaxError()));
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(sentry.mock.calls).toEqual([[envelope]]);
+  expect(envelope).toContain("SyntaxError");
+  expect(native.captureEnvelope).not.toHaveBeenCalled();
 });
 
 test("the native SDK, whose reports we cannot edit, keeps no breadcrumbs, screenshots or addresses", () => {

@@ -1,3 +1,4 @@
+import { makeFetchTransport } from "@sentry/react";
 import * as Sentry from "@sentry/react-native";
 
 const BUNDLE = /^app:\/\/\/(main\.jsbundle|index\.android\.bundle)$/;
@@ -33,9 +34,11 @@ function scrub(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
 export function startCrashReports(dsn: string | undefined): (error: unknown) => void {
   Sentry.init({
     dsn,
+    // The default transport stores a report until it can be sent. This one tries once.
+    transport: makeFetchTransport,
     // Native crashes do not pass through `beforeSend`, but this option reaches them.
     maxBreadcrumbs: 0,
-    // While Sentry is out of reach, each report drops the one before it.
+    // A native crash can only be sent at the next launch. Each drops the one before it.
     maxCacheItems: 1,
     enableAutoSessionTracking: false,
     sendClientReports: false,
