@@ -1,5 +1,6 @@
-import { format } from "date-fns/format";
+import { plural } from "@/engine";
 import { TRIAL_DAYS, tierAt, trialDaysLeft, type User } from "@/records/tiers";
+import { formatDate } from "../dates";
 
 export interface SubscriptionSummary {
   name: string;
@@ -9,7 +10,7 @@ export interface SubscriptionSummary {
 }
 
 function paidNote(until: string, renews: boolean | undefined): string {
-  const day = format(until, "MMM d, yyyy");
+  const day = formatDate(until);
   if (renews === undefined) return `Paid through ${day}.`;
   return renews ? `Renews on ${day}.` : `Ends on ${day}. Nothing is deleted when it does.`;
 }
@@ -30,7 +31,7 @@ export function summarizeSubscription(user: User, now: Date, renews: boolean | u
   const days = trialDaysLeft(user, now);
   return {
     name: "Free trial of Plus",
-    headline: `${days} ${days === 1 ? "day" : "days"} left`,
+    headline: `${plural(days, "day")} left`,
     note: "No card on file. Nothing is deleted when it ends.",
     trialShareLeft: days / TRIAL_DAYS,
   };

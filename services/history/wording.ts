@@ -14,6 +14,7 @@ import {
 } from "@/engine";
 import type { LogEntry, Pool, Product } from "@/records/schemas";
 import { additionOf } from "@/records/situation";
+import { dotted } from "../wording";
 import { judgeSample, type NewestChlorine } from "./judgeSample";
 import type { HistoryRecord, HistoryTest } from "./pages";
 
@@ -38,8 +39,6 @@ export interface RecordWords {
 const VERDICTS: Record<Severity, string> = { act_now: "act now", attention: "needs attention", good: "good" };
 const LISTED_ORDER = [...new Set(["fc", "br", "ph", "ta", "cya", "ch", ...READING_KEYS] as const)];
 const EXCERPT_LENGTH = 70;
-
-const joined = (...parts: (string | null | false)[]) => parts.filter(Boolean).join(" · ");
 
 /** The start of a text, on one line. */
 function excerpt(text: string): string {
@@ -68,9 +67,9 @@ function describeTest(test: HistoryTest, { pool, units, newest }: HistorySetting
   });
   const has = (severity: Severity) => readings.some((reading) => reading.severity === severity);
   const severity = (["act_now", "attention"] as const).find(has) ?? "good";
-  const detail = joined(...readings.map(({ words }) => words));
+  const detail = dotted(...readings.map(({ words }) => words));
   if (!detail) return { topic: "test", title: "Test", detail: "No readings" };
-  return { topic: "test", title: joined("Test", VERDICTS[severity]), detail, severity };
+  return { topic: "test", title: dotted("Test", VERDICTS[severity]), detail, severity };
 }
 
 export function describeEntry(entry: LogEntry, { products, units }: EntrySetting): RecordWords {
@@ -82,16 +81,16 @@ export function describeEntry(entry: LogEntry, { products, units }: EntrySetting
   const addition = kind === "chemical" && additionOf(entry, products);
   if (addition) {
     const exact = formatExact(addition.type, addition.amount, units);
-    return { topic: "chemical", title: additionInWords(addition, products, units), detail: joined(exact, remark) };
+    return { topic: "chemical", title: additionInWords(addition, products, units), detail: dotted(exact, remark) };
   }
   if (drainShare !== null) {
     const [title, share] =
       drainShare === 1 ? ["Fresh fill", "All"] : ["Drained and refilled", `${formatNumber(drainShare * 100, 1)}% of`];
-    return { topic: "drain", title, detail: joined(`${share} the water`, remark) };
+    return { topic: "drain", title, detail: dotted(`${share} the water`, remark) };
   }
   const topic = entry.rescueEvent ? "rescue" : kind;
   const label = { rescue: "Algae rescue", chemical: "Chemical", chore: "Chore", note: "Note" }[topic];
-  return { topic, title: text || (photoId ? "Photo" : label), detail: joined(label, photoId && text && "with photo") };
+  return { topic, title: text || (photoId ? "Photo" : label), detail: dotted(label, photoId && text && "with photo") };
 }
 
 export const describeRecord = (record: HistoryRecord, setting: HistorySetting): RecordWords =>

@@ -9,16 +9,15 @@ import {
   readingUnit,
   type Step,
 } from "@/engine";
-import { formatClock, formatMoment } from "../dates";
+import { formatClock, formatMoment, midSentence } from "../dates";
+import { dotted } from "../wording";
 import type { TimedRetest } from "./reminders";
 import type { DetailedStep } from "./steps";
 import type { PlanView } from "./view";
 
 /** "9:02 AM" today, and else "tomorrow, 9:02 AM", to sit inside a sentence. */
 export const formatWhen = (at: string, now: string) =>
-  isSameDay(at, now)
-    ? formatClock(at)
-    : formatMoment(at, now).replace(/^(Yesterday|Tomorrow)/, (day) => day.toLowerCase());
+  isSameDay(at, now) ? formatClock(at) : midSentence(formatMoment(at, now));
 
 /** "18:42", "3:05:00". */
 export const formatCountdown = (ms: number) =>
@@ -61,7 +60,7 @@ export function stepTiming({ pending, wait, situation }: PlanView, step: Detaile
   const before = pending[pending.indexOf(step) - 1];
   const turn = before?.waitMin ? "After the wait" : "Next";
   const when = !before && wait ? `Ready at ${formatWhen(wait.until, situation.now)}` : turn;
-  return [when, dose?.mustBuy && "must be bought", !dose && amountText].filter(Boolean).join(" · ");
+  return dotted(when, dose?.mustBuy && "must be bought", !dose && amountText);
 }
 
 export function retestTiming({ afterMin, product, dueAt }: TimedRetest, now: string): string {

@@ -11,6 +11,7 @@ import {
 } from "@/engine";
 import { oneOf } from "@/records/fields";
 import type { Product } from "@/records/schemas";
+import { dotted } from "../wording";
 import { containerPresets, tabletPresets, usualStrength } from "./presets";
 import { amountIn, quantityOf, quantityText, sizeOf, typedQuantity, type Quantity, type Unit } from "./quantity";
 
@@ -95,7 +96,7 @@ export function productDraftOf({
 /** "Laundry bleach · 6% · 121 fl oz". */
 export function describeProduct({ type, variant, strength, container }: TypedProduct): string {
   const amounts = [strength, container].filter(({ amount }) => amount).map(quantityText);
-  return [variantOf(type, variant)?.name, ...amounts].filter(Boolean).join(" · ");
+  return dotted(variantOf(type, variant)?.name, ...amounts);
 }
 
 /** Says so when plans will show another percent than the label does. */

@@ -15,6 +15,7 @@ import {
   type Units,
 } from "@/engine";
 import type { Pool } from "@/records/schemas";
+import { dotted } from "../wording";
 import { countryName } from "./countries";
 import type { PoolDraft } from "./drafts";
 import type { PoolPart } from "./poolForm";
@@ -37,8 +38,6 @@ export const SURFACE_NAMES: Record<Surface, string> = {
 };
 
 export const FILTER_NAMES: Record<Filter, string> = { sand: "Sand", cartridge: "Cartridge", de: "DE" };
-
-const dotted = (...parts: unknown[]) => parts.filter(Boolean).join(" · ");
 
 /** "2 pools · 1 hot tub". */
 export function countPools(pools: Pool[]): string {

@@ -1,5 +1,5 @@
 import type { Reminder } from "@/records/schemas";
-import { formatDay, formatMoment } from "../dates";
+import { formatDay, formatMoment, midSentence } from "../dates";
 
 const USUAL_TITLES: Record<Reminder["kind"], string> = {
   retest: "Test the water",
@@ -21,5 +21,5 @@ export function repeatInWords(days: number | null): string {
 export function reminderDetail({ kind, dueAt, repeatDays }: Reminder, now: Date): string {
   const sort = repeatDays ? repeatInWords(repeatDays) : kind === "retest" ? "Retest" : "Reminder";
   const when = new Date(dueAt) <= now ? formatDay(dueAt, now) : formatMoment(dueAt, now);
-  return `${sort} · due ${when.replace(/^(Yesterday|Today|Tomorrow)/, (day) => day.toLowerCase())}`;
+  return `${sort} · due ${midSentence(when)}`;
 }

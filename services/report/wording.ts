@@ -1,6 +1,7 @@
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 import { formatReading, formatReadingWithUnit, type Units } from "@/engine";
+import { formatDate } from "../dates";
 import type { Trend } from "../history/trend";
 import type { ReadingTally, Week } from "./weeklyReport";
 
@@ -8,7 +9,7 @@ export const timesInWords = (times: number) => ["once", "twice"][times - 1] ?? `
 
 /** "Jun 8 – Jun 14". */
 export const describeWeek = ({ from, to }: Week, today: Date | number) =>
-  `${format(from, "MMM d")} – ${format(to, isSameYear(to, today) ? "MMM d" : "MMM d, yyyy")}`;
+  `${format(from, "MMM d")} – ${isSameYear(to, today) ? format(to, "MMM d") : formatDate(to)}`;
 
 /** "3.5–5.0 ppm · low once". */
 export function describeTally({ reading, least, most, low, high }: ReadingTally, units: Units): string {
