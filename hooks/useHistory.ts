@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useInfiniteQuery, type QueryKey } from "@tanstack/react-query";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useAccount } from "@/contexts/AccountContext";
 import { logbookQuery } from "@/contexts/logbookQueries";
@@ -9,14 +9,9 @@ import type { NewestChlorine } from "@/services/history/judgeSample";
 import { linesByDay, loadHistoryPage, type HistoryFilter, type HistoryPage } from "@/services/history/pages";
 import { lastDays, loadTrend } from "@/services/history/trend";
 import { useLogbookQuery } from "./useLogbook";
+import { keepShownFor } from "./usePoolQuery";
 
 // These read only while their screen is in view, so that a save elsewhere never waits for a long list.
-
-/** Keeps what is shown while another view of the same pool is read, so that nothing jumps. */
-const keepFor =
-  (pool: Pool) =>
-  <Data>(shown: Data | undefined, query?: { queryKey: QueryKey }) =>
-    query?.queryKey.includes(pool.id) ? shown : undefined;
 
 const selectLines = ({ pages }: { pages: HistoryPage[] }) => linesByDay(pages);
 
@@ -28,7 +23,7 @@ export function useHistory(pool: Pool, filter: HistoryFilter) {
     queryFn: ({ pageParam }) => loadHistoryPage(logbook, pool.id, filter, pageParam),
     getNextPageParam: (page) => page.next,
     select: selectLines,
-    placeholderData: keepFor(pool),
+    placeholderData: keepShownFor(pool),
     enabled: useIsFocused(),
   });
   const { data, isError, isFetching, isPlaceholderData, hasNextPage, refetch, fetchNextPage } = history;
@@ -56,7 +51,7 @@ const useTrendQuery = (pool: Pool, view: TrendView, enabled: boolean) =>
   useLogbookQuery(
     ["trend", pool.id, pool.updatedAt, view],
     (logbook) => loadTrend(logbook, pool, view.reading, lastDays(view.days, view.today), view.newest),
-    { placeholderData: keepFor(pool), enabled },
+    { placeholderData: keepShownFor(pool), enabled },
   );
 
 export function useTrend(pool: Pool, view: TrendView) {

@@ -4,19 +4,16 @@ import {
   freshForMs,
   limitMessage,
   rangesFor,
-  toFahrenheit,
   type ReadingKey,
   type Situation,
   type Step,
   type Units,
 } from "@/engine";
 import { typedNumber } from "@/records/typedNumber";
+import { inOwnersUnit } from "../waterTests/ownersUnit";
 
 /** What a calculator comes to: steps, perhaps with a caution, or else why there are none. */
 export type Outcome = { steps: Step[]; caution?: string } | { title: string; detail: string };
-
-const inOwnersUnit = (reading: ReadingKey, value: number, units: Units) =>
-  reading === "tempC" && units === "us" ? toFahrenheit(value) : value;
 
 /** A field for a reading, with the limits of a test. */
 export function levelField(reading: ReadingKey, units: Units = "metric") {

@@ -1,5 +1,6 @@
 import { object } from "yup";
-import { saturationIndex, toCelsius, type Readings, type Saturation, type Situation, type Units } from "@/engine";
+import { saturationIndex, type Readings, type Saturation, type Situation, type Units } from "@/engine";
+import { inStoredUnit } from "../waterTests/ownersUnit";
 import { knownWater, levelField } from "./levels";
 
 export const SATURATION_READINGS = ["ph", "ta", "ch", "tempC", "cya", "salt", "borate"] as const;
@@ -19,7 +20,7 @@ export function saturationOf(
 ): Saturation | null | undefined {
   const { ph, ta, ch, tempC } = typed;
   if (ph === null || ta === null || ch === null) return undefined;
-  const levels = { ...typed, tempC: tempC !== null && units === "us" ? toCelsius(tempC) : tempC };
+  const levels = { ...typed, tempC: inStoredUnit("tempC", tempC, units) };
   const given: Readings = Object.fromEntries(Object.entries(levels).filter(([, level]) => level !== null));
   return saturationIndex({ ...given, ph, ta, ch });
 }

@@ -1,5 +1,5 @@
 import type { Sample } from "@/database/trend";
-import { judgeReading, rangesFor, type Assessment, type PoolProfile, type ReadingKey } from "@/engine";
+import { judgeReading, rangesFor, type Assessment, type PoolProfile, type ReadingKey, type Severity } from "@/engine";
 
 /** The newest chlorine test, with its stabilizer as the engine reckons it, tablets and drains included. */
 export type NewestChlorine = Pick<Sample, "at" | "stabilizer"> | null;
@@ -19,3 +19,6 @@ export function judgeSample(pool: PoolProfile, reading: ReadingKey, sample: Samp
   const asUsual = judgeReading(pool, reading, sample.value, rangesFor(pool).cya.target);
   return asUsual.level === "low" && judged.level === "ok" ? { ...asUsual, severity: "attention" as const } : asUsual;
 }
+
+export const worstSeverity = (judged: { severity: Severity }[]): Severity =>
+  (["act_now", "attention"] as const).find((worst) => judged.some(({ severity }) => severity === worst)) ?? "good";

@@ -15,7 +15,7 @@ import {
 import type { LogEntry, Pool, Product } from "@/records/schemas";
 import { additionOf } from "@/records/situation";
 import { dotted } from "../wording";
-import { judgeSample, type NewestChlorine } from "./judgeSample";
+import { judgeSample, worstSeverity, type NewestChlorine } from "./judgeSample";
 import type { HistoryRecord, HistoryTest } from "./pages";
 
 export interface EntrySetting {
@@ -65,8 +65,7 @@ function describeTest(test: HistoryTest, { pool, units, newest }: HistorySetting
     // A line must not break between a name and its number.
     return { words: words.replaceAll(" ", "\u00a0"), ...judgeSample(pool, reading, { ...test, value }, newest) };
   });
-  const has = (severity: Severity) => readings.some((reading) => reading.severity === severity);
-  const severity = (["act_now", "attention"] as const).find(has) ?? "good";
+  const severity = worstSeverity(readings);
   const detail = dotted(...readings.map(({ words }) => words));
   if (!detail) return { topic: "test", title: "Test", detail: "No readings" };
   return { topic: "test", title: dotted("Test", VERDICTS[severity]), detail, severity };

@@ -16,7 +16,7 @@ import {
 } from "@/engine";
 import type { LogEntry, Pool, Product } from "@/records/schemas";
 import { additionOf } from "@/records/situation";
-import { judgeSample, newestChlorine, type NewestChlorine } from "../history/judgeSample";
+import { judgeSample, newestChlorine, worstSeverity, type NewestChlorine } from "../history/judgeSample";
 import { loadHistoryPage } from "../history/pages";
 import { loadTrend, type Trend } from "../history/trend";
 import { situationOf, type Logbook } from "../logbook";
@@ -68,8 +68,7 @@ function tallyReadings(pool: Pool, tests: Awaited<ReturnType<typeof testsBetween
     const counts = { low: 0, ok: 0, high: 0 };
     for (const { level } of judged) counts[level]++;
     const values = judged.map(({ value }) => value);
-    const reached = (severity: Severity) => judged.some((sample) => sample.severity === severity);
-    const worst = reached("act_now") ? "act_now" : reached("attention") ? "attention" : "good";
+    const worst = worstSeverity(judged);
     return [{ reading, ...counts, least: Math.min(...values), most: Math.max(...values), worst }];
   });
 }

@@ -4,7 +4,6 @@ import {
   READING_KEYS,
   limitMessage,
   readingsFor,
-  toCelsius,
   toFahrenheit,
   type PoolProfile,
   type ReadingKey,
@@ -14,6 +13,7 @@ import {
 import type { Test } from "@/records/schemas";
 import { parseTypedNumber, typedNumber, type NumberRules } from "@/records/typedNumber";
 import type { TestDraft } from "./changes";
+import { inOwnersUnit, inStoredUnit } from "./ownersUnit";
 
 /** The form as it is typed. */
 export type TypedTest = Record<ReadingKey, string> & {
@@ -32,12 +32,12 @@ const TOTAL_RULES: NumberRules = {
 const forEachReading = <Value>(valueOf: (reading: ReadingKey) => Value) =>
   Object.fromEntries(READING_KEYS.map((reading) => [reading, valueOf(reading)])) as Record<ReadingKey, Value>;
 
-function rulesFor(reading: ReadingKey, units: Units): NumberRules {
+function readingRules(reading: ReadingKey, units: Units): NumberRules {
   const { min, max, decimals } = READINGS[reading];
   const rangeMessage = limitMessage(reading, units);
   if (reading !== "tempC") return { min, max, rangeMessage, coarse: decimals === 0 };
   // A metric owner's 82 passes here, so that they can be asked whether it was Fahrenheit.
-  return { min: units === "us" ? toFahrenheit(min) : min, max: toFahrenheit(max), rangeMessage };
+  return { min: inOwnersUnit(reading, min, units), max: toFahrenheit(max), rangeMessage };
 }
 
 const combinedChlorine = (total: number, free: number) => Number((total - free).toFixed(3));
@@ -58,8 +58,8 @@ const totalChlorine = typedNumber(TOTAL_RULES).test("with-free", (total, { paren
 
 export const testFormSchema = (units: Units, now: () => Date) =>
   object({
-    ...forEachReading((reading) => typedNumber(rulesFor(reading, units))),
-    cc: typedNumber(rulesFor("cc", units)).when("asTotal", { is: true, then: () => totalChlorine }),
+    ...forEachReading((reading) => typedNumber(readingRules(reading, units))),
+    cc: typedNumber(readingRules("cc", units)).when("asTotal", { is: true, then: () => totalChlorine }),
     asTotal: boolean().required(),
     takenAt: date()
       .nullable()
@@ -76,9 +76,7 @@ export function fieldsFor(pool: PoolProfile, test: Test | null): ReadingKey[] {
 
 /** A stored reading as the owner would type it. */
 export const asTyped = (reading: ReadingKey, value: number, units: Units) =>
-  String(
-    reading === "tempC" ? Number((units === "us" ? toFahrenheit(value) : value).toFixed(1)) : Number(value.toFixed(2)),
-  );
+  String(Number(inOwnersUnit(reading, value, units).toFixed(reading === "tempC" ? 1 : 2)));
 
 export const typedTestOf = (test: Test | null, units: Units, asTotal: boolean): TypedTest => ({
   ...forEachReading((reading) => (test?.[reading] == null ? "" : asTyped(reading, test[reading], units))),
@@ -92,7 +90,7 @@ function readingsOf(numbers: Record<ReadingKey, number | null>, asTotal: boolean
   const stored = {
     ...numbers,
     cc: asTotal ? fromTotal : cc,
-    tempC: tempC !== null && units === "us" ? toCelsius(tempC) : tempC,
+    tempC: inStoredUnit("tempC", tempC, units),
   };
   return Object.fromEntries(
     READING_KEYS.flatMap((reading) => (stored[reading] === null ? [] : [[reading, stored[reading]]])),
@@ -101,7 +99,8 @@ function readingsOf(numbers: Record<ReadingKey, number | null>, asTotal: boolean
 
 /** What the form would save so far, leaving out whatever is not yet a number. */
 export function readingsSoFar(typed: TypedTest, units: Units): Readings {
-  const rules = (reading: ReadingKey) => (reading === "cc" && typed.asTotal ? TOTAL_RULES : rulesFor(reading, units));
+  const rules = (reading: ReadingKey) =>
+    reading === "cc" && typed.asTotal ? TOTAL_RULES : readingRules(reading, units);
   const numbers = forEachReading((reading) => parseTypedNumber(typed[reading], rules(reading)).value ?? null);
   return readingsOf(numbers, typed.asTotal, units);
 }
