@@ -10,7 +10,7 @@ import { useDevice } from "./DeviceContext";
 import { useLogbookRefresh } from "./logbookQueries";
 import { useLastPresent } from "./useLastPresent";
 
-export interface Account extends Pick<Session, "logbook" | "api" | "sync" | "changes" | "setUnits"> {
+interface Account extends Pick<Session, "logbook" | "api" | "sync" | "changes" | "setUnits"> {
   user: User;
   /** As of now, so a trial also ends offline. */
   tier: Tier;

@@ -10,7 +10,7 @@ export interface HistoryCursor {
   id: string;
 }
 
-export interface PageQuery {
+interface PageQuery {
   poolId: string;
   /** The last row of the page before. */
   after: HistoryCursor | null;

@@ -39,7 +39,7 @@ export function useHistory(pool: Pool, filter: HistoryFilter) {
   return { data, isError, isPlaceholderData, refetch, loadOlder: () => setEndReachedAt(lastId) };
 }
 
-export interface TrendView {
+interface TrendView {
   reading: ReadingKey;
   /** Null for all time. */
   days: number | null;

@@ -1,4 +1,4 @@
-import type { PushedKind, RecordSet } from "./kinds";
+import type { RecordSet } from "./kinds";
 import type { Appearance, CoachMessage } from "./schemas";
 import type { User } from "./tiers";
 
@@ -39,10 +39,6 @@ export type SignInProof = { token: string } | { email: string; code: string } | 
 export interface SignInReply {
   sessionToken: string;
   user: User;
-}
-
-export interface PushRequest {
-  records: Pick<RecordSet, PushedKind>;
 }
 
 export interface PushReply {

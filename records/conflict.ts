@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@/engine";
 import type { SyncFields } from "./schemas";
 
 /** How far ahead of the server a phone's clock may run before its times are capped. */
-export const CLOCK_TOLERANCE_MS = MINUTE_MS;
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 /** The time of an edit: `now`, or just after the version that it edits if that is later. */
 export const laterThan = (updatedAt: string, now: Date) =>

@@ -15,7 +15,7 @@ export const EMERGENCIES = [
 ] as const;
 export type Emergency = (typeof EMERGENCIES)[number];
 
-export interface FirstAid {
+interface FirstAid {
   title: string;
   steps: string[];
 }

@@ -9,7 +9,7 @@ export interface NumberRules extends Limits {
 }
 
 /** `value` is null for an empty field. */
-export type TypedNumber = { value: number | null; problem?: never } | { value?: never; problem: string };
+type TypedNumber = { value: number | null; problem?: never } | { value?: never; problem: string };
 
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}([ ,.'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;

@@ -8,7 +8,7 @@ const POLL_SECONDS = 30;
 const LONGEST_RUN_MINUTES = 55;
 const STOP_GRACE_MS = 10_000;
 
-export interface SharedScheduler extends Scheduler {
+interface SharedScheduler extends Scheduler {
   /** Starts the jobs that were named so far. */
   start(): Promise<void>;
   stop(): Promise<void>;

@@ -33,7 +33,7 @@ const settingsSchema = object({
   LOG_LEVEL: string().oneOf(["info", "warn", "error", "silent"]).default("info"),
 });
 
-export type Settings = InferType<typeof settingsSchema>;
+type Settings = InferType<typeof settingsSchema>;
 
 /** What the environment already sets wins over the file. */
 export function loadDotEnv(): void {

@@ -7,7 +7,7 @@ const TIMEOUT_MS = 30_000;
 const STRICT_JSON = { responseType: "json", transitional: { silentJSONParsing: false } } as const;
 
 /** `offline` means that no reply came. */
-export type ApiErrorCode = ErrorCode | "offline";
+type ApiErrorCode = ErrorCode | "offline";
 
 /** What every failed call rejects with. Its message is written for the owner, and it holds nothing of the request. */
 export class ApiError extends Error {

@@ -53,7 +53,7 @@ export interface Change {
   needsSync: boolean;
 }
 
-export interface LogbookParts extends Pick<Logbook, "now" | "newId"> {
+interface LogbookParts extends Pick<Logbook, "now" | "newId"> {
   database: Database;
   units(): Units;
   onChange(change: Change): void;

@@ -10,7 +10,7 @@ export interface CaughtMail extends Mail {
   code?: string;
 }
 
-export interface MailCatcher {
+interface MailCatcher {
   smtpUrl: string;
   /** Oldest first. */
   caught: CaughtMail[];

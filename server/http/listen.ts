@@ -7,7 +7,7 @@ const IDLE_SWEEP_MS = 50;
 /** Longer than a load balancer's usual 60 seconds, so that it never reuses a connection as we close it. */
 const KEEP_ALIVE_MS = 65_000;
 
-export interface Listening {
+interface Listening {
   port: number;
   /** Stops taking requests, and lets those under way finish. */
   close(): Promise<void>;

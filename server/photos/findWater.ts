@@ -2,7 +2,7 @@ import { above, below, either } from "./belief";
 import { GRID, chromaOf, hueOf, medianColor, quantile, type Color, type Patch } from "./patches";
 import { attentionOn, depthOf, grainOf, nearPart, regionsOf, type Region } from "./regions";
 
-export interface Water {
+interface Water {
   region: Region;
   /** That it is pool water at all, from 0 to 1. */
   belief: number;

@@ -8,7 +8,7 @@ export interface TaggedRecord {
   record: AnyRecord;
 }
 
-export interface RecordKey {
+interface RecordKey {
   kind: RecordKind;
   id: string;
 }

@@ -5,7 +5,7 @@ import { loadSituation } from "@/records/situation";
 import { hasPlus, tierAt } from "@/records/tiers";
 import type { Dependencies } from "@/server/dependencies";
 import type { AccountWriter, StoredUser } from "@/server/store/types";
-import { type Forecast } from "@/server/weather/weather";
+import type { Forecast } from "@/server/weather/weather";
 import { warningChanges } from "./reconcile";
 import { chlorineThreat, heatThreat, rainThreat, type Threat } from "./threats";
 

@@ -10,7 +10,7 @@ const FORECAST_KEEP_MS = 3 * HOUR_MS;
 const PLACE_KEEP_MS = 30 * DAY_MS;
 const TIMEOUT_MS = 2000;
 
-export interface OpenMeteoSettings {
+interface OpenMeteoSettings {
   /** Origins, such as `https://weather.example.com`. */
   forecastUrl: string;
   /** Without it, only pools with coordinates get weather. */

@@ -2,7 +2,7 @@ import { plural } from "@/engine";
 import { TRIAL_DAYS, tierAt, trialDaysLeft, type User } from "@/records/tiers";
 import { formatDate } from "../dates";
 
-export interface SubscriptionSummary {
+interface SubscriptionSummary {
   name: string;
   headline: string;
   note: string;

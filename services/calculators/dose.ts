@@ -37,7 +37,7 @@ export const doseForm = (reading: DosableReading) =>
     ta: levelField("ta"),
   });
 
-export type DoseValues = InferType<ReturnType<typeof doseForm>>;
+type DoseValues = InferType<ReturnType<typeof doseForm>>;
 type Levels = Pick<DoseValues, "from" | "to">;
 
 const isLowering = ({ from, to }: Levels) => from !== null && to !== null && to < from;

@@ -12,7 +12,7 @@ import {
 } from "@/engine";
 import { knownWater } from "./levels";
 
-export interface EffectInWords {
+interface EffectInWords {
   reading: ReadingKey;
   rises: boolean;
   /** "+3.3 ppm". */

@@ -44,7 +44,7 @@ export function choiceOf({ products }: Shelf, type: ProductType, strengthPct?: n
 }
 
 /** The first of `types` that the owner has, or else the first of them. */
-export function preferredChoice(shelf: Shelf, types: readonly [ProductType, ...ProductType[]]): ProductChoice {
+function preferredChoice(shelf: Shelf, types: readonly [ProductType, ...ProductType[]]): ProductChoice {
   const isOwned = (type: ProductType) => shelf.products.some((product) => product.type === type);
   return choiceOf(shelf, types.find(isOwned) ?? types[0]);
 }

@@ -26,7 +26,7 @@ export interface Trend {
   points: TrendPoint[];
 }
 
-export interface Period {
+interface Period {
   /** Null for all time. */
   from: Date | null;
   to: Date;

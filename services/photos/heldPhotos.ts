@@ -4,7 +4,7 @@ import type { Logbook } from "../logbook";
 import type { PhotoFiles } from "../ports";
 
 /** A photo whose file is on this phone. */
-export interface HeldPhoto {
+interface HeldPhoto {
   id: string;
   keptAt: string;
   /** False until the server has had it. */

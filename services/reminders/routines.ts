@@ -8,7 +8,7 @@ import type { Logbook } from "../logbook";
 
 // The tests and chores that an owner schedules.
 
-export type ReminderFields = Pick<Reminder, "poolId" | "kind" | "text" | "dueAt" | "repeatDays">;
+type ReminderFields = Pick<Reminder, "poolId" | "kind" | "text" | "dueAt" | "repeatDays">;
 
 /** Whatever is due by tonight, and any single retest, however far off. */
 export const belongsOnToday = ({ kind, dueAt, repeatDays }: Reminder, now: Date) =>
@@ -23,7 +23,7 @@ export const deleteReminder = (logbook: Logbook, id: string) => logbook.write((t
 const nextDueAt = (dueAt: string, repeatDays: number, doneAt: string) =>
   addDays(dueAt, differenceInCalendarDays(doneAt, dueAt) + repeatDays).toISOString();
 
-export interface Ticked {
+interface Ticked {
   /** As it was before. */
   reminder: Reminder;
   /** The chore that was logged. */

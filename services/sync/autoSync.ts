@@ -12,7 +12,7 @@ const LONGEST_RETRY_MS = 45_000;
 const retryDelay = (failures: number) =>
   Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures) * (1 - Math.random() / 4);
 
-export interface AutoSync {
+interface AutoSync {
   /** Syncs now, whatever wait was running. */
   wake(): void;
   stop(): void;
