@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setImmediate } from "node:timers/promises";
 import { finishStep } from "@/services/plan/progress";
+import { stepTiming } from "@/services/plan/wording";
 import { deleteTest } from "@/services/waterTests/changes";
 import { assertNear } from "../support/near";
 import { BALANCED, tendedPool } from "../support/plans";
@@ -108,6 +109,13 @@ test("pouring less logs what went in, and orders the rest", async () => {
     (await owner.plan()).steps.map(({ amountText }) => amountText),
     ["½ jug"],
   );
+});
+
+test("a later step follows the wait before it or, without one, names the step before it", async () => {
+  const plan = await (await tendedPool(ACID_THEN_CHLORINE)).plan();
+  const [acid, chlorine] = plan.pending;
+  assert.equal(stepTiming(plan, chlorine), "After the wait");
+  assert.equal(stepTiming({ ...plan, pending: [{ ...acid, waitMin: 0 }, chlorine] }, chlorine), "After step 1");
 });
 
 test("a skipped step logs nothing, takes its later parts along, and can be brought back", async () => {

@@ -13,7 +13,7 @@ import { formatClock, formatMoment, midSentence } from "../dates";
 import { dotted } from "../wording";
 import type { TimedRetest } from "./reminders";
 import type { DetailedStep } from "./steps";
-import type { PlanView } from "./view";
+import { numberOf, type PlanView } from "./view";
 
 /** "9:02 AM" today, and else "tomorrow, 9:02 AM", to sit inside a sentence. */
 export const formatWhen = (at: string, now: string) =>
@@ -55,11 +55,12 @@ export function outcomeOf({ expired, steps }: PlanView): string {
 }
 
 /** When a later step's turn comes. */
-export function stepTiming({ pending, wait, situation }: PlanView, step: DetailedStep): string {
+export function stepTiming(plan: PlanView, step: DetailedStep): string {
+  const { pending, wait, situation } = plan;
   const { dose, amountText } = step.detail;
   const before = pending[pending.indexOf(step) - 1];
-  const turn = before?.waitMin ? "After the wait" : "Next";
-  const when = !before && wait ? `Ready at ${formatWhen(wait.until, situation.now)}` : turn;
+  const turn = before && (before.waitMin ? "After the wait" : `After step ${numberOf(plan, before)}`);
+  const when = turn ?? (wait ? `Ready at ${formatWhen(wait.until, situation.now)}` : "Next");
   return dotted(when, dose?.mustBuy && "must be bought", !dose && amountText);
 }
 
