@@ -6,8 +6,6 @@ export { TYPICAL_DAILY_LOSS } from "./knowledge/outlook";
 export * from "./labels";
 export { DISSOLVING_DAYS } from "./knowledge/timeline";
 export * from "./plan";
-export { TAP_WATER_CALCIUM } from "./planner/drains";
-export { SATURATION_LIMIT } from "./planner/notes";
 export * from "./pool";
 export * from "./products";
 export * from "./ranges";

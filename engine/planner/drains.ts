@@ -5,7 +5,7 @@ import { CYA_LIMIT, readingsFor } from "../ranges";
 import type { Draining, Move } from "../reasons";
 
 /** Taken for tap water that nobody has tested. */
-export const TAP_WATER_CALCIUM = 100;
+const TAP_WATER_CALCIUM = 100;
 /** Kits read stabilizer up to about 100, and anything far past that is a guess. */
 const CYA_OFF_SCALE = 150;
 

@@ -12,7 +12,7 @@ import { amountForRise, dosesOf, mostPerStep, portionsPoured } from "./dosing";
 import { pickStock, type Stock } from "./shelf";
 
 /** What test kits can show. Past either end, the true pH may be much further out. */
-export const PH_SCALE: Limits = { min: 6.8, max: 8.4 };
+const PH_SCALE: Limits = { min: 6.8, max: 8.4 };
 /** No step takes pH past these on the way. */
 const PH_IN_PASSING: Limits = { min: 7.1, max: 7.85 };
 /** Past this many parts, a retest is worth more than the sum. */
