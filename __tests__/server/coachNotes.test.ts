@@ -73,3 +73,8 @@ test("a faulty note is refused with its cause", () => {
   assert.throws(() => parseNote("# Foam\nReadings: soap\n## Why?\nSoap."), /“Readings: soap” must be one of/);
   assert.throws(() => parseNote("# Foam\n## Why?\n- suds"), /“Why\?” has no answer/);
 });
+
+test("a note saved with a byte-order mark and Windows line endings reads the same", () => {
+  const note = "# Foam\nReadings: ph\n## Why?\nKeywords: suds\n- bubble bath\nSoap\nand lotion.\n";
+  assert.deepEqual(parseNote(`\uFEFF${note.replaceAll("\n", "\r\n")}`), parseNote(note));
+});

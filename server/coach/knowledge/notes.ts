@@ -41,7 +41,7 @@ const listed = <Value extends string>(text: string, label: string, allowed: read
   });
 
 export function parseNote(text: string): Section[] {
-  const [head = "", ...parts] = text.split(/^## /m);
+  const [head = "", ...parts] = text.trim().split(/^## /m);
   const topic = /^# (.+)/.exec(head)?.[1]?.trim();
   if (!topic || parts.length === 0) throw new Error(`A note needs a “# Title” and a “## Question”: ${head}`);
   const readings = listed(head, "Readings", READING_KEYS);
