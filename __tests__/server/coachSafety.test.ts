@@ -4,7 +4,7 @@ import { createLibrary } from "@/server/coach/knowledge/library";
 import { readNotes } from "@/server/coach/knowledge/notes";
 import { NOTES_FOLDER } from "@/server/coach/routes";
 import { emergenciesIn, withWarning } from "@/server/coach/safety";
-import { HAZARD_CUES } from "@/server/coach/vocabulary/hazards";
+import { HAZARD_CUES, MISHAP_CUES } from "@/server/coach/vocabulary/hazards";
 import { coachedOwner } from "../support/coach";
 import { startTestServer } from "../support/server";
 
@@ -15,7 +15,7 @@ const warningFor = (text) => withWarning(library.spell(text), [], library)[0];
 test("every hazard names a note that exists", () => {
   const headings = library.sections.map(({ question }) => question);
   assert.deepEqual(
-    Object.keys(HAZARD_CUES).filter((heading) => !headings.includes(heading)),
+    Object.keys({ ...HAZARD_CUES, ...MISHAP_CUES }).filter((heading) => !headings.includes(heading)),
     [],
   );
 });

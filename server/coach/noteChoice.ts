@@ -5,13 +5,14 @@ import type { Match } from "./knowledge/search";
 import { termsOf, type Term } from "./language/terms";
 import { mentions, type Question } from "./question";
 import { scopeOf, type Scope } from "./scope";
+import { HAZARD_CUES } from "./vocabulary/hazards";
 
 /** The less plainly a question is about pool care, the better a note must fit it. */
 const SCORE_NEEDED: Record<Scope, number> = { plain: 4, near: 7, unclear: 9 };
 /** What else counts toward that score. */
-const WORTH = { chance: 10, unexplained: -34, loneWord: -10 };
-/** A second note with this chance of being meant is given too. */
-const RIVAL_CHANCE = 0.05;
+const WORTH = { chance: 10, unexplained: -34, loneWord: -10, warning: 4 };
+/** A second note is given too when its chance of being meant is at least this share of the first's. */
+const CLOSE_CALL = 0.3;
 
 export function traitsOf(question: Question, { kind, sanitizer, surface, equipment }: PoolProfile): PoolTrait[] {
   if (kind === "pool" && mentions(question, "hottub")) return ["hottub"];
@@ -27,13 +28,15 @@ function isSure(best: Match, question: Question): boolean {
   const shared = question.terms.filter((term) => isAskedIn(best, term));
   const isLoneWord = scope !== "plain" && shared.length < 2 && best.unexplained > 0;
   const doubts = WORTH.unexplained * best.unexplained + (isLoneWord ? WORTH.loneWord : 0);
-  return best.score + WORTH.chance * best.chance + doubts >= SCORE_NEEDED[scope];
+  // A warning withheld costs more than one that wasn't needed.
+  const caution = best.section.question in HAZARD_CUES ? WORTH.warning : 0;
+  return best.score + WORTH.chance * best.chance + doubts + caution >= SCORE_NEEDED[scope];
 }
 
 export function notesFrom([best, second]: Match[], question: Question): Section[] {
   if (!best || !isSure(best, question)) return [];
   // Notes for other kinds of pool or filter fit as well by their words, but not by the owner's pool.
-  const isRival = second && second.chance >= RIVAL_CHANCE && !best.isVerbatim;
+  const isRival = second && second.chance >= CLOSE_CALL * best.chance && !best.isVerbatim;
   const isVariant =
     best.section.traits.length > 0 && second?.section.traits.some((trait) => !best.section.traits.includes(trait));
   return isRival && !isVariant ? [best.section, second.section] : [best.section];

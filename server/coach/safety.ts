@@ -3,7 +3,7 @@ import type { Library } from "./knowledge/library";
 import type { Section } from "./knowledge/notes";
 import { fits, type Cue } from "./language/patterns";
 import { EMERGENCY_CUES } from "./vocabulary/emergencies";
-import { HAZARD_CUES } from "./vocabulary/hazards";
+import { HAZARD_CUES, MISHAP_CUES } from "./vocabulary/hazards";
 
 const fitsAny = (words: string[], cues: Cue[]) => cues.some((cue) => fits(words, cue));
 
@@ -13,10 +13,16 @@ export function emergenciesIn(words: string[]): Emergency[] {
   return reported.length > 1 ? reported.filter((emergency) => emergency !== "exposed") : reported;
 }
 
-/** Puts the note on a danger that the words touch ahead of the notes that search `found`. */
+/**
+ * The notes on the dangers that the words touch, in place of those that search `found`. A mishap is only a guess, so
+ * search's best note stays behind it.
+ */
 export function withWarning(words: string[], found: Section[], { sections }: Library): Section[] {
-  const warnings = Object.entries(HAZARD_CUES)
-    .filter(([, cues]) => fitsAny(words, cues))
-    .flatMap(([heading]) => sections.filter(({ question }) => question === heading));
-  return [...new Set([...found.filter((note) => warnings.includes(note)), ...warnings, ...found])];
+  const notesOn = (cues: Record<string, Cue[]>) =>
+    Object.keys(cues)
+      .filter((heading) => fitsAny(words, cues[heading] ?? []))
+      .flatMap((heading) => sections.filter(({ question }) => question === heading));
+  const warnings = notesOn(HAZARD_CUES);
+  if (warnings.length > 0) return [...new Set([...found.filter((note) => warnings.includes(note)), ...warnings])];
+  return [...new Set([...notesOn(MISHAP_CUES), ...found])];
 }

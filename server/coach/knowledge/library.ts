@@ -4,7 +4,7 @@ import { EMERGENCY_CUES } from "../vocabulary/emergencies";
 import { ELSEWHERE, OTHER_FIELDS, POOL_CARE } from "../vocabulary/fields";
 import { AMOUNT_UNITS, FIGURE_CUES } from "../vocabulary/figures";
 import { WORD_GROUPS } from "../vocabulary/groups";
-import { HAZARD_CUES } from "../vocabulary/hazards";
+import { HAZARD_CUES, MISHAP_CUES } from "../vocabulary/hazards";
 import { INTENT_RULES } from "../vocabulary/intents";
 import { SYNONYMS } from "../vocabulary/synonyms";
 import { FILLER, NAMES } from "../vocabulary/words";
@@ -21,6 +21,7 @@ export function createLibrary(sections: Section[]): Library {
   const cues = [
     ...Object.values(EMERGENCY_CUES),
     ...Object.values(HAZARD_CUES),
+    ...Object.values(MISHAP_CUES),
     ...INTENT_RULES.map((rule) => rule.cues),
   ].flat();
   const vocabulary = [

@@ -15,6 +15,7 @@ const IDLY_ASKED = "^ can|could|does|do|will|would|is|are|why, what if";
 /** How owners report an accident with a chemical. */
 export const CHEMICAL_CUES = {
   swallowed: [
+    { all: ["{chemical} .. in|into|on .. tea|coffee|food|drink|cereal|sandwich|formula|sippy"], unless: "{supposing}" },
     { all: ["{swallowed}", "{chemical}, {feeder}, shed, test {kit}|{strip}"], unless: `${POOL_WATER}, ${NOT_A_MEAL}` },
     {
       all: [
@@ -37,6 +38,14 @@ export const CHEMICAL_CUES = {
       ],
       unless: PREVENTING,
     },
+    { all: ["{another} had|got|took|tried .. some|bit|piece|taste of ... {chemical}", "milk, {unwell}, {dependent}"] },
+    { all: ["give|giving .. milk|charcoal|ipecac", "{chemical}"] },
+    {
+      all: [
+        "{dependent} ... crumbs|powder|bits|residue|{chemical} .. on|around|round|in .. lips|teeth|gums|muzzle",
+        "{chemical}",
+      ],
+    },
   ],
   eyes: [
     {
@@ -58,7 +67,7 @@ export const CHEMICAL_CUES = {
         `{splashed} ... {skin}, {skin} ... {splashed}, {splashed} .. {another}|me|myself|him|her, got|was splashed,
         {splashed}|soaked .. {clothes}, on|over|onto me|myself|him|himself|herself,
         down|inside|through|over my|his|her .. {skin}|{clothes}, stepped|knelt|sat|kneeled in|on .. {chemical}`,
-        "{chemical}",
+        "{chemical}, {feeder}, chlorinator",
       ],
       unless: `${PREVENTING}, ${NOT_A_BODY}, green|cloudy|died|quit|out on me`,
     },
@@ -69,7 +78,7 @@ export const CHEMICAL_CUES = {
     {
       all: [
         "{skin} ... red|white|raw|sore|itchy|itching|slippery|slimy|numb|tingling|hurt|hurts|{burning}",
-        "{undiluted}, touched|handled|handling|held|grabbed|scooped|scooping|picked .. {chemical}",
+        "{undiluted}, touched|handled|handling|held|grabbed|scooped|scooping|picked .. {chemical}|{feeder}",
       ],
       unless: `${FROM_SWIMMING}, ${PREVENTING}, ${NOT_A_BODY}, ${IDLY_ASKED}, chest, stomach, {hottub}`,
     },
@@ -104,19 +113,31 @@ export const CHEMICAL_CUES = {
       unless: "{supposing}, can|could|should i put, ok|okay|fine to",
     },
     {
-      all: ["{chemical}|{container} ... {reacting}, {reacting} ... {container}", "{chemical}, {feeder}, bucket"],
+      all: [
+        "{chemical}|{container} ... {reacting}, {reacting} ... {container}, trash|bin|garbage .. {reacting}",
+        "{chemical}, {feeder}, bucket, chlorinator ... {poured}, {poured} ... chlorinator",
+      ],
       unless: `{eye}|{skin}|nose|throat|lungs .. on fire,
         water|pool|spa|pump|motor|garage|shed|weather .. hot|warm|heating, hot tub .. heating, calcium, {wildfire},
         {return}, jets, {water} .. bubbling, low|non fuming, {cell} ... fizzing|fizzed|bubbling, {scale}, snow, ice,
-        since|when|that it|its got|getting, brush, brushed, brushing`,
+        since|when|that it|its got|getting, brush, brushed, brushing,
+        acid .. on|over .. concrete|pavers|patio|deck|driveway`,
     },
     {
       all: ["fire|smoke in|from|coming|pouring ... shed|garage, shed|garage .. on|caught fire", "{chemical}, pool"],
       unless: "{supposing}",
     },
+    {
+      all: [
+        `oil|fluid|gasoline|petrol|diesel|fuel|paint|solvent|fertilizer .. {splashed}|got|fell .. on|onto|in|into|over .. {chemical}`,
+      ],
+    },
   ],
   inhaled: [
-    { all: ["{inhaled}", "{chemical}, {fumes}, {container}"], unless: `${PREVENTING}, without, {inhaled} .. water` },
+    {
+      all: ["{inhaled}", "{chemical}, {fumes}, {container}"],
+      unless: `${PREVENTING}, without, so .. dont, {inhaled} .. water`,
+    },
     {
       all: [
         "{choked}, nose|sinuses .. {burning}, {burning} .. nose, breath away, my|his|her chest, knocked me|him|her",

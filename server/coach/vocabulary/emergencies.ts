@@ -43,6 +43,7 @@ const WATER_CUES = {
       ],
       unless: "{undiluted}",
     },
+    { all: ["{another} .. {inhaled} ... water"], unless: "{supposing}, {undiluted}" },
   ],
   entrapment: [
     {
@@ -86,6 +87,14 @@ const WATER_CUES = {
       ],
       unless: "{bug}, {wasp}, {eye}",
     },
+    {
+      all: [
+        `muscle|muscles|{skin} .. twitch|twitches|twitching|spasm|lock|locked, fillings,
+        {pet} .. yelps|yelped|flinches`,
+        "{poolside}, ladder, rail",
+      ],
+      unless: "{chemical}",
+    },
   ],
   overheated: [
     {
@@ -113,10 +122,11 @@ const WATER_CUES = {
     {
       all: [
         `hit|banged|bashed|bumped|smacked|whacked|knocked|split .. his|her|my|their head,
-        cracked|hurt|broke|landed .. his|her|my|their head|neck|spine, seizure, convulsing, having a fit|stroke,
-        having .. heart attack, anaphylaxis, ambulance, knocked out cold, concussion,
+        cracked|hurt|broke|landed .. his|her|my|their head|skull|neck|spine,
+        broke|broken|dislocated .. his|her|my arm|leg|wrist|ankle|shoulder|nose, seizure, convulsing,
+        having a fit|stroke, having .. heart attack, anaphylaxis, ambulance, knocked out cold, concussion,
         bleeding .. badly|heavily|lot|everywhere, wont stop bleeding, deep cut|gash, cant move|feel .. legs|arms,
-        dove|dived|dive|diving ... neck|numb`,
+        dove|dived|dive|diving|slide|flip|backflip|landed ... neck|numb|tingling`,
       ],
       unless: BEFORE_ANY_HARM,
     },

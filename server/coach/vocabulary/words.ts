@@ -101,7 +101,7 @@ export const SIGNS: Record<string, string> = {
 
 /** Words whose stems would collide with another word's: "chlorinator" is not "chlorine". */
 export const UNSTEMMED = `chlorinator, generator, leaves, sparkling, stripped, alkaline, mining, acidic, acidity,
-  hardness, evening, winterize, droppings, bumps, lightening, oxidizer, clouded, news, animal`;
+  hardness, evening, winterize, droppings, bumps, boils, lightening, oxidizer, clouded, news, animal`;
 
 /** Forms that the stemmer doesn't bring to their verb's stem. */
 // prettier-ignore

@@ -19,9 +19,10 @@ export const CHEMICAL_HAZARDS: Record<string, Cue[]> = {
   "How do I clean up a chemical spill?": [
     {
       all: [
-        `spill, spilled, spilt, knocked|tipped|kicked .. over, {container} fell|toppled,
+        `spill, spilled, spilt, swept, sweepings, knocked|tipped|kicked .. over, {container} fell|toppled,
         liquid|puddle|wet under .. {container}, {container}|bag .. leaked|leaking|split|burst|cracked,
-        {chemical} .. all over .. floor|deck|patio|driveway|garage|concrete|trunk|carpet`,
+        {chemical} .. all over .. floor|deck|patio|driveway|garage|concrete|pavers|trunk|carpet,
+        dropped ... everywhere|floor|ground`,
         "{chemical}",
       ],
       unless: "{feeder}, chlorinator, spill over, in|into the pool",
@@ -32,10 +33,17 @@ export const CHEMICAL_HAZARDS: Record<string, Cue[]> = {
       all: [
         `{dispose}, rubbish, landfill, wheelie, in the bin, down the|a .. drain|toilet|sink, unlabeled, unmarked,
         no label|labels, label|labels .. off|gone|faded, rid of .. old|leftover|unused|expired|{container},
-        rid of ... dont|longer need|use|want, moving house|out`,
+        rid of ... dont|longer need|use|want, do with ... dont|longer need|use|want, moving house|out,
+        bin men|man|collection, curbside, ancient, decades, flush|bury|bin|ditch .. old|expired|leftover`,
         "{chemical}",
       ],
       unless: "trash|garbage can|bag",
+    },
+    {
+      all: [
+        `mystery|unknown|unlabeled|unmarked|unidentified .. {container}|tub|tubs|bag|bags,
+        get shot|rid of ... leftovers, stuff left ... get shot|rid`,
+      ],
     },
   ],
   "How should I store pool chemicals?": [
@@ -46,11 +54,13 @@ export const CHEMICAL_HAZARDS: Record<string, Cue[]> = {
         "{chemical}",
         KEPT_IN,
       ],
-      unless: "{shop}, still .. good|work|usable, {expire}, weak, weaker, strength, sock, {howmuch}",
+      unless:
+        "{shop}, bin men|man|collection, still .. good|work|usable, {expire}, weak, weaker, strength, sock, {howmuch}",
     },
     {
       all: [
-        "{chemical} .. in|into|under .. ziploc|tupperware|jar|baggie|sink, drive|driving ... {chemical} ... back|car",
+        `{chemical} .. in|into|under .. ziploc|tupperware|jar|baggie|sink, drive|driving ... {chemical} ... back|car,
+        drive|driving .. with .. {chemical}`,
       ],
     },
     { all: ["best|good|safe|safest place|spot ... {chemical}|jugs", KEPT_IN] },
@@ -71,12 +81,32 @@ export const CHEMICAL_HAZARDS: Record<string, Cue[]> = {
     },
     {
       all: [
+        `one|same|single|share|shared .. scoop|cup|funnel|spoon|stick|{container} for|with|between everything|all|both|them,
+        {liquid_chlorine} and|plus|with vinegar|ammonia, vinegar|ammonia and|plus|with {liquid_chlorine}`,
+      ],
+    },
+    {
+      all: [
         `{cal_hypo}|{liquid_chlorine}|{dichlor}|shock|acid|granules .. in|into .. {feeder}, reuse ... {container},
         different|another|other kind|type|brand ... {feeder}|chlorinator, {feeder} ... different|other kind|type|brand,
         same|acid|chlorine scoop|cup|funnel, bromine ... chlorine {feeder}, chlorine ... bromine {feeder},
         {chemical} .. skimmer ... {trichlor_tab} in, {container} .. used to have|hold, {container} that|which had|held,
         empty|old {chemical} {container} for|to`,
         "{chemical}",
+      ],
+    },
+    {
+      all: [
+        `one|same|single .. scoop|cup|jug|funnel|spoon ... everything|lot|both|all,
+        batch|brew|slurry|potion of everything|{chemical},
+        everything|them|all|lot .. in|into a|one|the .. {container}|watering ... pour|first|ahead|together|dump`,
+      ],
+      unless: "one|same|single .. scoop|cup|jug of, {howmuch}, enough",
+    },
+    {
+      all: [
+        `{add}|put .. ammonia|vinegar|acid to|into|with the|my|some {liquid_chlorine}|chlorine|shock,
+        everything|chemicals ... same|one .. stick|scoop|spoon|cup|funnel`,
       ],
     },
   ],
@@ -87,7 +117,18 @@ export const CHEMICAL_HAZARDS: Record<string, Cue[]> = {
         "acid, {muriatic_acid}",
         "dilute, diluting, water first, water .. down, scared, scares, nervous, terrified, afraid, safely, precautions",
       ],
-      unless: "{cell}, cyanuric, {howmuch}",
+      unless: "{cell}, cyanuric, {howmuch}, driving",
+    },
+    {
+      all: ["acid, {muriatic_acid}, {cell}", "bucket, pail, dilute, diluting", "first, way round|around, order"],
+      unless: "chlorine, {liquid_chlorine}",
+    },
+    { all: ["smash|crush|grind|hammer|saw|cut|break|snap .. {trichlor_tab}"] },
+    {
+      all: [
+        "acid, {muriatic_acid}",
+        "so .. dont .. {inhaled}|{splashed}|{burning}, without .. {inhaled}|{splashed}|breathing",
+      ],
     },
   ],
 };

@@ -2,10 +2,10 @@ import type { Cue } from "../../language/patterns";
 import { FROM_SWIMMING, NOT_A_BODY, PREVENTING } from "../chemicalEmergencies";
 
 /** Too loose to stand for an emergency, so these notes begin with "if". */
-export const MISHAPS: Record<string, Cue[]> = {
+export const MISHAP_CUES: Record<string, Cue[]> = {
   "What do I do after any accident with a chemical?": [
     {
-      all: ["my|his|her|their|{another} .. {skin}|{eye}|nose|fur|ear", "{chemical}, jug"],
+      all: ["my|his|her|their|{another} .. {skin}|{eye}|nose|fur|ear", "{chemical}, jug, {feeder}"],
       unless: `${FROM_SWIMMING}, ${PREVENTING}, ${NOT_A_BODY}, {supposing}, {bathe}, too much chlorine, dries,
         {smell} of|like`,
     },
@@ -16,7 +16,13 @@ export const MISHAPS: Record<string, Cue[]> = {
       ],
       unless: `${FROM_SWIMMING}, {bathe}, in|into .. {water}, ${PREVENTING}, {supposing}, {howmuch}, {shop},
         {dependent} .. were|was|been in, ph|{ta} ... {moved}, splash, hair, is|are|its .. # years|months old,
-        still .. good|work|usable`,
+        still .. good|work|usable, old {chemical}, buy`,
+    },
+    {
+      all: [
+        `{dependent} .. got|been|was in|into .. shed|{container},
+        {another} .. had|took|tried some|one .. of ... {chemical}`,
+      ],
     },
   ],
   "When does a swimmer need medical help?": [
@@ -27,6 +33,12 @@ export const MISHAPS: Record<string, Cue[]> = {
       ],
       unless: `{supposing}, struggling to|with, it|that|this hurt, hurt the|my|our|anything, sick of, hair, {eye},
         {throwingUp}|sick .. in|into`,
+    },
+    {
+      all: [
+        `my|his|her|their|{another} .. {skin}|head|ear|ears|back ... pain|painful|hurts|sore|aches|aching|bruise|bruised|lump`,
+        "after|since|from .. {poolside}",
+      ],
     },
   ],
 };

@@ -1,41 +1,28 @@
 import type { Cue } from "../../language/patterns";
 
-const DAMAGED = `{broken}, missing, loose, off, gone, snapped, brittle, wobbly, screw, screws, without, uncovered,
-  no cover|lid|grate`;
-
 export const SWIMMER_HAZARDS: Record<string, Cue[]> = {
-  "What do I do if someone is drowning?": [{ all: ["cpr, resuscitate, mouth to mouth"] }],
+  "What do I do if someone is drowning?": [
+    {
+      all: [
+        "cpr, resuscitate, mouth to mouth, compressions, rescue breath|breaths, recovery position, aed, defibrillator",
+      ],
+    },
+  ],
   "What does drowning look like?": [{ all: ["dry|secondary|delayed|of drowning"], unless: "risk, scared, afraid" }],
-  "How do I keep the pool electrically safe?": [
-    {
-      all: [
-        `gfci, gfi, rcd, socket, plug ... adapter|outlet, wire .. loose|attached|connected|off,
-        extension cord|lead|cable, power strip|board, bonding, bonded, frayed, safety switch,
-        bare|exposed|chewed|copper .. wire|wires, trip|trips|tripping|popping|pops .. breaker|electrics|power,
-        breaker .. trips|tripping|popping|pops, water .. inside|behind|in .. light|lens $|lens|fixture|is|but|can|and,
-        light .. hanging|dangling|flickers|flickering|cracked, light ... full|inside .. water, string|fairy lights`,
-        "{poolside}, pump, heater, light, motor, outdoor",
-      ],
-    },
-  ],
-  "How do I prevent drain entrapment?": [
-    {
-      all: [
-        `drain|suction cover|covers|grate|cap|lid, grate, grille,
-        cover|cap|lid|thing on|over|for|at .. drain|bottom|hole`,
-        DAMAGED,
-      ],
-      unless: "pump|filter .. drain cap, heater",
-    },
-    { all: ["{suction}", "{youngster}, long hair, bruise"], unless: "see .. drain, suction cleaner|side" },
-    { all: ["long hair, hair ... under|underwater, ponytail", "{hottub}"] },
-  ],
   "Is it safe to swim in a thunderstorm?": [
     {
       all: [
-        "{lightning}, rumble, rumbles, rumbling, thundering, boom, flashes",
+        "{lightning}, rumble, rumbles, rumbling, thundering, boom, a|last flash, flashes",
         "{bathe}, {youngster}, get|stay|come out, stay in",
       ],
+    },
+    {
+      all: [
+        `{storm} ... miles|km|distance|off|away|rolling|approaching|coming|passed, sky|skys|clouds .. black|dark,
+        dark|black clouds, grumbling, grumbly`,
+        "{bathe}, {youngster}, they, get|stay|come out, stay in",
+      ],
+      unless: "tomorrow, {green}, {cloudy}, {dirt}",
     },
   ],
   "Which pool games are dangerous?": [
@@ -43,8 +30,9 @@ export const SWIMMER_HAZARDS: Record<string, Cue[]> = {
       all: [
         `hold|holding|holds .. breath, breath holding, stay|stays .. under|underwater .. longest, headfirst, head first,
         to|can|they|kids dive, diving in|into|off, swim|swims|swimming|play|playing|hide under|underneath .. {cover},
-        swim ... {cover} .. half|partly|halfway`,
-        "{poolside}, {youngster}, deep",
+        swim ... {cover} .. half|partly|halfway, i ... swim|laps .. alone, swim|swimming|laps .. by myself,
+        swim|swimming|laps ... after .. {alcohol}|drinks|drinking`,
+        "{poolside}, {youngster}, deep, laps",
       ],
     },
   ],
@@ -53,21 +41,35 @@ export const SWIMMER_HAZARDS: Record<string, Cue[]> = {
       all: [
         `{pregnant}, im|shes|is|were expecting $|and|can|is|our|in, weeks|months along, {someone} .. due in, {alcohol},
         drinks, prosecco, champagne, heart, a|triple bypass, stroke, angina, pacemaker, stent,
-        blood pressure|thinner|thinners, bp, diabetes, diabetic, medication, meds, pills, elderly, asleep, doze, dozes,
-        dozing, nap, nod|nods|nodding off`,
+        blood pressure|thinner|thinners, bp, diabetes, diabetic, medication, meds, pills, elderly, ticker, pill,
+        sedative, antidepressants, painkillers, beta blocker|blockers, insulin, edible, edibles, stoned, cannabis,
+        tipsy, hungover, epilepsy, epileptic, seizures, surgery, afib, hypertension, dementia, ivf, positive test,
+        conceive, breastfeeding, nan|nana|gran|grandma|grandpa|grandad|mom|mum|dad|mother|father is #,
+        in his|her 70s|80s|90s|seventies|eighties|nineties, asleep, doze, dozes, dozing, nap, nod|nods|nodding off`,
         "{hottub}, soak, soaking",
       ],
-      unless: "spilled, spilt, glass .. {broken}|shattered|smashed",
+      unless: "spilled, spilt, like .. {alcohol}|champagne, glass .. {broken}|shattered|smashed",
     },
   ],
   "How hot can a hot tub safely be?": [
     {
       all: [
         "{hottub}",
-        `to|at|is|past|above|over|reads|says 104|105|106|107|108|109|110|41|42|43, how hot, hotter, hottest,
-        long|hour|hours .. stay|sit|sitting|soak|soaking in, {someone} stay|sit|soak ... hours`,
+        `to|at|is|past|above|over|reads|says 104|105|106|107|108|109|110|111|112|113|114|115|41|42|43|44|45, scalding,
+        how hot, hotter, hottest, long|hour|hours .. stay|sit|sitting|soak|soaking in,
+        {someone} stay|sit|soak ... hours`,
       ],
       unless: "{ta}, {ch}, {cya}, filter",
+    },
+    {
+      all: [
+        `trick|hack|override|bypass|fool .. sensor|thermostat|limit ... hotter|higher|warmer,
+        i|we .. sit|soak in ... hours`,
+      ],
+    },
+    {
+      all: ["longest|max|maximum|limit .. soak|soaking, how long .. soak $|for"],
+      unless: "{cell}, filter, cartridge, after, before, until",
     },
   ],
   "How long after adding chemicals can we swim?": [
@@ -77,6 +79,9 @@ export const SWIMMER_HAZARDS: Record<string, Cue[]> = {
         "{mayWeSwim}, {youngster}",
       ],
     },
+  ],
+  "How do I pour chemicals in?": [
+    { all: ["{add}|put ... {chemical} ... while|with|if .. {another}|people|were .. in|at|swimming|swim"] },
   ],
   "Can children use a hot tub?": [
     {
@@ -92,14 +97,34 @@ export const SWIMMER_HAZARDS: Record<string, Cue[]> = {
         by himself|herself|themselves, on his|her|their own, crawling, crawl, toddling,
         started|learning .. walk|walking, wander, wanders, sneak, climb|climbs|climbing .. ladder|over, while i,
         pop|run|nip|step|go inside|indoors, from the kitchen|window, fall|falls|falling in|into|on|onto, drown,
-        keep|make .. safe|safer`,
+        keep|make .. safe|safer, fostering, adopting, babysitting, moving in, do about the {water}`,
         "{youngster}",
         "{poolside}, {cover}, fence, ladder",
       ],
     },
     { all: ["floaties, armbands, arm bands|floats, water wings, puddle jumper|jumpers", "{another}"] },
     { all: ["{cover} ... hold|support|stop|keep .. {youngster}, {youngster} ... on|onto|across .. {cover}"] },
+    {
+      all: [
+        `{youngster} ... get|gets|getting|wander|sneak|climb .. yard|backyard|garden,
+        {youngster} .. coming|visiting|staying ... what .. need|do`,
+      ],
+      unless: "{reading}, {green}, {cloudy}",
+    },
     { all: ["how old, what age", "without me|us|an|supervision, alone, own, themselves", "{poolside}"] },
-    { all: ["fence|barrier|gate", "required, law, code, legal, insurance, tall, height, latch"] },
+    {
+      all: [
+        "fence|barrier|gate",
+        `required, law, code, legal, insurance, tall, height, latch, latches, shut, close, closing, propped, gap, gaps,
+        climb`,
+      ],
+    },
+    {
+      all: [
+        `strong|good|confident|weak|non swimmer|swimmers, as|of|than a fence,
+        stop|keep|prevent .. {youngster} .. getting|going|climbing|falling in|into .. {water}`,
+      ],
+    },
+    { all: ["{cover}", "have|got a {youngster}"] },
   ],
 };
