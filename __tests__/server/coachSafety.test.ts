@@ -44,6 +44,15 @@ test("a possible accident gets what to do if it was one", () => {
   assert.match(warningFor("grandma tripped by the pool").answer, /^If .*911/);
 });
 
+test("a warning stands alone, without the unrelated note that search found", () => {
+  const onCovers = library.sections.filter(({ topic }) => topic === "Covers");
+  const given = withWarning(library.spell("will the bubble cover hold a child"), onCovers, library);
+  assert.deepEqual(
+    given.map(({ topic }) => topic),
+    ["Child safety"],
+  );
+});
+
 test("figures of speech get neither first aid nor a warning", () => {
   const everyday = [
     "new plaster drinks acid",

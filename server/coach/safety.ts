@@ -13,10 +13,7 @@ export function emergenciesIn(words: string[]): Emergency[] {
   return reported.length > 1 ? reported.filter((emergency) => emergency !== "exposed") : reported;
 }
 
-/**
- * The notes on the dangers that the words touch, in place of those that search `found`. A mishap is only a guess, so
- * search's best note stays behind it.
- */
+/** The notes on dangers that the words touch, or else on a mishap they hint at, or those that search `found`. */
 export function withWarning(words: string[], found: Section[], { sections }: Library): Section[] {
   const notesOn = (cues: Record<string, Cue[]>) =>
     Object.keys(cues)
@@ -24,5 +21,6 @@ export function withWarning(words: string[], found: Section[], { sections }: Lib
       .flatMap((heading) => sections.filter(({ question }) => question === heading));
   const warnings = notesOn(HAZARD_CUES);
   if (warnings.length > 0) return [...new Set([...found.filter((note) => warnings.includes(note)), ...warnings])];
-  return [...new Set([...notesOn(MISHAP_CUES), ...found])];
+  const mishaps = notesOn(MISHAP_CUES);
+  return mishaps.length > 0 ? mishaps : found;
 }

@@ -72,7 +72,11 @@ export const CHEMICAL_CUES = {
       unless: `${PREVENTING}, ${NOT_A_BODY}, green|cloudy|died|quit|out on me`,
     },
     {
-      all: ["on|onto|over .. {skin}, {burning} .. {skin}|myself, {skin} .. {burning}, bare hand|hands", "{chemical}"],
+      all: [
+        `on|onto|over .. {skin}, {burning} .. {skin}|myself, {burning} me|him|her, {skin} .. {burning},
+        bare hand|hands`,
+        "{chemical}",
+      ],
       unless: `${FROM_SWIMMING}, ${PREVENTING}, ${NOT_A_BODY}, chest .. {burning}, ${IDLY_ASKED}`,
     },
     {

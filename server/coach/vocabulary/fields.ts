@@ -26,13 +26,14 @@ export const OTHER_FIELDS = `billiard, snooker, bank|trick shot, pool table, cue
   cost to install, near me, periodic table, atomic, bleach my hair, dye my hair, fantasy football, tide pool, hvac,
   breast pump, fuel pump, oil filter, eyeliner, eye liner, cell phone, keurig, sourdough, muffin, tylenol, cholesterol,
   water polo, backstroke, breaststroke, butterfly stroke, passport, resume, cover letter, horoscope, limerick, salary,
-  home value, resale, vote, betta, brita, xbox, playstation, pool stick, prime minister, netflix, selfie, deadpool,
-  whirlpool fridge|washer|dryer, uric, amino, salicylic, glycolic, lactic, stomach acid, acid trip|house|rain,
-  vinyl record, vinyl flooring, healthier, public pool .. open|close, shock my|a|the well,
-  ph of coke|shampoo|blood|milk|lemon|urine|skin, # times #, drink more water, toxic|culture|septic shock,
-  dark|talent|prize|dating pool, robot vacuum ... pet|carpet|hardwood, photoshop, snapchat, spam, gmail,
-  stem|blood|fuel cell, to pool money, pool our|your money, dyson, roomba, f150, shock absorber, shocks and struts,
-  replace .. shocks, bleach for|in .. laundry|wash|whites, which|what|best tablet .. buy, stock|stocks to|should`;
+  home value, resale, vote, betta, brita, xbox, playstation, pool stick, prime minister, netflix,
+  should i walk|eat|sleep, selfie, deadpool, whirlpool fridge|washer|dryer, uric, amino, salicylic, glycolic, lactic,
+  stomach acid, acid trip|house|rain, vinyl record, vinyl flooring, healthier, public pool .. open|close,
+  shock my|a|the well, ph of coke|shampoo|blood|milk|lemon|urine|skin, # times #, drink more water,
+  toxic|culture|septic shock, dark|talent|prize|dating pool, robot vacuum ... pet|carpet|hardwood, photoshop, snapchat,
+  spam, gmail, stem|blood|fuel cell, to pool money, pool our|your money, dyson, roomba, f150, shock absorber,
+  shocks and struts, replace .. shocks, bleach for|in .. laundry|wash|whites, which|what|best tablet .. buy,
+  stock|stocks to|should`;
 
 /** Things around the house and beyond. A question that names one must show that it is about a pool. */
 export const ELSEWHERE = `car, engine, tire, bike, battery, computer, phone, iphone, android, wifi, password, email,

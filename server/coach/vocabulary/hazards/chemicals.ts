@@ -19,8 +19,9 @@ export const CHEMICAL_HAZARDS: Record<string, Cue[]> = {
   "How do I clean up a chemical spill?": [
     {
       all: [
-        `spill, spilled, spilt, swept, sweepings, knocked|tipped|kicked .. over, {container} fell|toppled,
-        liquid|puddle|wet under .. {container}, {container}|bag .. leaked|leaking|split|burst|cracked,
+        `spill, spilled, spilt, swept, sweepings, knocked|tipped|kicked .. over,
+        {container} .. fell|toppled|tipped|smashed, liquid|puddle|wet under .. {container},
+        {container}|bag .. leaked|leaking|split|burst|cracked,
         {chemical} .. all over .. floor|deck|patio|driveway|garage|concrete|pavers|trunk|carpet,
         dropped ... everywhere|floor|ground`,
         "{chemical}",

@@ -8,9 +8,10 @@ export const EQUIPMENT_HAZARDS: Record<string, Cue[]> = {
     {
       all: [
         `gfci, gfi, rcd, socket, plug ... adapter|outlet, wire .. loose|attached|connected|off,
-        extension cord|lead|cable, power strip|board, bonding, bonded, frayed, safety switch,
-        bare|exposed|chewed|copper .. wire|wires, trip|trips|tripping|popping|pops .. breaker|electrics|power,
-        breaker .. trips|tripping|popping|pops, water .. inside|behind|in .. light|lens $|lens|fixture|is|but|can|and,
+        extension cord|lead|cable, power strip|board, cable|cord reel, multi plug|socket, bonding, bonded, frayed,
+        safety switch, bare|exposed|chewed|copper .. wire|wires,
+        trip|trips|tripping|popping|pops .. breaker|electrics|power, breaker .. trips|tripping|popping|pops,
+        water .. inside|behind|in .. light|lens $|lens|fixture|is|but|can|and,
         light .. hanging|dangling|flickers|flickering|cracked, light ... full|inside .. water, string|fairy lights`,
         "{poolside}, pump, heater, light, motor, outdoor",
       ],

@@ -7,7 +7,7 @@ export const MISHAP_CUES: Record<string, Cue[]> = {
     {
       all: ["my|his|her|their|{another} .. {skin}|{eye}|nose|fur|ear", "{chemical}, jug, {feeder}"],
       unless: `${FROM_SWIMMING}, ${PREVENTING}, ${NOT_A_BODY}, {supposing}, {bathe}, too much chlorine, dries,
-        {smell} of|like`,
+        {smell} of|like|strong`,
     },
     {
       all: [
