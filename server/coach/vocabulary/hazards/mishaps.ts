@@ -5,7 +5,7 @@ import { FROM_SWIMMING, NOT_A_BODY, PREVENTING } from "../chemicalEmergencies";
 export const MISHAP_CUES: Record<string, Cue[]> = {
   "What do I do after any accident with a chemical?": [
     {
-      all: ["my|his|her|their|{another} .. {skin}|{eye}|nose|fur|ear", "{chemical}, jug, {feeder}"],
+      all: ["my|his|her|their|{another} .. {skin}|{eye}|nose|fur|ear", "{chemical}, jug"],
       unless: `${FROM_SWIMMING}, ${PREVENTING}, ${NOT_A_BODY}, {supposing}, {bathe}, too much chlorine, dries,
         {smell} of|like|strong`,
     },
