@@ -59,6 +59,12 @@ test("in dark mode, text on a hero is dark, and a sheet opened from it is not", 
   expect(screen.getByText("Why?")).toHaveStyle({ color: THEMES.dark.colors.ink });
 });
 
+test("a line never breaks inside a time, an amount, a range or a phone number", () => {
+  render(<Text>At 12:43 PM add 2.65 L · 90 fl oz for 7.2–7.8, part 1 of 3. 2 guests call 1-800-222-1222.</Text>);
+  const shown = screen.toJSON().children.join("").replaceAll("\u00a0", "_").replaceAll("\u2060", "+");
+  expect(shown).toBe("At 12:43_PM add 2.65_L_· 90_fl_oz for 7.2–+7.8, part 1_of_3. 2 guests call 1-+800-+222-+1222.");
+});
+
 test("an amount is drawn vessel by vessel, until there are too many to count", () => {
   const drawn = (vessel, count) => lineUp({ vessel, count }).map(({ share, times }) => `${times} × ${share}`);
   expect(drawn("jug", 0.5)).toEqual(["1 × 0.5"]);

@@ -1,8 +1,9 @@
 import { Children } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import type { ColorName } from "@/constants/colors";
-import { FRACTION_GAP, READING_TRACKING, TYPE, type TextVariant } from "@/constants/typography";
+import { READING_TRACKING, TYPE, type TextVariant } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
+import { typeset } from "./typeset";
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,20 +24,6 @@ const QUIET_TONES: Partial<Record<TextVariant, ColorName>> = {
 /** No text grows past this size with the phone's text setting, unless it starts out larger. */
 const LARGEST_SCALED_SIZE = 44;
 
-const DIGIT_BEFORE_FRACTION = /(\d)(?=[¼½¾⅓⅔⅛⅜⅝⅞])/;
-
-/** Spaces "2½" out without adding a character, so that it is still read and copied as one number. */
-const withFractionGaps = (text: string, fontSize: number) =>
-  text.split(DIGIT_BEFORE_FRACTION).map((part, index) =>
-    index % 2 === 0 ? (
-      part
-    ) : (
-      <NativeText key={index} style={{ letterSpacing: fontSize * FRACTION_GAP }}>
-        {part}
-      </NativeText>
-    ),
-  );
-
 export function Text({ variant = "body", tone, center, reading, style, children, ...rest }: TextProps) {
   const { colors } = useTheme();
   const { fontSize } = TYPE[variant];
@@ -52,7 +39,7 @@ export function Text({ variant = "body", tone, center, reading, style, children,
       ]}
       {...rest}
     >
-      {Children.map(children, (child) => (typeof child === "string" ? withFractionGaps(child, fontSize) : child))}
+      {Children.map(children, (child) => (typeof child === "string" ? typeset(child, fontSize) : child))}
     </NativeText>
   );
 }
