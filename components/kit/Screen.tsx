@@ -1,6 +1,12 @@
-import { useState, type PropsWithChildren, type ReactNode } from "react";
+import { createContext, useCallback, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE, SPACE } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -25,6 +31,9 @@ interface ScreenProps extends BodyProps {
 /** Room under a focused field for its error or hint. */
 const NOTE_ROOM = 72;
 
+/** Brings a height in the screen's content back into view, if it was scrolled past. */
+export const ScrollBackTo = createContext<((y: number) => void) | null>(null);
+
 export function Screen({ header, scroll = true, ...body }: ScreenProps) {
   const styles = useStyles();
   const { colors, glowOpacity } = useTheme();
@@ -43,17 +52,33 @@ function ScrollingBody({ dock, children }: BodyProps) {
   const styles = useStyles();
   const clearance = useBottomClearance();
   const [scrolled, setScrolled] = useState(false);
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const offset = useRef(0);
+  const animated = !useReducedMotion();
+  const scrollBackTo = useCallback(
+    (y: number) => {
+      if (y >= offset.current) return;
+      offset.current = y;
+      scroller.current?.scrollTo({ y, animated });
+    },
+    [animated],
+  );
+
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scroller}
         tabIndex={0}
         style={[styles.scroller, scrolled && styles.underHairline]}
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+        onScroll={({ nativeEvent }) => {
+          offset.current = nativeEvent.contentOffset.y;
+          setScrolled(offset.current > 0);
+        }}
         bottomOffset={NOTE_ROOM + (dock ? SIZE.control + 2 * SPACE.md : 0)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.content, { paddingBottom: dock ? SPACE.xs : clearance }]}
       >
-        {children}
+        <ScrollBackTo value={scrollBackTo}>{children}</ScrollBackTo>
       </KeyboardAwareScrollView>
       {dock && (
         <KeyboardStickyView offset={{ opened: clearance - SPACE.md }}>

@@ -28,7 +28,7 @@ export { ProgressBar } from "./ProgressBar";
 export { QueryView } from "./QueryView";
 export { Row } from "./Row";
 export { RowGroup } from "./RowGroup";
-export { Screen } from "./Screen";
+export { Screen, ScrollBackTo } from "./Screen";
 export { SectionLabel } from "./SectionLabel";
 export { Sheet } from "./Sheet";
 export { Stack } from "./Stack";

@@ -1,5 +1,6 @@
 import { Button, useConfirm } from "@/components/kit";
 import { AdviceList } from "@/components/plan/AdviceList";
+import { Arriving } from "@/components/plan/Arriving";
 import { OpenSteps } from "@/components/plan/OpenSteps";
 import { SettledSteps } from "@/components/plan/SettledSteps";
 import { useCurrentPool } from "@/contexts/PoolsContext";
@@ -35,7 +36,9 @@ export function RunningRescue({ water, rescue }: { water: Water; rescue: Rescue 
       <LastStage water={water} rescue={rescue} />
       {plan && <SettledSteps plan={plan} />}
       {!plan?.pending.length && (
-        <StageCard water={water} rescue={rescue} kicker={stage === "night" ? `${number} · overnight test` : number} />
+        <Arriving key={stage}>
+          <StageCard water={water} rescue={rescue} kicker={stage === "night" ? `${number} · overnight test` : number} />
+        </Arriving>
       )}
       {plan && <OpenSteps plan={plan} label={number} />}
       <LaterStages water={water} />
