@@ -21,6 +21,7 @@ export const TYPE = {
   amount: face("display", 64, 68, -0.03),
   figure: face("display", 40, 44, -0.03),
   title: face("display", 30, 34, -0.025),
+  smallTitle: face("display", 26, 30, -0.025),
   heading: face("display", 22, 26, -0.02),
   button: face("semibold", 17, 22),
   label: face("semibold", 16, 21),

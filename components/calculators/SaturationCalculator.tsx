@@ -7,8 +7,6 @@ import { SATURATION_READINGS, saturationForm, saturationOf, saturationStart } fr
 import { AwaitingNumbers } from "./CalculatorResult";
 import { NumberFields } from "./NumberFields";
 
-const NEEDED = ["ph", "ta", "ch"];
-
 const TENDENCIES: Record<Saturation["tendency"], { label: string; tint: Tint; advice: string }> = {
   etching: {
     label: "Corrosive",
@@ -49,12 +47,12 @@ export function SaturationCalculator({ situation }: { situation: Situation }) {
     name,
     label: readingLabel(name),
     unit: readingUnit(name, units),
-    placeholder: NEEDED.includes(name) ? undefined : "Optional",
   }));
   return (
     <FormProvider {...form}>
       <Panel>
         <NumberFields fields={fields} />
+        <Text variant="hint">Only pH, alkalinity and calcium are needed.</Text>
       </Panel>
       {saturation && <SaturationHero {...saturation} />}
       {saturation === undefined && <AwaitingNumbers needs="pH, alkalinity and calcium" />}

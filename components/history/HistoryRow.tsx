@@ -5,6 +5,7 @@ import { Divider, Row, SectionLabel, type IconName } from "@/components/kit";
 import { STATUS_TINTS, type Tint } from "@/constants/colors";
 import { RADIUS, SPACE } from "@/constants/layout";
 import { themedStyles } from "@/hooks/themedStyles";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { formatClock, formatDay } from "@/services/dates";
 import type { HistoryLine } from "@/services/history/pages";
 import { describeRecord, type HistorySetting, type RecordWords } from "@/services/history/wording";
@@ -28,6 +29,8 @@ export const HistoryRow = memo(function HistoryRow({ record, opensDay, closesDay
   const styles = useStyles();
   const { navigate } = useNavigation();
   const { topic, title, detail, severity } = describeRecord(record, setting);
+  const time = formatClock(record.at);
+  const cramped = useIsCramped();
   return (
     <View>
       {opensDay && (
@@ -42,7 +45,8 @@ export const HistoryRow = memo(function HistoryRow({ record, opensDay, closesDay
           tint={severity ? STATUS_TINTS[severity] : LOOKS[topic].tint}
           title={title}
           detail={detail}
-          value={formatClock(record.at)}
+          kicker={cramped ? time : undefined}
+          value={cramped ? undefined : time}
           trailing={null}
           onPress={() =>
             record.kind === "test"

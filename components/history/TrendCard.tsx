@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { TrendChart } from "@/components/chart/TrendChart";
-import { Button, ChoiceGroup, ErrorState, Panel, Sheet } from "@/components/kit";
+import { Button, ChoiceGroup, ErrorState, Panel, Row, RowGroup, Sheet } from "@/components/kit";
 import { READINGS, readingLabel, readingsFor, sanitizerReading, type ReadingKey } from "@/engine";
 import { useTrend } from "@/hooks/useHistory";
 import { useIsCramped } from "@/hooks/useIsCramped";
@@ -37,17 +37,21 @@ export function TrendCard({ pool, newest }: Pick<HistorySetting, "pool" | "newes
       {trend.isError ? <ErrorState onRetry={trend.refetch} /> : <TrendChart trend={trend.data} action={picker} />}
       <ChoiceGroup label="Period" hideLabel options={periods} value={days} onChange={setDays} />
       <Sheet visible={choosing} title="Chart a reading" onClose={() => setChoosing(false)}>
-        <ChoiceGroup
-          label="Reading"
-          columns={2}
-          hideLabel
-          options={readings.map((value) => ({ value, label: readingLabel(value) }))}
-          value={reading}
-          onChange={(value) => {
-            setChosen(value);
-            setChoosing(false);
-          }}
-        />
+        <RowGroup role="radiogroup" aria-label="Reading">
+          {readings.map((value) => (
+            <Row
+              key={value}
+              compact
+              role="radio"
+              title={readingLabel(value)}
+              checked={value === reading}
+              onPress={() => {
+                setChosen(value);
+                setChoosing(false);
+              }}
+            />
+          ))}
+        </RowGroup>
       </Sheet>
     </Panel>
   );

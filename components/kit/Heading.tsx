@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { SIZE, SPACE } from "@/constants/layout";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { Inline } from "./Inline";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
@@ -20,7 +21,7 @@ export function Heading({ kicker, title, action }: HeadingProps) {
             {kicker}
           </Text>
         )}
-        <Text variant="title" role="heading" aria-level={1}>
+        <Text variant={useIsCramped() ? "smallTitle" : "title"} role="heading" aria-level={1}>
           {title}
         </Text>
       </Stack>

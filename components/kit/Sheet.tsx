@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACE } from "@/constants/layout";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { ConfirmProvider } from "./ConfirmProvider";
 import { IconButton } from "./IconButton";
 import { Inline } from "./Inline";
@@ -28,7 +29,7 @@ export function Sheet({ lead, footer, children, ...modal }: SheetProps) {
         >
           <Stack gap="xs">
             <Inline spread>
-              <Text variant="title" role="heading" aria-level={1}>
+              <Text variant={useIsCramped() ? "smallTitle" : "title"} role="heading" aria-level={1}>
                 {modal.title}
               </Text>
               {!footer && <IconButton icon="close" label="Close" variant="well" onPress={modal.onClose} />}

@@ -37,6 +37,7 @@ export function TextField(props: TextFieldProps) {
         style={[
           field.box,
           styles.box,
+          icon && styles.inset,
           input.editable === false && field.quiet,
           focused && field.focus,
           !!error && field.error,
@@ -53,7 +54,14 @@ export function TextField(props: TextFieldProps) {
           maxFontSizeMultiplier={2}
           {...KEYPADS[keypad]}
           {...input}
-          style={[field.input, styles.input, large && styles.large, input.multiline && styles.paragraph, style]}
+          style={[
+            field.input,
+            styles.input,
+            !icon && styles.inset,
+            large && styles.large,
+            input.multiline && styles.paragraph,
+            style,
+          ]}
           onFocus={(event) => {
             setFocused(true);
             input.onFocus?.(event);
@@ -79,8 +87,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
+    paddingRight: SPACE.lg,
   },
+  // On the input itself where possible, so that a tap there focuses it.
+  inset: { paddingLeft: SPACE.lg },
   input: {
     flex: 1,
     minWidth: 0,

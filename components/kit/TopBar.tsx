@@ -15,6 +15,9 @@ interface TopBarProps extends PropsWithChildren {
   onBack?: () => void;
 }
 
+/** The bar never scrolls away, so large text must leave room under it. */
+const LARGEST_SCALE = 1.3;
+
 /** The top of a screen that opens over the tabs. */
 export function TopBar({ title, subtitle, action, close, onBack, children }: TopBarProps) {
   const navigation = useNavigation();
@@ -29,12 +32,12 @@ export function TopBar({ title, subtitle, action, close, onBack, children }: Top
       )}
       <Stack gap="none" grow>
         {!!title && (
-          <Text variant="heading" role="heading" aria-level={1} numberOfLines={2}>
+          <Text variant="heading" role="heading" aria-level={1} numberOfLines={2} maxFontSizeMultiplier={LARGEST_SCALE}>
             {title}
           </Text>
         )}
         {!!subtitle && (
-          <Text variant="hint" numberOfLines={1}>
+          <Text variant="hint" numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>
             {subtitle}
           </Text>
         )}

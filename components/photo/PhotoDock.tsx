@@ -1,4 +1,5 @@
 import { Button, Inline, Stack } from "@/components/kit";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import type { PhotoPicker } from "@/hooks/usePhotos";
 import { PickerNotice } from "./PickerNotice";
 
@@ -16,7 +17,7 @@ export function PhotoDock({ picker, hasResult }: PhotoDockProps) {
         <Button label="Library" variant="outline" onPress={() => picker.pick("library")} />
         <Button
           label={hasResult ? "Take another" : "Take a photo"}
-          icon="camera-outline"
+          icon={useIsCramped() ? undefined : "camera-outline"}
           variant={hasResult ? "outline" : "ink"}
           grow
           onPress={() => picker.pick("camera")}

@@ -44,6 +44,7 @@ export function PhotoVerdict({ check, editable, now }: PhotoVerdictProps) {
       {isCorrecting && (
         <ChoiceGroup
           label="How does it look to you?"
+          columns={2}
           options={OPTIONS}
           value={check.appearance}
           onChange={(appearance) => correct.mutate(appearance, { onSuccess: () => setCorrecting(false) })}

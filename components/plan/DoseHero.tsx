@@ -64,9 +64,9 @@ function ProductLines({ step: { title, amountText, dose, change } }: { step: Ste
           </Text>
         )}
       </Stack>
-      {dose && (
+      {dose && dose.exactText !== amountText && (
         <View style={styles.exact}>
-          <Text variant="exact" style={styles.exactText}>
+          <Text variant="exact" style={styles.exactText} maxFontSizeMultiplier={1.3}>
             {dose.exactText}
           </Text>
         </View>

@@ -8,6 +8,9 @@ import { useIsCramped } from "@/hooks/useIsCramped";
 
 const TILE = 40;
 
+/** Two factors still fit side by side. */
+const LARGEST_SCALE = 1.3;
+
 /** A fraction, with each number in a tile over its plain name. */
 export function Formula({ above, below }: { above: Figure[]; below: Figure[] }) {
   const styles = useStyles();
@@ -29,14 +32,18 @@ function Factors({ figures }: { figures: Figure[] }) {
         <Fragment key={label}>
           {index > 0 && (
             <View style={styles.times}>
-              <Text variant={variant}>×</Text>
+              <Text variant={variant} maxFontSizeMultiplier={LARGEST_SCALE}>
+                ×
+              </Text>
             </View>
           )}
           <Stack gap="xs">
             <View style={styles.tile}>
-              <Text variant={variant}>{value}</Text>
+              <Text variant={variant} maxFontSizeMultiplier={LARGEST_SCALE}>
+                {value}
+              </Text>
             </View>
-            <Text variant="hint" center>
+            <Text variant="hint" center maxFontSizeMultiplier={LARGEST_SCALE}>
               {label}
             </Text>
           </Stack>

@@ -29,9 +29,7 @@ export function WaitCard({ wait, onGoOnEarly }: WaitCardProps) {
         <Text variant="heading" role="heading" center>
           {wait.title}
         </Text>
-        <Text center>
-          Keep the pump on and stay out of the water.{"\n"}The wait ends at {formatClock(wait.until)}.
-        </Text>
+        <Text center>Keep the pump on and stay out of the water. The wait ends at {formatClock(wait.until)}.</Text>
         <Inline gap="xl">
           <Button label="Why wait?" variant="link" onPress={() => setExplaining(true)} />
           {onGoOnEarly && <Button label="Go on early" variant="link" onPress={askToGoOn} />}

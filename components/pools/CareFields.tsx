@@ -1,6 +1,7 @@
 import { useController, useWatch } from "react-hook-form";
 import { FormChoice, FormField, Notice, Panel, Row, RowGroup, SectionLabel, type IconName } from "@/components/kit";
 import { SANITIZERS, type Sanitizer, type Units } from "@/engine";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { usePoolFields } from "@/hooks/usePoolForm";
 import { CELL_PRESETS, CELL_UNITS } from "@/services/pools/presets";
 import { FILTER_NAMES, SANITIZER_NAMES } from "@/services/pools/wording";
@@ -22,6 +23,7 @@ export function CareFields({ units }: { units: Units }) {
   const { control, formState } = usePoolFields();
   const isTub = useWatch({ control, name: "kind" }) === "hottub";
   const { value: chosen, onChange } = useController({ control, name: "sanitizer" }).field;
+  const isCramped = useIsCramped();
 
   return (
     <>
@@ -61,6 +63,7 @@ export function CareFields({ units }: { units: Units }) {
           control={control}
           name="equipment.filter"
           label="Filter"
+          columns={isCramped ? 2 : 4}
           options={[...optionsOf(FILTER_NAMES), { value: null, label: "Not sure" }]}
         />
         <FormField control={control} name="equipment.pumpHours" label="Pump time" unit="hours a day" keypad="decimal" />

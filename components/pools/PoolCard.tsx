@@ -31,7 +31,9 @@ export function PoolCard({ pool }: { pool: Pool }) {
       <Tappable onPress={open} style={styles.face}>
         <Stack gap="xs" grow style={styles.words}>
           <Inline wrap style={styles.name}>
-            <Text variant="heading">{pool.name}</Text>
+            <Text variant="heading" numberOfLines={3}>
+              {pool.name}
+            </Text>
             {isCurrent && (
               <Text variant="tag" tone="link">
                 Current
@@ -44,7 +46,9 @@ export function PoolCard({ pool }: { pool: Pool }) {
         <View style={{ width: size, height: size }}>{assessment && <Bob mood={assessment.status} size={size} />}</View>
       </Tappable>
       <Inline spread style={styles.foot}>
-        <Text variant="hint">{assessment && describeLastTest(pool, assessment, now)}</Text>
+        <Text variant="hint">
+          {assessment && (editable || assessment.lastTestAt ? describeLastTest(pool, assessment, now) : "Read-only")}
+        </Text>
         <Button
           variant="link"
           label={editable ? "Edit" : "Details"}
@@ -67,5 +71,5 @@ const styles = StyleSheet.create({
   words: { paddingVertical: 6 },
   name: { rowGap: 0 },
   status: { minHeight: 28, marginTop: SPACE.xs },
-  foot: { minHeight: SIZE.control },
+  foot: { minHeight: SIZE.control, paddingVertical: SPACE.xs },
 });

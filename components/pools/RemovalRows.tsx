@@ -35,7 +35,7 @@ export function RemovalRows({ pool }: { pool: Pool }) {
         compact
         icon="archive-outline"
         title={pool.archived ? "Unarchive" : "Archive"}
-        value={pool.archived ? undefined : "Keeps its history"}
+        detail={pool.archived ? undefined : "Keeps its history"}
         disabled={setArchived.isPending}
         onPress={toggleArchived}
       />

@@ -13,7 +13,7 @@ export function TargetFields() {
           {...level}
           name="targets.fc"
           label="Free chlorine (FC) target"
-          placeholder="Follows your stabilizer"
+          placeholder="Recommended"
           hint="Plans never aim under the safe minimum for your stabilizer (CYA)."
         />
       </Panel>

@@ -1,6 +1,7 @@
 import { Inline, Notice, Row, RowGroup, Stack, Text } from "@/components/kit";
 import { SPACE } from "@/constants/layout";
 import { useDevice } from "@/contexts/DeviceContext";
+import { useIsCramped } from "@/hooks/useIsCramped";
 import { useLocalValue } from "@/hooks/useLocalValue";
 import { useNotifications } from "@/hooks/useReminders";
 import { QUIET_HOURS } from "@/services/reminders/preferences";
@@ -8,8 +9,9 @@ import { atMinute, minuteOfDay, type QuietHours } from "@/services/reminders/qui
 
 function QuietHoursFields({ hours, onChange }: { hours: QuietHours; onChange(hours: QuietHours): void }) {
   const { clock, DateTimeField } = useDevice();
+  const cramped = useIsCramped();
   const field = (label: string, end: "from" | "until") => (
-    <Stack grow style={{ minWidth: 150 }}>
+    <Stack grow style={{ minWidth: cramped ? "100%" : 0 }}>
       <DateTimeField
         label={label}
         mode="time"

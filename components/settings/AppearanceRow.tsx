@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { Row, Sheet, Stack } from "@/components/kit";
+import { Row, RowGroup, Sheet } from "@/components/kit";
 import { useAppearance } from "@/hooks/useAppearance";
 
 const APPEARANCES = [
-  { value: "system", label: "Match phone" },
+  { value: "system", label: "System" },
   { value: "light", label: "Light" },
   { value: "dark", label: "Dark" },
 ] as const;
@@ -21,7 +21,7 @@ export function AppearanceRow() {
         title="Appearance"
         lead="Light is easiest to read in the sun."
       >
-        <Stack gap="none" role="radiogroup" aria-label="Appearance">
+        <RowGroup role="radiogroup" aria-label="Appearance">
           {APPEARANCES.map(({ value, label }) => (
             <Row
               key={value}
@@ -32,7 +32,7 @@ export function AppearanceRow() {
               onPress={() => setAppearance(value)}
             />
           ))}
-        </Stack>
+        </RowGroup>
       </Sheet>
     </>
   );
