@@ -59,6 +59,22 @@ test("tells what was added and done, and when", async () => {
   assert.match((await owner.ask("When did I last backwash?")).text, /9 days ago/);
 });
 
+const EARLIER_TESTS = {
+  "what was my pH the test before this one": /^Tested 3 days ago: pH 7\.7/,
+  "what did the first test say": /^Tested 6 days ago: chlorine 6\.0 ppm, pH 7\.5/,
+  "chlorine at the full test?": /^Tested 6 days ago: chlorine 6\.0 ppm\./,
+  "numbers from Saturday": /^Tested 3 days ago: chlorine 4\.0 ppm and pH 7\.7/,
+  "chlorine four days ago?": /nearest\.\nTested 3 days ago: chlorine 4\.0/,
+  "compare six days ago with today": /^Tested 6 days ago.*To compare:\nTested today: chlorine 1\.0 ppm and pH 8\.0/s,
+  "what didn't I test today": /left out alkalinity, stabilizer and calcium/,
+  "dump my log": /^Tested today.*\nTested 3 days ago.*\nTested 6 days ago/,
+};
+for (const [question, answer] of Object.entries(EARLIER_TESTS)) {
+  test(`finds the tests that “${question}” means`, async () => {
+    assert.match((await (await newOwner()).ask(question)).text, answer);
+  });
+}
+
 test("advises on the filter that the owner has", async () => {
   for (const [filter, advice] of Object.entries({ sand: /stir the sand/, cartridge: /pleats/, de: /DE powder/ })) {
     const owner = await newOwner({ pool: { equipment: { filter } } });

@@ -104,6 +104,52 @@ test("a typed strength or jug size goes to its own product", async () => {
   assert.match((await askOnce("my jugs are 2 gallons, how much chlorine?")).text, /¼ jug/);
 });
 
+test("says what it took an unnamed level or a bleach label to mean", async () => {
+  assert.match((await askOnce("take it from 2 to 5")).text, /1\.7\d? L.*\nI took you to mean chlorine/);
+  assert.match((await askOnce("how much 8.25% bleach for +5")).text, /3\.29 L.*\n.*laundry bleach.*8\.64%/);
+});
+
+test("a number in a dose question is used, named or asked about, and never dropped", async () => {
+  const leads = "gets me|for|with|about|at|to|by|plus|after|it dropped by|guests|gauge says|was|times|like".split("|");
+  const questions = fc.tuple(
+    fc.constantFrom("how much chlorine", "how much bleach do I need", "what should I add", "how much acid"),
+    fc.constantFrom(...leads),
+    fc.constantFrom("11", "eleven"),
+    fc.constantFrom("", "ppm", "days", "dogs", "today", "yesterday", "more", "degrees"),
+  );
+  const isKept = fc.asyncProperty(questions, async (parts) => {
+    const { text, doses } = await askOnce(parts.join(" "));
+    if (doses.length > 0) assert.match(text, /\b11\b|from 1\.0 to 12\.0/);
+  });
+  await fc.assert(isKept, { seed: 7, numRuns: 80 });
+});
+
+test("a reply that only asks back is unsure", async () => {
+  for (const question of ["chlorine is 2 or 3, how much?", "pH is 12, how much acid?", "how much salt to reach 3200"])
+    assert.equal((await askOnce(question)).kind, "unsure", question);
+});
+
+test("numbers in a complaint, or on something else, order nothing", async () => {
+  for (const story of [
+    "whenever I take the pH to 7.3 it bounces back",
+    "the gauge is at 5, how do I get it to 15",
+    "pump runs at 2400, I want it at 3000",
+    "I want 3 ideas for dinner",
+  ])
+    assert.deepEqual((await askOnce(story)).doses, [], story);
+});
+
+test("an amendment changes one figure and keeps the rest", async () => {
+  const owner = await newOwner();
+  const litres = async (question) => poured(await owner.ask(question)).map(([, amount]) => amount);
+  assert.deepEqual(await litres("get FC from 2 to 8"), [3.41]);
+  assert.deepEqual(await litres("same but with 6%"), [5.52]);
+  assert.deepEqual(await litres("what about to 5?"), [2.76]);
+  assert.deepEqual(await litres("and for 30,000 gallons"), [5.52]);
+  assert.deepEqual(await litres("how much acid?"), [0.61]);
+  assert.deepEqual(await litres("same with 20%"), [1.01]);
+});
+
 test("an old or missing reading is never dosed from", async () => {
   for (const tests of [[], [{ takenAt: daysAgo(3), fc: 1, cya: 40 }], [{ takenAt: NOW, fc: 1 }]]) {
     const { text, doses } = await askOnce("How much chlorine?", { tests });

@@ -106,6 +106,9 @@ export function levelsOf(spots: Spot[], terms: Term[], named: ReadingKey[], unit
 
     // "How much chlorine for 60 CYA?" asks for no stabilizer.
     if (role === "targetOrShift" && asked && asked !== reading) role = "reading";
+    // Beside "calcium is 180", "for 300" is where it should end up.
+    if (role === "targetOrShift" && reading in levels.readings && !CHANGES_DAILY.includes(reading))
+      role = levelAt(spot, reading, units) > (levels.readings[reading] ?? 0) ? "target" : role;
     if (role === "aside" || (reading === "tempC" && role !== "reading" && role !== "newer")) {
       levels.unused.push(spot);
       continue;

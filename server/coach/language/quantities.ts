@@ -34,7 +34,7 @@ const REACH = 4;
 /** "12.5%", or "the 12.5 stuff". */
 const isStrength = (spot: Spot) =>
   startsWith(spot.after, "%, percent") ||
-  (leadsWith(spot, "of|the|much|with|have|bought|buy|using|use $") &&
+  (leadsWith(spot, "of|the|much|with|have|bought|buy|using|use|{liquid_chlorine} $") &&
     !startsWith(spot.after, "ppm, fc") &&
     matches([spot.typed], FIGURE_CUES.labelStrength) &&
     !leadsWith(spot, "{reading} of $")) ||

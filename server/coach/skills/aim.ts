@@ -108,7 +108,9 @@ export function answerAim(typed: ReadingKey, inquiry: Inquiry): Passage {
   }
   const to = shift === undefined ? (target ?? from) : from + shift;
   if (to < READINGS[reading].min || to > READINGS[reading].max) throw new FigureError(limitMessage(reading));
-  if (shift && target && target > from && target !== to) return askToOrBy(reading, from, target, shift, inquiry);
+  // Sanitizer that is past the figure already can only be meant to rise by it, and too much of it soon fades.
+  const isEither = shift && target && target !== to && (target > from || reading !== sanitizer);
+  if (isEither) return askToOrBy(reading, from, target, shift, inquiry);
   if (reading !== "ph") return moveReading(reading, from, to, inquiry);
 
   if (to > from && matches(question.words, "{howmuch} .. acid|muriatic")) {

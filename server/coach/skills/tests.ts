@@ -17,6 +17,8 @@ import { dayOf, daysSince } from "./wording";
 
 export const MOST_TESTS = 400;
 const LISTED = 4;
+/** An owner who has never tested these has not left them out. */
+const OPTIONAL: ReadingKey[] = ["cc", "borate", "tempC"];
 
 const measuredIn = (test: Test, readings: readonly ReadingKey[] = READING_KEYS) =>
   readings.filter((reading) => test[reading] != null);
@@ -71,7 +73,8 @@ export function answerUntested(inquiry: Inquiry): Passage {
   const day = dayOf(lastTestAt, inquiry);
   const untested = readingsFor(inquiry.situation.pool).filter((reading) => {
     const takenAt = readings[reading]?.takenAt;
-    return !takenAt || daysSince(takenAt, inquiry) > daysSince(lastTestAt, inquiry);
+    if (!takenAt) return !OPTIONAL.includes(reading);
+    return daysSince(takenAt, inquiry) > daysSince(lastTestAt, inquiry);
   });
   const leftOut = untested.length > 0 ? listInWords(untested.map(readingInWords)) : "nothing";
   const ages = untested.filter((reading) => readings[reading]).map((reading) => describeReading(reading, inquiry));

@@ -59,7 +59,8 @@ export const DOSE_RULES: IntentRule[] = [
       {
         all: [
           `todays|dose|amount|number|plans .. in .. ${UNIT_NAMES}, {dosed} amount, the|my pour $, jugs to get|reach,
-        redo|recalculate .. {dosed}|dose|plan, least {product}, whole|full|half|one .. jug|gallon .. or .. half|whole|full|two|more|less`,
+        redo|recalculate .. {dosed}|dose|plan, least {product}, what gets|brings|puts|fixes .. {reading} back|up|down,
+        whole|full|half|one .. jug|gallon .. or .. half|whole|full|two|more|less`,
         ],
       },
       {
@@ -93,7 +94,8 @@ export const DOSE_RULES: IntentRule[] = [
     covers: `amount, quantity, dosage, target, goal, reach, hit, down, range, ideal, normal, tonight, shock, rescue,
       algae, green, kill, clear, adjust, balance, require, next, bad, fine, instead, run, line, store, switch, new,
       swimmable, sell, buy, skip, check, double, quick, head, gimme, big, glug, calculate, full, top up, carboy, redo,
-      same, meant, before, weekend, tomorrow, storm, rain, party, child, guest, swim, cell, shoot, drop kit, ${FIGURE_CUES.links}, ${AMOUNT_WORDS}`,
+      same, meant, before, weekend, tomorrow, storm, rain, party, zero, vacation, load, child, guest, swim, cell, shoot, drop kit,
+      ${FIGURE_CUES.links}, ${AMOUNT_WORDS}`,
   },
   {
     intent: "typed",
@@ -131,7 +133,7 @@ export const ANY_AMOUNT_RULE: IntentRule = {
         `{howmuch} $|in|for|today|tonight|goes|stuff|chemicals, amount, amounts, quantities, ${UNIT_NAMES}|jug|jugs today|tonight,
         what|whats|anything .. goes|going|go in, what|whats|anything ... pour|pouring|dump|dumping|dosing, the damage,
         what .. i|we chuck|throw|toss|bung|tip|stick in, todays|tonights recipe|mix|menu|prescription|order,
-        say when, with|holding the jug, glug|glugs|splash|scoops|capfuls of|$, fraction of a jug`,
+        say when, ^ dose|doses .. $, whole|entire|full jug $, with|holding the jug, glug|glugs|splash|scoops|capfuls of|$, fraction of a jug`,
       ],
       unless: `why, where, ${NOT_AN_AMOUNT}`,
     },
@@ -153,5 +155,5 @@ export const LABEL_DOSED = `{algaecide}, clarifier, {flocculant}, {sequestrant},
 /** An answer may be asked for in the other units. */
 export const IN_UNITS: Record<Units, string> = {
   us: "in|many gallons|cups|ounces|oz|fl|pounds|lb|lbs",
-  metric: "in|many liters|ml|grams|kg|kilos, metric",
+  metric: "in|many liters|ml|grams|kg|kilos|mm, metric",
 };

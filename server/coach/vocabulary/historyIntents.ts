@@ -162,7 +162,7 @@ export const READINGS_RULE: IntentRule = {
     {
       all: [
         `what|whats|how|hows|where|wheres|which|show|tell|give|remind|check|is|are|was|were .. my|our .. {reading}|{results},
-        {latest} {reading}|{results}, {latest} full|water|pool {results}, what .. {reading} was, what was .. {reading},
+        {latest} {reading}|{results}, {latest} full|water|pool {results}, what .. {reading} was|came|read|said, what was .. {reading},
         ^ .. {reading} .. today|now|yesterday $, what did .. {reading} read|test|come|measure|say|show,
         what did i|we get|measure|record|enter for, which {results}|number|level is|are|needs|need, on file|record,
         do you|i have .. {reading} {results}`,
@@ -184,7 +184,7 @@ export const READINGS_RULE: IntentRule = {
   covers: `check, measure, old, long, due, overdue, remind, range, fine, balance, alright, healthy, wrong, status,
     ideal, normal, bad, worst, value, chemistry, previous, newest, record, warm, cold, stand, enough, whack, off,
     state, condition, full, worry, sit, enter, file, forgot, forget, remember, swim, act, shape, attention,
-    store, pool store, counter`,
+    store, pool store, counter, red, flagged, rattle, recite`,
 };
 
 export const CHORES = "backwash, clean, vacuum, brush, change, empty, filter, basket, cell";

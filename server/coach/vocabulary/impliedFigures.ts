@@ -12,7 +12,7 @@ const noneOf = (name: string): Cue => ({
 });
 /** Tap water has neither salt nor stabilizer to speak of. */
 const FRESH_FILL: Cue = {
-  all: ["fresh|new fill|refill, freshly|just filled, brand new water, from scratch", FOR_A_DOSE],
+  all: ["fresh|new fill|refill, freshly|just filled|refilled, brand new water, from scratch", FOR_A_DOSE],
   unless: "partial, partly, half, third, top, topped, %",
 };
 /** An owner with "no chlorine" may only have run out of it. */
@@ -27,7 +27,7 @@ export const NONE_IN_THE_WATER: Partial<Record<ReadingKey, Cue[]>> = {
 };
 
 /** Its label gives the strength by weight. Pool chlorine is not sold at these strengths. */
-export const LAUNDRY_BLEACH = "bleach, clorox, laundry, household, 5.25|6|7.5 %|percent, 8.25";
+export const LAUNDRY_BLEACH = "bleach, clorox, laundry, household, 6|7.5 %|percent, 5.25, 8.25";
 
 /** Words that change a dose without giving the number for it. */
 export const VAGUE_FIGURES = [

@@ -6,7 +6,8 @@ import { ANY_TESTS_RULE, TEST_RULES } from "./testIntents";
 /** Words that every answer about the owner's own water accounts for. */
 export const ALWAYS_COVERED = `sanitizer, pool, hot tub, water, level, reading, number, result, test, ppm, last,
   latest, current, recent, morning, day, week, month, time, show, log, chemical, high, low, moment, point, worth, sit,
-  stand, roughly, gimme, quick, fine, bad, nasty, wreck, ruin, mess`;
+  stand, roughly, gimme, quick, fine, bad, nasty, wreck, ruin, mess, short, version, brief, simple, text, send,
+  checklist, pool guy`;
 
 const CHAT_RULES: IntentRule[] = [
   {
@@ -50,7 +51,7 @@ const WEATHER_WORDS = `weather, forecast, rain, storm, thunderstorm, heat wave, 
   weekend, next, upcoming, expect, due, soon, affect, mean, before, prepare, heavy, big, ahead, worry, care,
   warning, add, extra, chemistry, alert, outside, inch, mm, wet, dry, shower, sky, heat, head, roll, brolly,
   umbrella, fill, drain, overflow, cloud, sun, outlook, front, temperature, soaker, deluge, prep, chuck,
-  bucket, down, meant, move, vacuum, clean`;
+  bucket, down, meant, move, vacuum, clean, washout, hit, area, cover`;
 
 const ANY_WEATHER_RULE: IntentRule = {
   intent: "weather",
@@ -76,7 +77,9 @@ const OUTDOOR_RULES: IntentRule[] = [
           weather .. today|tomorrow|tonight|week|weekend|coming|ahead|warning|warnings,
           {rain}|heat|storm warning|alert, good pool|swim|swimming day|weather, outside .. week|tomorrow|weekend,
           anything .. before|for tomorrow, # inch|inches|mm .. tomorrow|tonight|coming|expected, overflow tomorrow,
-          wet|bad|nasty|stormy weather, many inches ... tomorrow, water level ... tomorrow, wet week|weekend,
+          wet|bad|nasty|stormy weather, washout, before it hits, any warnings|alerts,
+          good|nice|bad day ... tomorrow,
+          many inches ... tomorrow, water level ... tomorrow, wet week|weekend,
           worry about tomorrow, heat coming|ahead, sky looking, front|system moving|coming|rolling in|through, drain .. after tomorrow,
           tomorrow|temperature going to be $`,
         ],

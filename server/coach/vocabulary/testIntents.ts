@@ -22,12 +22,12 @@ export const WHICH_TEST = {
 };
 
 const A_PAST_DAY = `days|week|weeks|month|months ago|back|earlier, yesterday, yesterdays, ${WEEKDAYS.join()}`;
-const ASKS_WHAT_WAS = `what|whatd|where|how|hows .. was|were|did, ^ was|were|whatd, compare, compared, vs, versus, against,
+const ASKS_WHAT_WAS = `what|whatd|when|where|how|hows .. was|were|did, ^ was|were|whatd, compare, compared, vs, versus, against,
   difference, better|worse|higher|lower than, show|give|tell|remind|read me, pull up`;
 const NOT_ON_RECORDS = `why, should, {rain}, weather, add, added, pour, poured, ${ASKS_FOR_ADVICE}`;
 const COVERS = `measure, check, enter, entry, panel, set, workup, complete, big, prior, second, next, middle, oldest,
   earliest, earlier, original, initial, start, begin, began, compare, vs, versus, against, remind, pull, write, wrote,
-  side, data, file, figure, stats, value, list, dump, best, known, ${TREND_WORDS}`;
+  side, data, file, figure, stats, value, list, dump, best, known, stay, ${TREND_WORDS}`;
 
 export const TEST_RULES: IntentRule[] = [
   {
@@ -41,19 +41,23 @@ export const TEST_RULES: IntentRule[] = [
           whats|anything .. missing|overdue|stale|outdated $|from|today|in|for, out of date $,
           what|whats|which|anything .. need|needs|due .. retest|retesting|testing|rechecking, retest anything`,
         ],
-        unless: "if, why, happens, strips, kit, {product}, out of range|whack",
+        unless: "if, why, happens, strips, kit, {undiluted}, out of range|whack",
       },
     ],
-    covers: `${COVERS}, untested, skip, miss, stale, old, overdue, due, leave, left, date, retest, forget, forgot`,
+    covers: `${COVERS}, untested, skip, miss, stale, old, overdue, due, leave, left, date, retest, forget, forgot,
+      out of date`,
   },
   {
     intent: "tests",
     cues: [
       {
         all: [`${Object.values(WHICH_TEST).join()}, ${A_PAST_DAY}`, `${ASKS_WHAT_WAS}, ^ .. .. $`],
-        unless: `${NOT_ON_RECORDS}, {product}, since, first $`,
+        unless: `${NOT_ON_RECORDS}, {undiluted}, since, first $`,
       },
-      { all: ["^ when|whens|which|what .. was|were|did .. {reading} .. #"], unless: NOT_ON_RECORDS },
+      {
+        all: ["^ when|whens|which|what|where .. was|were|did .. {reading} .. #, gap|days|long between .. {results}"],
+        unless: NOT_ON_RECORDS,
+      },
     ],
     covers: COVERS,
   },
@@ -68,6 +72,7 @@ export const ANY_TESTS_RULE: IntentRule = {
         `my|our|those|these .. {results}|log|logs|records|entries|data|figures|stats, did|have i|we .. ${TESTING},
         ive|weve|i|we tested|measured|logged|recorded|entered|wrote, ^ was|were|has|did|when .. {reading}, on file|record|me,
         ever ${TESTING}, today|then vs|versus, then and now, last time $, the other day, {results} ive|weve,
+        stayed|been|still in range, my log,
         which|what day|test, each|every|both|three|between|last|past|earlier .. {results}`,
       ],
       unless: `${NOT_ON_RECORDS}, can, does, #`,
