@@ -94,8 +94,8 @@ export const DOSE_RULES: IntentRule[] = [
     covers: `amount, quantity, dosage, target, goal, reach, hit, down, range, ideal, normal, tonight, shock, rescue,
       algae, green, kill, clear, adjust, balance, require, next, bad, fine, instead, run, line, store, switch, new,
       swimmable, sell, buy, skip, check, double, quick, head, gimme, big, glug, calculate, full, top up, carboy, redo,
-      same, meant, before, weekend, tomorrow, storm, rain, party, zero, vacation, load, child, guest, swim, cell, shoot, drop kit,
-      ${FIGURE_CUES.links}, ${AMOUNT_WORDS}`,
+      same, meant, before, weekend, tomorrow, storm, rain, party, zero, vacation, load, child, guest, swim, cell,
+      shoot, drop kit, ${FIGURE_CUES.links}, ${AMOUNT_WORDS}`,
   },
   {
     intent: "typed",
@@ -130,16 +130,18 @@ export const ANY_AMOUNT_RULE: IntentRule = {
   cues: [
     {
       all: [
-        `{howmuch} $|in|for|today|tonight|goes|stuff|chemicals, amount, amounts, quantities, ${UNIT_NAMES}|jug|jugs today|tonight,
-        what|whats|anything .. goes|going|go in, what|whats|anything ... pour|pouring|dump|dumping|dosing, the damage,
-        what .. i|we chuck|throw|toss|bung|tip|stick in, todays|tonights recipe|mix|menu|prescription|order,
-        say when, ^ dose|doses .. $, whole|entire|full jug $, with|holding the jug, glug|glugs|splash|scoops|capfuls of|$, fraction of a jug`,
+        `{howmuch} $|in|for|today|tonight|goes|stuff|chemicals, amount, amounts, quantities,
+        ${UNIT_NAMES}|jug|jugs today|tonight, what|whats|anything .. goes|going|go in,
+        what|whats|anything ... pour|pouring|dump|dumping|dosing, the damage,
+        what .. i|we chuck|throw|toss|bung|tip|stick in, todays|tonights recipe|mix|menu|prescription|order, say when,
+        ^ dose|doses .. $, whole|entire|full jug $, with|holding the jug, glug|glugs|splash|scoops|capfuls of|$,
+        fraction of a jug`,
       ],
       unless: `why, where, ${NOT_AN_AMOUNT}`,
     },
   ],
-  covers: `amount, quantity, dump, damage, tonight, glug, splash, hold, chuck, throw, toss, bung, stick, recipe, mix, menu,
-    prescription, order, ${AMOUNT_WORDS}`,
+  covers: `amount, quantity, dump, damage, tonight, glug, splash, hold, chuck, throw, toss, bung, stick, recipe, mix,
+    menu, prescription, order, ${AMOUNT_WORDS}`,
 };
 
 export const WANTS_LESS = "{lower}, drop, down, drain, dilute, replace, swap, exchange, much water, from # to";

@@ -5,7 +5,8 @@ const FOR_A_DOSE = "{howmuch}, to|for|reach|hit|want|wants|need|needs #, goal, t
 
 const noneOf = (name: string): Cue => ({
   all: [
-    `no|zero ${name}, nothing|zero for|on ${name}, without any ${name}, never .. any ${name}, ${name} is|reads|at none|nothing|zero|nil`,
+    `no|zero ${name}, nothing|zero for|on ${name}, without any ${name}, never .. any ${name},
+    ${name} is|reads|at none|nothing|zero|nil`,
     FOR_A_DOSE,
   ],
   unless: `no ${name} {results}|kit|number|strips|system|needed|loss|smell, no ${name} .. hand|shed|garage|home|store`,

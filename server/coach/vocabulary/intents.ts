@@ -47,11 +47,11 @@ const UNSEEN_BY_TESTS = `{lightning}, {green}, {algae}, {cloudy}, cant see, {poo
   {dead}, {baby}, glass, alone, unsupervised, while i, by themselves, drain cover, {pregnant}, {gfci}, shocked,
   shocking, just {poured}`;
 
-const WEATHER_WORDS = `weather, forecast, rain, storm, thunderstorm, heat wave, hot, warm, cold, sunny, tomorrow, tonight,
-  weekend, next, upcoming, expect, due, soon, affect, mean, before, prepare, heavy, big, ahead, worry, care,
-  warning, add, extra, chemistry, alert, outside, inch, mm, wet, dry, shower, sky, heat, head, roll, brolly,
-  umbrella, fill, drain, overflow, cloud, sun, outlook, front, temperature, soaker, deluge, prep, chuck,
-  bucket, down, meant, move, vacuum, clean, washout, hit, area, cover`;
+const WEATHER_WORDS = `weather, forecast, rain, storm, thunderstorm, heat wave, hot, warm, cold, sunny, tomorrow,
+  tonight, weekend, next, upcoming, expect, due, soon, affect, mean, before, prepare, heavy, big, ahead, worry, care,
+  warning, add, extra, chemistry, alert, outside, inch, mm, wet, dry, shower, sky, heat, head, roll, brolly, umbrella,
+  fill, drain, overflow, cloud, sun, outlook, front, temperature, soaker, deluge, prep, chuck, bucket, down, meant,
+  move, vacuum, clean, washout, hit, area, cover`;
 
 const ANY_WEATHER_RULE: IntentRule = {
   intent: "weather",
@@ -59,7 +59,8 @@ const ANY_WEATHER_RULE: IntentRule = {
     {
       all: [
         `tomorrow, tomorrows, ahead $, on the|its way, whats|anything .. coming, sky, skies, brolly, umbrella, outlook,
-        next few days, many mm|inches .. we getting|due, prep|prepare .. for anything, chuck|bucket|pour|tip .. down, let .. water out`,
+        next few days, many mm|inches .. we getting|due, prep|prepare .. for anything, chuck|bucket|pour|tip .. down,
+        let .. water out`,
       ],
       unless: "{dosed}, {bathe}",
     },
@@ -77,10 +78,9 @@ const OUTDOOR_RULES: IntentRule[] = [
           weather .. today|tomorrow|tonight|week|weekend|coming|ahead|warning|warnings,
           {rain}|heat|storm warning|alert, good pool|swim|swimming day|weather, outside .. week|tomorrow|weekend,
           anything .. before|for tomorrow, # inch|inches|mm .. tomorrow|tonight|coming|expected, overflow tomorrow,
-          wet|bad|nasty|stormy weather, washout, before it hits, any warnings|alerts,
-          good|nice|bad day ... tomorrow,
-          many inches ... tomorrow, water level ... tomorrow, wet week|weekend,
-          worry about tomorrow, heat coming|ahead, sky looking, front|system moving|coming|rolling in|through, drain .. after tomorrow,
+          wet|bad|nasty|stormy weather, washout, before it hits, any warnings|alerts, good|nice|bad day ... tomorrow,
+          many inches ... tomorrow, water level ... tomorrow, wet week|weekend, worry about tomorrow,
+          heat coming|ahead, sky looking, front|system moving|coming|rolling in|through, drain .. after tomorrow,
           tomorrow|temperature going to be $`,
         ],
         unless: "weather in, weather like in",

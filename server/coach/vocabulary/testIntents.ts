@@ -1,10 +1,10 @@
 import type { IntentRule } from "./intentRule";
 
 export const ASKS_FOR_ADVICE = "{howmuch} ... add|need|pour, how do|can|to|should|often, what do|should|can";
-export const TREND_WORDS = `trend, history, summary, summarize, recap, rundown, overview, sum, change, move, rise, drop, down, stable,
-  steady, past, average, highest, lowest, peak, raise, lower, improve, difference, better, worse, season, summer,
-  year, far, first, before, previous, range, weekly, report, card, pattern, catch, review, direction, head, fast,
-  quickly, shift, record, jump, faster, slower, howd, biggest, quick, daily, lose, lost, gain, full`;
+export const TREND_WORDS = `trend, history, summary, summarize, recap, rundown, overview, sum, change, move, rise,
+  drop, down, stable, steady, past, average, highest, lowest, peak, raise, lower, improve, difference, better, worse,
+  season, summer, year, far, first, before, previous, range, weekly, report, card, pattern, catch, review, direction,
+  head, fast, quickly, shift, record, jump, faster, slower, howd, biggest, quick, daily, lose, lost, gain, full`;
 
 const TESTING = "test|tested|measure|measured|check|checked|log|logged|record|recorded|enter|entered|retest|retested";
 const ONE_TEST = "{results}|one|time|entry|panel|set|workup|{reading}";
@@ -22,8 +22,8 @@ export const WHICH_TEST = {
 };
 
 const A_PAST_DAY = `days|week|weeks|month|months ago|back|earlier, yesterday, yesterdays, ${WEEKDAYS.join()}`;
-const ASKS_WHAT_WAS = `what|whatd|when|where|how|hows .. was|were|did, ^ was|were|whatd, compare, compared, vs, versus, against,
-  difference, better|worse|higher|lower than, show|give|tell|remind|read me, pull up`;
+const ASKS_WHAT_WAS = `what|whatd|when|where|how|hows .. was|were|did, ^ was|were|whatd, compare, compared, vs, versus,
+  against, difference, better|worse|higher|lower than, show|give|tell|remind|read me, pull up`;
 const NOT_ON_RECORDS = `why, should, {rain}, weather, add, added, pour, poured, ${ASKS_FOR_ADVICE}`;
 const COVERS = `measure, check, enter, entry, panel, set, workup, complete, big, prior, second, next, middle, oldest,
   earliest, earlier, original, initial, start, begin, began, compare, vs, versus, against, remind, pull, write, wrote,
@@ -70,10 +70,10 @@ export const ANY_TESTS_RULE: IntentRule = {
     {
       all: [
         `my|our|those|these .. {results}|log|logs|records|entries|data|figures|stats, did|have i|we .. ${TESTING},
-        ive|weve|i|we tested|measured|logged|recorded|entered|wrote, ^ was|were|has|did|when .. {reading}, on file|record|me,
-        ever ${TESTING}, today|then vs|versus, then and now, last time $, the other day, {results} ive|weve,
-        stayed|been|still in range, my log,
-        which|what day|test, each|every|both|three|between|last|past|earlier .. {results}`,
+        ive|weve|i|we tested|measured|logged|recorded|entered|wrote, ^ was|were|has|did|when .. {reading},
+        on file|record|me, ever ${TESTING}, today|then vs|versus, then and now, last time $, the other day,
+        {results} ive|weve, stayed|been|still in range, my log, which|what day|test,
+        each|every|both|three|between|last|past|earlier .. {results}`,
       ],
       unless: `${NOT_ON_RECORDS}, can, does, #`,
     },
