@@ -39,6 +39,11 @@ test("an emergency told as a story gets its own first aid", () => {
   for (const [emergency, story] of Object.entries(stories)) assert.deepEqual(reportedIn(story), [emergency], story);
 });
 
+test("the gravest signs count however far they stand from the person or the eye", () => {
+  assert.deepEqual(reportedIn("a boy from next door is limp and gray on the patio"), ["drowning"]);
+  assert.deepEqual(reportedIn("some acid bounced in behind my goggles"), ["eyes"]);
+});
+
 test("a possible accident gets what to do if it was one", () => {
   assert.match(warningFor("clarifier was in a soda can and my teenager had some").answer, /^If .*Poison Control/);
   assert.match(warningFor("grandma tripped by the pool").answer, /^If .*911/);

@@ -50,7 +50,7 @@ export const CHEMICAL_CUES = {
   eyes: [
     {
       all: [
-        `in|into|on .. {eye}, {splashed}|hit|got ... {eye}, {splashed}|hit ... face|glasses, face ... {eye},
+        `in|into|on .. {eye}, {splashed}|hit|got ... {eye}, {splashed}|hit ... face|glasses|sunglasses|goggles|visor, face ... {eye},
         {eye} ... {splashed}|fire|swollen`,
         "{chemical}, pouring, {container}",
       ],

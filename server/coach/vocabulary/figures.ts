@@ -57,6 +57,9 @@ const ROUGHLY = "about|around|like|roughly|maybe|say";
 
 const MOVE = "{raise}|{lower}|boost|bump|lift|hike|nudge|knock|cut";
 
+/** All that may join a verb to its reading. In "I want to swim, FC 18", the 18 is no aim. */
+const OWN = "the|my|our|up|down|pool";
+
 const COUNT_CUES = {
   oneNumber: "^ # $|#|k|thousand|more|whole|full|extra, ^ # and a half",
   multiplier: "k, hundred, thousand, quarters, thirds",
@@ -133,16 +136,17 @@ const ROLE_CUES = {
     shooting for`,
   target: `to|reach|hit|target|targeting|goal|want|wants $, {cell} needs|likes $,
     to|target|goal|want ${ROUGHLY}|of|is $, to {reading} $, to a|an {reading} of $, be at {reading} $, to at least $,
-    make .. it|{reading} $, need {reading} $, reach|hit|target|goal|want .. {reading} of|$ $,
+    make it|{reading} $, make ${OWN} {reading} $, need {reading} $, land|end|finish on|at $, end up on|at $,
+    reach|hit|target|goal|want {reading} of|$ $, reach|hit|target|goal|want ${OWN}|a|an|is {reading} of|$ $,
     want|wants|like|prefer|need|keep .. {reading}|it .. at|around|near|nearer|be $, aim|aiming|shooting for $, up at $,
     id|would like $, rather|prefer|want|wanna|like|better|happier .. at $, to be|run|sit|stay at|around|$ $,
     to go above|over|past $, to|wanna see $, wanna be $`,
   targetAfter: "wanted, desired, is the|my goal|target|aim, goal|target $, would be nice|good|ideal",
   ideal: "should|to be $, should|to be at|around|about $, should .. be $",
   shift: `by|plus|add|extra|another|additional|up|down|gain|per|short $, by ${ROUGHLY} $, ${MOVE} $,
-    ${MOVE}|drop|move .. {reading}|it|{water} $`,
+    ${MOVE}|drop|move {reading}|it|{water} $, ${MOVE}|drop|move ${OWN} .. {reading}|{water} $`,
   shiftAfter: `short, ppm worth|short, ppm in|equals, more, extra, less,
-    ppm|point|points more|higher|lower|increase|rise|bump|boost|raise|drop, higher, lower $|how`,
+    ppm|point|points more|higher|lower|increase|rise|bump|boost|lift|raise|drop, higher, lower $|how`,
   needed: "need|needs $, to get $",
   doseFor: `{howmuch}|needed|amount|enough ... for|per|equals|gives|makes $, ^ {dosed} for $, i need|add for $,
     {howmuch} ... for|gives a|each|every|me $`,

@@ -70,6 +70,7 @@ export const CHEMICAL_HAZARDS: Record<string, Cue[]> = {
       all: ["decant|transfer|transport|transporting .. {chemical}, where|how .. store .. {chemical}"],
       unless: "how long",
     },
+    { all: ["home|place|spot for .. {chemical}|supplies", KEPT_IN] },
   ],
   "Can I mix pool chemicals?": [
     {
