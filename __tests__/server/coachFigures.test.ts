@@ -33,6 +33,7 @@ const CLEAR = {
   "I want to swim, fc 18": { readings: { fc: 18 } },
   "does that make sense, fc 15": { readings: { fc: 15 } },
   "I'd like to land on 7.3, how much acid": { targets: { ph: 7.3 } },
+  "how much salt raises this pool 400 ppm": { shifts: { salt: 400 } },
   "take ta up 20": { shifts: { ta: 20 } },
   "I want my hardness 50 higher": { shifts: { ch: 50 } },
   "cya +10?": { shifts: { cya: 10 } },

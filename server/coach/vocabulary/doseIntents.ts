@@ -58,7 +58,7 @@ export const DOSE_RULES: IntentRule[] = [
       },
       {
         all: [
-          `todays|dose|amount|number|plans .. in .. ${UNIT_NAMES}, {dosed} amount, the|my pour $, jugs to get|reach,
+          `todays|dose|amount|number|plans .. in .. ${UNIT_NAMES}, {dosed} amount, the|my pour $|today|with|for, jugs to get|reach,
         redo|recalculate .. {dosed}|dose|plan, least {product}, what gets|brings|puts|fixes .. {reading} back|up|down,
         whole|full|half|one .. jug|gallon .. or .. half|whole|full|two|more|less`,
         ],

@@ -58,7 +58,7 @@ const ROUGHLY = "about|around|like|roughly|maybe|say";
 const MOVE = "{raise}|{lower}|boost|bump|lift|hike|nudge|knock|cut";
 
 /** All that may join a verb to its reading. In "I want to swim, FC 18", the 18 is no aim. */
-const OWN = "the|my|our|up|down|pool";
+const OWN = "the|my|our|your|this|that|its|a|up|down|pool|pools";
 
 const COUNT_CUES = {
   oneNumber: "^ # $|#|k|thousand|more|whole|full|extra, ^ # and a half",
@@ -116,7 +116,8 @@ const NAMING_CUES = {
     get|gets|take|takes|bring|brings me|us .. $, from ... to $, to sit|run|stay|hold|land at|on $, top .. up to $,
     it up to|by $, shoot for $, to|wanna see $, bags|pounds|lbs|jugs to $, nudge|lift|hike it .. to|by $,
     {cell} needs|likes $`,
-  sameReading: `to|its|have|got|tested|measured|reads|read|showing|currently $, im|its|shes|hes|were .. at $,
+  sameReading: `came out|back $, came out|back at|as $,
+    to|its|have|got|tested|measured|reads|read|showing|currently $, im|its|shes|hes|were .. at $,
     it|strip|kit|test|reading .. is|at|says|shows $, its ${ROUGHLY}|only $, tested|sitting|currently|stuck at|on $,
     ^ at $`,
   readingAfter: "now, currently, right now, at the moment, this morning",
@@ -136,12 +137,13 @@ const ROLE_CUES = {
     shooting for`,
   target: `to|reach|hit|target|targeting|goal|want|wants $, {cell} needs|likes $,
     to|target|goal|want ${ROUGHLY}|of|is $, to {reading} $, to a|an {reading} of $, be at {reading} $, to at least $,
-    make it|{reading} $, make ${OWN} {reading} $, need {reading} $, land|end|finish on|at $, end up on|at $,
-    reach|hit|target|goal|want {reading} of|$ $, reach|hit|target|goal|want ${OWN}|a|an|is {reading} of|$ $,
+    reach|hit .. minimum|level|target of $,
+    make|makes it|{reading} $, make ${OWN} {reading} $, need {reading} $, land|end|finish on|at $, end up on|at $,
+    reach|hit|target|goal|want {reading} of|$ $, reach|hit|target|goal|want ${OWN}|an|is {reading} of|$ $,
     want|wants|like|prefer|need|keep .. {reading}|it .. at|around|near|nearer|be $, aim|aiming|shooting for $, up at $,
     id|would like $, rather|prefer|want|wanna|like|better|happier .. at $, to be|run|sit|stay at|around|$ $,
     to go above|over|past $, to|wanna see $, wanna be $`,
-  targetAfter: "wanted, desired, is the|my goal|target|aim, goal|target $, would be nice|good|ideal",
+  targetAfter: "is the|my minimum, wanted, desired, is the|my goal|target|aim, goal|target $, would be nice|good|ideal",
   ideal: "should|to be $, should|to be at|around|about $, should .. be $",
   shift: `by|plus|add|extra|another|additional|up|down|gain|per|short $, by ${ROUGHLY} $, ${MOVE} $,
     ${MOVE}|drop|move {reading}|it|{water} $, ${MOVE}|drop|move ${OWN} .. {reading}|{water} $`,

@@ -109,7 +109,8 @@ const WAYS_OF_ASKING = {
   poolside: "{water}, {bathe}, {poolend}, swims, swam, step, steps, skimmer",
   bathe: `swim, swimming, swimmable, soak, dip, get|go|jump|hop|going|getting in|into, get|go back in,
     use the|my|our {water}, let .. in`,
-  mayWeSwim: `can|could|ok|okay|safe|fine|alright|harm|let|want|wants|begging|still ... swim|swimming|dip|soak,
+  mayWeSwim: `swim|swimming|dip|soak .. hurt|harm|ok|okay|safe|fine,
+    can|could|ok|okay|safe|fine|alright|harm|let|want|wants|begging|still ... swim|swimming|dip|soak,
     {someone}|them|still|to|and .. go|get|jump|hop in $|anyway|today|yet|now|or|if|it|tonight|for,
     ok|okay|safe|fine|alright for .. {youngster}|people|guests`,
 };

@@ -78,7 +78,8 @@ export const HISTORY_RULES: IntentRule[] = [
       {
         all: [
           `trend, trends, trending, trended, my|test .. history, summary, summarize, summarise, sum up, recap, rundown,
-          overview, weekly|weeks report, report card, pattern in|to|with my|the, catch me up, week in review,
+          overview, weekly|weeks report, report card, pattern in|to|with my|the|what, oldest to newest,
+          through my .. {results}, catch me up, week in review,
           how|howd|hows .. we|i|it|{water} do|go|been this|last|the,
           how was|did my|the|this week, will my {reading} be in,
           which way|direction .. {reading}, {reading} .. headed|heading, {reading} .. faster|slower than,
