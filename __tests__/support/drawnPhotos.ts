@@ -26,6 +26,12 @@ export const rough =
   (x, y) =>
     lit(color, 1 + roughness * speckle(x, y));
 
+/** Clumps of light and shade with no fine detail, like plants out of focus. */
+export const blotchy =
+  (color: Rgb): Paint =>
+  (x, y) =>
+    lit(color, 1 + 0.3 * Math.sin(80 * x + 2 * Math.sin(23 * y)) * Math.sin(75 * y + 2 * Math.sin(19 * x)));
+
 export const WATER = {
   clear: dappled([60, 175, 205]),
   cloudy: still([140, 185, 190]),
@@ -36,11 +42,11 @@ export const LAWN = rough([85, 140, 45], 0.3);
 export const PAVING = rough([200, 185, 165], 0.08);
 export const SKY = still([130, 180, 235]);
 
-/** A garden under the sky: `middle` inside a paved rim, with lawn all round. */
+/** A garden under the sky: `middle` inside a paved rim, with lawn all round. A `scale` under 1 is from farther off. */
 export const garden =
-  (middle: Paint): Paint =>
+  (middle: Paint, scale = 1): Paint =>
   (x, y) => {
-    const fromMiddle = Math.hypot((x - 0.5) / 0.32, (y - 0.62) / 0.2);
+    const fromMiddle = Math.hypot((x - 0.5) / 0.32, (y - 0.62) / 0.2) / scale;
     const paint = y < 0.25 ? SKY : fromMiddle < 1 ? middle : fromMiddle < 1.3 ? PAVING : LAWN;
     return paint(x, y);
   };

@@ -1,6 +1,6 @@
 import { above, below, either } from "./belief";
 import { GRID, chromaOf, hueOf, medianColor, quantile, type Color, type Patch } from "./patches";
-import { attentionOn, depthOf, grainOf, nearPart, regionsOf, type Region } from "./regions";
+import { attentionOn, depthOf, grainOf, leastRedIn, mottleOf, nearPart, regionsOf, type Region } from "./regions";
 
 interface Water {
   region: Region;
@@ -39,24 +39,32 @@ function liesLikeField(region: Region): number {
 }
 
 const BLUE: Look = {
-  // Skylight alone gives gray things in the shade a faint blue, so that hue has to be stronger.
-  hasColor: (patch) => hasTint(patch, 165, 245, 12) || hasTint(patch, 245, 300, 19),
+  // Skylight alone gives gray things in the shade a faint blue, so the bluer a hue, the stronger it has to be.
+  hasColor: (patch) => hasTint(patch, 170, 230, 10) || hasTint(patch, 230, 245, 12) || hasTint(patch, 245, 300, 19),
   isWater(region) {
-    // Water absorbs red, so even a navy liner shows through it as azure or as a vivid blue. A cover stays navy.
     const color = medianColor(region);
-    return (1 - isSky(region)) * either(below(hueOf(color), 278, 3), above(chromaOf(color), 45, 3));
+    // Water absorbs red, so even a navy liner shows through it as azure or as a vivid blue. A cover keeps its red.
+    const lostRed = either(
+      below(hueOf(color), 256, 5),
+      below(leastRedIn(region), 0.62, 0.04),
+      above(chromaOf(color), 45, 3),
+    );
+    // A grayish teal may be water over dark plaster, or a green cover.
+    return (1 - isSky(region)) * lostRed * above(chromaOf(color), 10, 3.5);
   },
   leastProminence: 0.055,
 };
 
 const GREEN: Look = {
-  hasColor: (patch) => hasTint(patch, 100, 195, 7),
+  // Dark water can be brown, but a bright yellow is stone. Grainy patches would join the pool to the plants beside it.
+  hasColor: (patch) => hasTint(patch, 75 + patch.lightness / 2, 195, 6) && patch.grain < 4,
   isWater(region) {
     // Plants are grainy all over, while water is smooth between its reflections. A far field has only a little grain.
     const grain = grainOf(nearPart(region), 0.25);
-    return below(grain, 1.9, 0.25) * (1 - liesLikeField(region) * above(grain, 0.55, 0.08));
+    const smooth = below(grain, 1.55, 0.2) * below(mottleOf(region), 1.4, 0.12);
+    return smooth * (1 - liesLikeField(region) * above(grain, 0.55, 0.08));
   },
-  leastProminence: 0.17,
+  leastProminence: 0.11,
 };
 
 const BLACK: Look = {
@@ -89,5 +97,10 @@ export function findWater(patches: Patch[]): Water | null {
       return { region, belief, rank: (belief ** 3 * prominence) / Math.sqrt(leastProminence) };
     }),
   );
-  return candidates.sort((one, other) => other.rank - one.rank)[0] ?? null;
+  const [best] = candidates.sort((one, other) => other.rank - one.rank);
+  if (!best) return null;
+  // One pool can have two looks, as when green water mirrors a blue sky.
+  const inBest = new Set(best.region);
+  const parts = candidates.filter(({ region, belief }) => belief > 0.5 && region.some((patch) => inBest.has(patch)));
+  return { region: [...new Set([best, ...parts].flatMap(({ region }) => region))], belief: best.belief };
 }

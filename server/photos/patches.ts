@@ -26,6 +26,14 @@ export const chromaOf = ({ a, b }: Color) => Math.hypot(a, b);
 /** In degrees: yellow is near 100, leaf green 130, turquoise 190, sky blue 260 and navy 290. */
 export const hueOf = ({ a, b }: Color) => ((Math.atan2(b, a) * 180) / Math.PI + 360) % 360;
 
+/** Roughly a color's red as a share of its brightness: 1 for gray, and less the more water the light has crossed. */
+export function redLeftIn({ lightness, a, b }: Color): number {
+  const brightness = (lightness + 16) / 116;
+  // CIE X and Z as shares of Y, mixed into sRGB's red.
+  const [x, z] = [(1 + a / 500 / brightness) ** 3, (1 - b / 200 / brightness) ** 3];
+  return Math.sqrt(Math.max(0, 3.08 * x - 1.537 - 0.543 * z));
+}
+
 export const quantile = <Item>(items: Item[], share: number, measure: (item: Item) => number) =>
   new Float64Array(items.map(measure)).sort()[Math.floor(share * (items.length - 1))] ?? 0;
 

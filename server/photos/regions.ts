@@ -1,4 +1,4 @@
-import { GRID, quantile, type Patch } from "./patches";
+import { GRID, quantile, redLeftIn, type Patch } from "./patches";
 
 /** Patches that touch. */
 export type Region = Patch[];
@@ -28,6 +28,19 @@ export function regionsOf(patches: Patch[], isSuch: (patch: Patch) => boolean): 
 
 /** The grain that a share of the region stays under. */
 export const grainOf = (region: Region, share: number) => quantile(region, share, ({ grain }) => grain);
+
+/** Like grain, but from one patch to the next, so that it outlasts blur. Measured on the region's calmest quarter. */
+export function mottleOf(region: Region): number {
+  const lightnessAt = new Map(region.map(({ row, column, lightness }) => [row * GRID + column, lightness]));
+  return quantile([...lightnessAt], 0.25, ([index, lightness]) => {
+    const rise = (step: number) => (lightnessAt.get(index + step) ?? Infinity) - lightness;
+    const bend = (step: number) => Math.abs(rise(step) + rise(-step)) / 2;
+    return (100 * Math.min(bend(1), bend(GRID))) / (lightness + 16);
+  });
+}
+
+/** The red that is left where the light has crossed the most water. */
+export const leastRedIn = (region: Region) => quantile(region, 0.1, redLeftIn);
 
 /** How far down the frame a share of the region reaches, from 0 to 1. */
 export const depthOf = (region: Region, share: number) => quantile(region, share, ({ row }) => (row + 1) / GRID);
