@@ -13,7 +13,7 @@ import { describeRetests } from "./wording/retests";
 import { describeMoves } from "./wording/steps";
 
 /** Raised whenever the same input can give another plan. */
-export const ENGINE_VERSION = "1.0.0";
+export const ENGINE_VERSION = "1.0.1";
 
 function predict({ pool, known }: Survey, { moves, finalPh }: Draft): Readings {
   const poured = portionsPoured(moves);

@@ -29,8 +29,9 @@ const HANDLING: Record<ProductType, Handling> = {
   cal_hypo: {
     caustic: true,
     before: DRY_SCOOP,
-    inPool: "Stir it into a bucket of pool water, then pour that in.",
-    inTub: "Stir it into a jug of tub water, then pour that in.",
+    inPool:
+      "Stir it into a bucket of pool water, then pour that in. If its label says not to pre-mix, follow the label.",
+    inTub: "Stir it into a jug of tub water, then pour that in. If its label says not to pre-mix, follow the label.",
     safety: "Never mix it with acid, tablets or dichlor. Even their dust can start a fire.",
   },
   dichlor: {
