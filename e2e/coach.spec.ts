@@ -101,3 +101,11 @@ test("a long thread opens on its newest question, and pages back", async ({ page
   await tap(page, "Show earlier");
   await expect(shown(page, "Question 1")).toBeVisible();
 });
+
+test("the choices under an answer come into view, and one of them gets its dose", async ({ page, openApp }) => {
+  await askElsewhere(page, await openApp({ pools: [LOW_ON_CHLORINE] }), 3);
+  await askBob(page, "how much chlorine for 5 ppm");
+  await expect(shown(page, "I meant raise it to 5.0 ppm")).toBeInViewport();
+  await tap(page, "I meant raise it by 5.0 ppm");
+  await expect(shown(page, "¾ jug")).toBeVisible();
+});

@@ -2,11 +2,12 @@ import { openURL } from "expo-linking";
 import { Button, Text } from "@/components/kit";
 import type { CoachMessage } from "@/records/schemas";
 import { WEATHER_CREDIT, WEATHER_CREDIT_URL } from "@/records/weatherCredit";
+import { paragraphsOf } from "@/services/coach/paragraphs";
 import { BobBubble } from "./Bubble";
 import { DoseCard } from "./DoseCard";
 
 export function Answer({ message: { text, reply } }: { message: CoachMessage }) {
-  const paragraphs = text.replaceAll(`${WEATHER_CREDIT}.`, "").trim().split(/\n+/);
+  const paragraphs = paragraphsOf(text.replaceAll(`${WEATHER_CREDIT}.`, ""));
   return (
     <BobBubble>
       {paragraphs.map((paragraph, at) => (

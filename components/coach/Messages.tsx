@@ -21,19 +21,26 @@ interface MessagesProps {
 /** Scrolls to each new question once, so that a long answer is read from its top. */
 function useScrollToQuestion(id: string | undefined) {
   const scroller = useRef<ScrollView>(null);
-  const shownId = useRef<string>(undefined);
+  const shown = useRef<{ id?: string; y: number; hasSuggestions?: boolean }>({ y: 0 });
+  const scroll = () => scroller.current?.scrollTo({ y: shown.current.y, animated: false });
   function onLayout({ nativeEvent }: LayoutChangeEvent) {
-    if (shownId.current !== id) scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
-    shownId.current = id;
+    if (shown.current.id === id) return;
+    shown.current = { id, y: nativeEvent.layout.y };
+    scroll();
   }
-  return { scroller, onLayout };
+  // They come a moment after the answer, under where the thread ended then.
+  function onSuggestionsLayout() {
+    if (!shown.current.hasSuggestions) scroll();
+    shown.current.hasSuggestions = true;
+  }
+  return { scroller, onLayout, onSuggestionsLayout };
 }
 
 export function Messages({ thread: { messages, hasEarlier }, pending, onShowEarlier, onAsk }: MessagesProps) {
   const today = useToday();
   const waiting = messages.some(({ id }) => id === pending?.id) ? null : pending;
   const newest = waiting ? undefined : messages.findLast(({ role }) => role === "user");
-  const { scroller, onLayout } = useScrollToQuestion(waiting ? "waiting" : newest?.id);
+  const { scroller, onLayout, onSuggestionsLayout } = useScrollToQuestion(waiting ? "waiting" : newest?.id);
   const suggestions = messages.at(-1)?.reply?.suggestions ?? STARTER_QUESTIONS;
 
   return (
@@ -74,17 +81,20 @@ export function Messages({ thread: { messages, hasEarlier }, pending, onShowEarl
           </BobBubble>
         </Stack>
       )}
-      {onAsk &&
-        suggestions.map((question) => (
-          <Button
-            key={question}
-            label={question}
-            variant="outline"
-            small
-            style={styles.suggestion}
-            onPress={() => onAsk(question)}
-          />
-        ))}
+      {onAsk && suggestions.length > 0 && (
+        <Stack gap="md" onLayout={onSuggestionsLayout}>
+          {suggestions.map((question) => (
+            <Button
+              key={question}
+              label={question}
+              variant="outline"
+              small
+              style={styles.suggestion}
+              onPress={() => onAsk(question)}
+            />
+          ))}
+        </Stack>
+      )}
     </ScrollView>
   );
 }
