@@ -31,7 +31,7 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
     title: "Drowning or not breathing",
     steps: [
       `Get them out of the water and call ${EMERGENCY_LINE} now, on speaker: they will guide you. Reach with a pole or throw a float if you can’t safely go in.`,
-      "If they are unresponsive and not breathing, or only gasping, start CPR: tilt the head back, give 2 rescue breaths, then 30 hard, fast chest compressions. Repeat until help arrives.",
+      "If they are unresponsive and not breathing, or only gasping, start CPR: tilt the head back, give 2 rescue breaths, then 30 hard, fast chest compressions, two a second. Repeat until help arrives.",
       "Push the center of the chest down 2 inches (5 cm), or 1½ inches (4 cm) with one hand for a baby. Send someone for an AED, and dry the chest to use it.",
       "Don’t try to press water out. If they are breathing, lay them on their side and keep them warm.",
       "Anyone who was rescued, or keeps coughing or is drowsy afterward, needs emergency care from a doctor, even if they seem fine. For a pet, call an emergency vet.",

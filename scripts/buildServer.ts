@@ -6,7 +6,7 @@ const ROOT = path.join(__dirname, "..");
 const OUTPUT = path.join(ROOT, "dist/server");
 
 /** Read at run time from beside the code. */
-const DATA_FOLDERS = ["server/migrations", "server/coach/notes"];
+const DATA = ["server/migrations", "server/coach/notes", "server/coach/learned.bin"];
 
 rmSync(OUTPUT, { recursive: true, force: true });
 buildSync({
@@ -19,6 +19,6 @@ buildSync({
   target: "node20",
   sourcemap: true,
 });
-for (const folder of DATA_FOLDERS) {
-  cpSync(path.join(ROOT, folder), path.join(OUTPUT, path.basename(folder)), { recursive: true });
+for (const source of DATA) {
+  cpSync(path.join(ROOT, source), path.join(OUTPUT, path.basename(source)), { recursive: true });
 }

@@ -100,3 +100,29 @@ test("any jumble of words and numbers gets a whole answer", async () => {
   });
   await fc.assert(isWhole, { seed: 11, numRuns: 200 });
 });
+
+test("a typed level that is unsafe, impossible or unclear is never a yes to swimming", async () => {
+  const owner = await newOwner(BALANCED);
+  for (const typed of ["I took the chlorine up to 18", "pH is 12", "fc is 0.5 or maybe fc is 5", "chlorine reads zero"])
+    assert.doesNotMatch((await owner.ask(`${typed}. Can we swim?`)).text, /Yes|Good to swim/, typed);
+});
+
+test("tells how far and how fast readings have moved", async () => {
+  const answers = {
+    "compare six days ago with today": /chlorine is down 5\.0 ppm and pH is up 0\.5/,
+    "how fast is my pH rising per day?": /about 0\.1 a day.*faster than the 0\.07.*8\.3 within 3 days/,
+    "what's my pH?": /8\.0 today.*\nBefore that, pH was 7\.7 \(3 days ago\) and 7\.5/,
+  };
+  for (const [question, answer] of Object.entries(answers))
+    assert.match((await (await newOwner()).ask(question)).text, answer);
+});
+
+test("works out a volume from typed sizes, and none from sizes that make no pool", async () => {
+  const { ask } = await newOwner();
+  const volumeOf = async (sizes) =>
+    /holds about (.*?)\./.exec((await ask(`how do I work out the volume of my pool? ${sizes}`)).text)?.[1];
+  assert.equal(await volumeOf("24 ft round, 48 inches deep"), "13,536 gal");
+  assert.equal(await volumeOf("16 by 32, 3 ft one end and 7 the other"), "19,150 gal");
+  assert.equal(await volumeOf("8 x 4 m, 1,5 m deep, in litres"), "48,000 L");
+  assert.equal(await volumeOf("4 ft deep and 24 ft round"), undefined);
+});

@@ -72,7 +72,7 @@ const NO_DOSE = {
   "what would a jug of bleach and a quart of acid do": /by 6\.7 ppm.*\n.*lower pH by 0\.7.*\n.*Never add them together/,
   "how much chlorine for 5 ppm": /^Do you mean up to.*\n.*2\.27 L.*\n.*2\.84 L/,
   "I already put in a quart of chlorine, how much more?": /before or after your last test/,
-  "chlorine is 2 or 3, how much?": /^What does the 3 stand for/,
+  "chlorine is 2 or 3, how much?": /^You gave both 2 and 3/,
   "pH is 7.2, how much acid to reach 7.6?": /^Use no acid/,
   "pH is 7.8 to 8, how much acid?": /^Which end/,
   "how much liquid stabilizer?": /Follow its label/,
@@ -135,6 +135,10 @@ test("numbers in a complaint, or on something else, order nothing", async () => 
     "the gauge is at 5, how do I get it to 15",
     "pump runs at 2400, I want it at 3000",
     "I want 3 ideas for dinner",
+    "I shocked to 16",
+    "I lowered ph to 7.2",
+    "ph down 0.3 since monday",
+    "turned the feeder up to 5",
   ])
     assert.deepEqual((await askOnce(story)).doses, [], story);
 });
@@ -195,4 +199,34 @@ test("“how much?” after a note on something that has no dose orders nothing 
   assert.match((await owner.ask("how much?")).text, /Follow its label/);
   await owner.ask("Do I need to shock every week?");
   assert.doesNotMatch((await owner.ask("What should I add?")).text, /16\.0/);
+});
+
+test("a dose is also given in the measure that is asked for", async () => {
+  assert.match((await askOnce("how many cups of chlorine today?")).text, /2\.04 L.*8\.6 cups/);
+  assert.match((await askOnce("chlorine dose in quarts")).text, /2\.2 quarts/);
+});
+
+test("a what-if says what the plan calls for, unless it has been poured", async () => {
+  assert.match((await askOnce("is a whole jug of chlorine too much?")).text, /by 6\.7 ppm.*\n.*calls for ½ jug/);
+  assert.doesNotMatch((await askOnce("I just poured a jug of chlorine, what did that do?")).text, /calls for/);
+});
+
+test("a product that moves pH the other way is never swapped for its opposite", async () => {
+  const { text, doses } = await askOnce("how much soda ash to get pH to 7.4?");
+  assert.deepEqual([text.split(":")[0], doses], ["Use no soda ash", []]);
+});
+
+test("more numbers than the limit are refused", async () => {
+  assert.match((await askOnce(`${"fc 2, ".repeat(21)}how much chlorine?`)).text, /at most 20 numbers/);
+});
+
+test("a child's age is never a reading", async () => {
+  assert.doesNotMatch((await askOnce("my son is 7 how much chlorine")).text, /7\.0/);
+});
+
+test("a fresh fill gets the plan's bromide bank", async () => {
+  assert.match(
+    (await askOnce("how much sodium bromide for a fresh 400 gallon hot tub")).text,
+    /sodium bromide \(5\d g/,
+  );
 });

@@ -2,15 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { rangesFor } from "@/engine";
 import { firstAidFor } from "@/server/coach/answer";
-import { createLibrary } from "@/server/coach/knowledge/library";
-import { parseNote, readNotes } from "@/server/coach/knowledge/notes";
-import { readQuestion } from "@/server/coach/question";
-import { NOTES_FOLDER } from "@/server/coach/routes";
-import { understand } from "@/server/coach/understand";
+import { parseNote } from "@/server/coach/knowledge/notes";
+import { library, notesFor } from "../support/coachLibrary";
 import { aPool } from "../support/wireRecords";
 
-const sections = readNotes(NOTES_FOLDER);
-const library = createLibrary(sections);
+const { sections } = library;
 const whoseAnswer = (pattern) => sections.filter(({ answer }) => pattern.test(answer)).map(({ question }) => question);
 
 test("no note holds a dose of its own", () => {
@@ -41,9 +37,8 @@ test("the notes give the engine's ranges", () => {
 });
 
 test("each heading, which the coach offers as a suggestion, leads to its own answer", () => {
-  const found = (question) => understand(readQuestion(library.spell(question), "us"), library, aPool()).notes[0];
   assert.deepEqual(
-    sections.filter((section) => found(section.question) !== section),
+    sections.filter((section) => notesFor(section.question)[0] !== section),
     [],
   );
 });
@@ -64,7 +59,7 @@ test("a question that only sounds like an emergency gets no first aid", () => {
 
 test("typos are mended, and real words are left alone", () => {
   assert.equal(
-    library.spell("Clorine, alkalinty, fliter; sandfilter stock").join(" "),
+    library.spell("Clorine alkalinty fliter sandfilter stock").join(" "),
     "chlorine alkalinity filter sand filter stock",
   );
 });
@@ -74,7 +69,7 @@ test("a faulty note is refused with its cause", () => {
   assert.throws(() => parseNote("# Foam\n## Why?\n- suds"), /“Why\?” has no answer/);
 });
 
-test("a note saved with a byte-order mark and Windows line endings reads the same", () => {
+test("a note saved with a byte-order mark, Windows line endings and no-break spaces reads the same", () => {
   const note = "# Foam\nReadings: ph\n## Why?\nKeywords: suds\n- bubble bath\nSoap\nand lotion.\n";
-  assert.deepEqual(parseNote(`\uFEFF${note.replaceAll("\n", "\r\n")}`), parseNote(note));
+  assert.deepEqual(parseNote(`\uFEFF${note.replaceAll("\n", "\r\n").replaceAll(" ", "\u00A0")}`), parseNote(note));
 });

@@ -1,16 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { createLibrary } from "@/server/coach/knowledge/library";
-import { readNotes } from "@/server/coach/knowledge/notes";
 import { positionOf } from "@/server/coach/language/patterns";
-import { readQuestion } from "@/server/coach/question";
-import { NOTES_FOLDER } from "@/server/coach/routes";
-import { understand } from "@/server/coach/understand";
-import { aPool } from "../support/wireRecords";
+import { notesFor } from "../support/coachLibrary";
 
-const library = createLibrary(readNotes(NOTES_FOLDER));
-const topicsFor = (text) =>
-  understand(readQuestion(library.spell(text), "us"), library, aPool()).notes.map(({ topic }) => topic);
+const topicsFor = (text) => notesFor(text).map(({ topic }) => topic);
 
 test("small talk around a question doesn't hide its topic", () => {
   const story = "we had my in-laws over for a lovely anniversary brunch and while tidying up afterward I noticed";

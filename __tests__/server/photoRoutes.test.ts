@@ -3,15 +3,8 @@ import { randomUUID } from "node:crypto";
 import { it } from "node:test";
 import sharp from "sharp";
 import { MAX_PHOTO_BYTES } from "@/records/api";
-import { WATER, draw, garden, photoOf } from "../support/drawnPhotos";
+import { WATER, draw, garden, photoForm, photoOf } from "../support/drawnPhotos";
 import { describeOnBothStores } from "../support/server";
-
-function formWith(photo, fields = {}) {
-  const form = new FormData();
-  for (const field of Object.entries({ id: randomUUID(), poolId: randomUUID(), ...fields })) form.append(...field);
-  if (photo) form.append("photo", new Blob([photo], { type: "image/jpeg" }), "pool.jpg");
-  return form;
-}
 
 describeOnBothStores("photo routes", (server) => {
   it("tag an upload in any phone format, and the same again on a retry", async () => {
@@ -19,7 +12,7 @@ describeOnBothStores("photo routes", (server) => {
     const id = randomUUID();
     for (const format of ["jpeg", "png", "webp"]) {
       const photo = await draw(garden(WATER.green)).ensureAlpha().toFormat(format).toBuffer();
-      const { status, body } = await owner.post("/photos", formWith(photo, { id }));
+      const { status, body } = await owner.post("/photos", photoForm(photo, { id }));
       assert.deepEqual([status, body.appearance], [200, "green"], format);
     }
   });
@@ -44,7 +37,7 @@ describeOnBothStores("photo routes", (server) => {
   it("let no account read or replace another's photo", async () => {
     const [owner, stranger] = [await server.signIn(), await server.signIn()];
     const path = `/photos/${randomUUID()}`;
-    await owner.request("PUT", path, formWith(await photoOf(WATER.clear)));
+    await owner.request("PUT", path, photoForm(await photoOf(WATER.clear)));
     const kept = await owner.get(path);
 
     assert.deepEqual(
@@ -72,7 +65,7 @@ describeOnBothStores("photo routes", (server) => {
     const id = randomUUID();
     for (const [upload, status, message] of refusals) {
       const replies = [
-        await owner.post("/photos", formWith(upload, { id })),
+        await owner.post("/photos", photoForm(upload, { id })),
         await owner.request("PUT", `/photos/${id}`, upload ?? undefined),
       ];
       for (const reply of replies) {
@@ -87,8 +80,8 @@ describeOnBothStores("photo routes", (server) => {
     const owner = await server.signIn();
     const photo = await photoOf(WATER.green);
     const replies = [
-      await owner.post("/photos", formWith(photo, { id: "../secrets" })),
-      await owner.post("/photos", formWith(photo, { extra: new Blob([photo]) })),
+      await owner.post("/photos", photoForm(photo, { id: "../secrets" })),
+      await owner.post("/photos", photoForm(photo, { extra: new Blob([photo]) })),
       await owner.post("/photos", { id: randomUUID() }),
       await owner.request("POST", "/photos", photo, { "Content-Type": "multipart/form-data; boundary=cut" }),
       await owner.get("/photos/nonsense"),

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 
 type Rgb = number[];
@@ -60,3 +61,11 @@ export function draw(paint: Paint) {
 }
 
 export const photoOf = (paint: Paint) => draw(paint).jpeg().toBuffer();
+
+/** As the app uploads one. */
+export function photoForm(photo?: Buffer | string, fields: Record<string, string> = {}) {
+  const form = new FormData();
+  for (const field of Object.entries({ id: randomUUID(), poolId: randomUUID(), ...fields })) form.append(...field);
+  if (photo) form.append("photo", new Blob([photo as BlobPart], { type: "image/jpeg" }), "pool.jpg");
+  return form;
+}

@@ -1,18 +1,29 @@
-import { listInWords, whyText } from "@/engine";
+import { listInWords, whyText, type PoolProfile } from "@/engine";
 import type { CoachReply } from "@/records/api";
 import { STARTER_QUESTIONS } from "@/records/coachGreeting";
 import { FIRST_AID, firstAidText } from "@/records/firstAid";
-import { encodeSubject, followOn, lastSubject, whyInFull, withAntecedent, type Subject } from "./followUp";
+import {
+  encodeSubject,
+  followOn,
+  lastSubject,
+  whyInFull,
+  withAntecedent,
+  withReadingsCarried,
+  type Subject,
+} from "./followUp";
 import { askBack, inquire, sentences, type Passage, type PoolContext } from "./inquiry";
+import { USES_FIGURES } from "./intents";
 import type { Library } from "./knowledge/library";
 import type { Section } from "./knowledge/notes";
-import { FigureError } from "./language/numbers";
 import { matches } from "./language/patterns";
-import { readQuestion } from "./question";
-import { emergenciesIn, withWarning } from "./safety";
+import { PAUSE } from "./language/words";
+import { readQuestion, withFiguresFor, type Question } from "./question";
+import { alarmIn } from "./safety";
 import { answerWith } from "./skills";
+import { inCaseMeant } from "./skills/note";
 import { understand } from "./understand";
 import { SIGNS_OF_HARM } from "./vocabulary/emergencies";
+import { WHY_SO } from "./vocabulary/followUps";
 
 export type Answer = CoachReply["reply"];
 
@@ -44,9 +55,12 @@ function unsure(nearest: Section[], words: string[] = []): Answer {
 
 /** First aid, if the text reports an emergency. It needs nothing about the pool, so nothing can hold it up. */
 export function firstAidFor(text: string, library: Library): Answer | null {
-  const emergencies = emergenciesIn(library.spell(text));
-  const advice = emergencies.map((emergency) => `${FIRST_AID[emergency].title}:\n${firstAidText(emergency)}`);
-  return advice.length > 0 ? toAnswer({ text: advice.join("\n\n") }) : null;
+  const tokens = library.spell(text);
+  const alarm = alarmIn(tokens, library);
+  if (!alarm) return null;
+  const advice = alarm.emergencies.map((emergency) => `${FIRST_AID[emergency].title}:\n${firstAidText(emergency)}`);
+  if (alarm.otherwise) advice.push(inCaseMeant(alarm.otherwise));
+  return toAnswer({ text: advice.join("\n\n") }, encodeSubject(null, tokens));
 }
 
 /** "Why?" after a dose is its working, and after anything else a question of its own. The subject stays. */
@@ -58,24 +72,31 @@ async function answerWhy(last: Subject | null, context: PoolContext, library: Li
   return { ...(await answerQuestion(question, { ...context, lastReply: null }, library)), subject };
 }
 
+/** "I hear thunder" and then "can we swim?" must get the warning that the two would get as one message. */
+const warningsIn = (question: Question, library: Library, pool: PoolProfile) =>
+  understand(question, library, pool).notes.filter(({ isWarning, emergency }) => isWarning || emergency);
+
 /** Everything but first aid. */
 export async function answerQuestion(text: string, context: PoolContext, library: Library): Promise<Answer> {
-  try {
-    const last = lastSubject(context);
-    const question = readQuestion(withAntecedent(library.spell(text), last), context.situation.units);
-    const { intent, notes, nearest } = understand(question, library, context.situation.pool);
-    if (intent === "why") return await answerWhy(last, context, library);
+  const { units, pool } = context.situation;
+  const read = (tokens: string[]) => readQuestion(tokens, units, library.numberReader);
+  const last = lastSubject(context, read);
+  const typed = library.spell(text);
+  const asked = read(withAntecedent(typed, last));
+  if (matches(asked.words, WHY_SO) && asked.readings.length === 0) return answerWhy(last, context, library);
 
-    const followed = followOn({ intent, question }, last, context.situation.units);
-    const subject = followed ?? { intent, question };
-    const given = followed ? [] : withWarning(question.words, notes, library);
-    const passage = await answerWith(subject.intent, given, inquire(context, subject.question));
-    return passage ? toAnswer(passage, encodeSubject(subject)) : unsure(nearest, question.words);
-  } catch (error) {
-    if (!(error instanceof FigureError)) throw error;
-    const [warning] = withWarning(library.spell(text), [], library);
-    return toAnswer(
-      warning ? { text: warning.answer } : askBack(`${error.message}. Check that number and ask me again.`),
-    );
-  }
+  const understood = understand(asked, library, pool);
+  const followed = followOn(asked, last, read);
+  const { intent } = followed ?? understood;
+  const isOnSameWater = (intent && USES_FIGURES.includes(intent)) || asked.tokens !== typed;
+  const question = followed?.question ?? (isOnSameWater ? withReadingsCarried(asked, last) : asked);
+  const inquiry = inquire(context, withFiguresFor(intent, question));
+
+  const notes = followed ? [] : [...understood.notes];
+  if (intent === "swim" && inquiry.water.swim === "yes" && last?.intent === null)
+    notes.push(...warningsIn(read([...last.question.tokens, PAUSE, ...typed]), library, pool));
+  const passage = await answerWith({ ...understood, intent, notes }, inquiry);
+  return passage?.text
+    ? toAnswer(passage, encodeSubject(intent, question.tokens))
+    : unsure(understood.nearest, asked.words);
 }

@@ -1,20 +1,31 @@
-import { HOUR_MS, readingInWords, type ReadingKey, type Units } from "@/engine";
+import { HOUR_MS, readingInWords, type ReadingKey } from "@/engine";
 import type { Inquiry, PoolContext } from "./inquiry";
-import { hasAim, leftOver } from "./intentChoice";
+import { WORKS_OUT_AMOUNTS, intentNamed, type Intent } from "./intents";
 import { readingOf, readingsIn } from "./language/chemicals";
+import { unitAt } from "./language/numbers";
 import { matches } from "./language/patterns";
-import { termsOf } from "./language/terms";
-import { isNumber } from "./language/words";
-import { readQuestion, readingsToDose, type Question } from "./question";
+import { termsOf, topicsOf } from "./language/terms";
+import { PAUSE, entriesOf, isNumber, withoutPauses } from "./language/words";
+import { hasAim, mentions, readingsToDose, withFiguresFor, type Question } from "./question";
 import { isChemistry } from "./vocabulary/chemistry";
-import { UNIT_NAMES } from "./vocabulary/doseIntents";
-import { WORKS_OUT_AMOUNTS, type Intent } from "./vocabulary/intentRule";
-import { ABOUT_THE_SAME, AMENDED, INTENT_RULES, SAME_AGAIN } from "./vocabulary/intents";
+import {
+  ABOUT_THE_SAME,
+  AMENDED,
+  AMENDING,
+  HOW_MUCH_THEN,
+  NOT_THIS_WATER,
+  SAME_AGAIN,
+  UNIT_NAMES,
+} from "./vocabulary/followUps";
 
 const SUBJECT_WORDS = 80;
 const TYPED_READINGS_LAST_MS = HOUR_MS;
 /** Stands between a question's words and those of each amendment to it. */
 const THEN = ";";
+
+const amending = new Set(entriesOf(AMENDING).flatMap(topicsOf));
+
+type Reader = (tokens: string[]) => Question;
 
 export interface Subject {
   intent: Intent | null;
@@ -22,20 +33,21 @@ export interface Subject {
 }
 
 /** Kept with a reply, so that the next question can follow on: "dose:how|much|acid". */
-export const encodeSubject = ({ intent, question }: Subject) =>
-  `${intent ?? "note"}:${question.words.slice(-SUBJECT_WORDS).join("|")}`;
+export const encodeSubject = (intent: Intent | null, tokens: string[]) =>
+  `${intent ?? "note"}:${tokens.slice(-SUBJECT_WORDS).join("|")}`;
 
 /** The question with the figures and products of "same but with 6%" in place of its own. */
-function amend(asked: Question, words: string[], units: Units): Question {
+function amend(asked: Question, words: string[], read: Reader): Question {
   const [dosed] = readingsToDose(asked);
   const chemical = asked.terms.findLast(({ name }) => dosed && readingOf(name).includes(dosed))?.text ?? dosed;
   const subject = chemical && readingsIn(termsOf(words)).length === 0 ? chemical.split(" ") : [];
-  const change = readQuestion(["how", "much", ...subject, ...words], units);
+  const change = read(["how", "much", ...subject, ...words]);
   const [was, now] = [asked.figures, change.figures];
   const { targets, shifts } = hasAim(change) ? now : was;
   const isOtherProduct = change.products.some((type) => !asked.products.includes(type));
   return {
-    words: [...asked.words, THEN, ...words],
+    tokens: [...asked.tokens, THEN, ...words],
+    words: [...asked.words, ...withoutPauses(words)],
     terms: [...asked.terms, ...change.terms],
     readings: asked.readings,
     products: isOtherProduct ? change.products : asked.products,
@@ -48,6 +60,7 @@ function amend(asked: Question, words: string[], units: Units): Question {
       amounts: now.amounts.length > 0 ? now.amounts : was.amounts,
       volumeL: now.volumeL ?? was.volumeL,
       doubt: was.doubt ?? now.doubt,
+      fault: was.fault ?? now.fault,
     },
   };
 }
@@ -61,12 +74,12 @@ function isAmendment(question: Question, last: Subject): boolean {
     matches(words, AMENDED) &&
     matches(words, `#, {product}, ${UNIT_NAMES}, jug, jugs`) &&
     (isOnPlan || readingsIn(terms).every(isOnSame)) &&
-    INTENT_RULES.some((rule) => rule.intent === "dose" && leftOver(question, rule).length === 0)
+    terms.every((term) => !term.topical || isChemistry(term.name) || unitAt([term]) || amending.has(term.name))
   );
 }
 
 /** What the last reply was about. Readings typed for it lapse soon, or when anything is logged. */
-export function lastSubject({ lastReply, situation }: PoolContext): Subject | null {
+export function lastSubject({ lastReply, situation }: PoolContext, read: Reader): Subject | null {
   const [name, text] = lastReply?.reply?.subject?.split(":") ?? [];
   if (!lastReply || !text) return null;
   const logged = [...situation.tests.map(({ takenAt }) => takenAt), ...situation.additions.map(({ at }) => at)];
@@ -75,10 +88,9 @@ export function lastSubject({ lastReply, situation }: PoolContext): Subject | nu
   const [words = [], ...amendments] = text
     .split(`|${THEN}|`)
     .map((part) => part.split("|").filter((word) => numbersHold || !isNumber(word)));
-  const { units } = situation;
   return {
-    intent: INTENT_RULES.find(({ intent }) => intent === name)?.intent ?? null,
-    question: amendments.reduce((asked, change) => amend(asked, change, units), readQuestion(words, units)),
+    intent: intentNamed(name) ?? null,
+    question: amendments.reduce((asked, change) => amend(asked, change, read), read(words)),
   };
 }
 
@@ -86,7 +98,7 @@ export function lastSubject({ lastReply, situation }: PoolContext): Subject | nu
 export function withAntecedent(words: string[], last: Subject | null): string[] {
   const topics = last?.question.terms.filter(({ topical }) => topical) ?? [];
   const antecedent = topics.find(({ name }) => isChemistry(name)) ?? topics.at(-1);
-  if (!antecedent || !matches(words, ABOUT_THE_SAME)) return words;
+  if (!antecedent || !matches(withoutPauses(words), ABOUT_THE_SAME)) return words;
   return words.flatMap((word) => (matches([word], "{pronoun}") ? antecedent.text.split(" ") : word));
 }
 
@@ -110,10 +122,12 @@ const REPEATED_AS: Partial<Record<Intent, Intent>> = {
 };
 
 /** Fills in what "how much?", "and pH?" and "same but with 6%" leave out. Any other question stands alone. */
-export function followOn({ intent, question }: Subject, last: Subject | null, units: Units): Subject | null {
+export function followOn(question: Question, last: Subject | null, read: Reader): Subject | null {
   if (!last) return null;
-  if (last.intent && WORKS_OUT_AMOUNTS.includes(last.intent) && isAmendment(question, last)) {
-    const amended = amend(last.question, question.words, units);
+  const wasOnAmounts = last.intent && WORKS_OUT_AMOUNTS.includes(last.intent);
+  const addsTarget = last.question.readings.length === 1 && matches(question.words, "^ to|by # $|ppm");
+  if ((wasOnAmounts || addsTarget) && isAmendment(question, last)) {
+    const amended = amend(last.question, question.tokens, read);
     const isWhatIf = question.figures.amounts.some(({ isContainer }) => !isContainer);
     return { intent: isWhatIf ? "whatIf" : hasAim(amended) ? "dose" : last.intent, question: amended };
   }
@@ -123,11 +137,25 @@ export function followOn({ intent, question }: Subject, last: Subject | null, un
   const { readings, volumeL } = last.question.figures;
   const isBare =
     question.readings.length === 0 && question.terms.every(({ topical, name }) => !topical || name === "add");
-  const wasTyped = Object.keys(readings).length > 0;
-  if (isBare && (intent === "dose" || (intent === "plan" && wasTyped))) return { intent, question: last.question };
+  if (isBare && matches(question.words, HOW_MUCH_THEN)) return { intent: "dose", question: last.question };
 
   if (!last.intent || !matches(question.words, SAME_AGAIN)) return null;
   const terms = [...question.terms, ...last.question.terms.filter(({ name }) => name === "hottub")];
   const figures = { ...question.figures, readings, volumeL };
   return { intent: REPEATED_AS[last.intent] ?? "readings", question: { ...question, terms, figures } };
+}
+
+/** After "pH 6.8", "how much acid?" and "can we swim?" are about that water. Supposed or others' readings don't last. */
+export function withReadingsCarried(question: Question, last: Subject | null): Question {
+  if (!last || mentions(question, "hottub")) return question;
+  const { words, figures } = withFiguresFor(last.intent, last.question);
+  if (figures.doubt || figures.volumeL || matches(words, NOT_THIS_WATER)) return question;
+  const carried = Object.entries(figures.readings).filter(
+    ([key]) => key !== "tempC" && !(key in question.figures.readings),
+  );
+  return {
+    ...question,
+    tokens: [...question.tokens, ...carried.flatMap(([key, value]) => [PAUSE, key, "is", String(value), "now"])],
+    figures: { ...question.figures, readings: { ...Object.fromEntries(carried), ...question.figures.readings } },
+  };
 }

@@ -12,7 +12,7 @@ import type { PoolHistory } from "@/records/situation";
 import type { Forecast } from "@/server/weather/weather";
 import { matches } from "./language/patterns";
 import { mentions, type Question } from "./question";
-import { IN_UNITS } from "./vocabulary/doseIntents";
+import { IN_UNITS } from "./vocabulary/doses";
 
 /** All that the coach may know about the pool that is asked about. */
 export interface PoolContext {

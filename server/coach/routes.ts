@@ -8,6 +8,7 @@ import { bodyReader } from "@/server/http/body";
 import { askCoach } from "./conversation";
 import { createLibrary, type Library } from "./knowledge/library";
 import { readNotes } from "./knowledge/notes";
+import { readLearned } from "./learning/learned";
 
 const readRequest = bodyReader({
   id: id().required(),
@@ -16,6 +17,7 @@ const readRequest = bodyReader({
 });
 
 export const NOTES_FOLDER = path.join(__dirname, "notes");
+export const LEARNED_FILE = path.join(__dirname, "learned.bin");
 
 export function coachRoutes(deps: Dependencies): Router {
   // A faulty note stops the server at its start. Indexing can wait for the first question.
@@ -24,7 +26,7 @@ export function coachRoutes(deps: Dependencies): Router {
 
   return Router().post("/coach", async (request, response) => {
     const question = readRequest(request.body);
-    library ??= createLibrary(notes);
+    library ??= createLibrary(notes, readLearned(LEARNED_FILE));
     response.json(await askCoach({ ...deps, library }, signedInUser(response), question));
   });
 }

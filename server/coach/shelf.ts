@@ -2,6 +2,7 @@ import {
   LABEL_VARIANTS,
   PRODUCTS,
   RAISED_BY,
+  amountUnits,
   dosingStrength,
   isLiquid,
   type DosableReading,
@@ -14,7 +15,7 @@ import { isProduct, readingOf } from "./language/chemicals";
 import { FigureError } from "./language/numbers";
 import { matches } from "./language/patterns";
 import type { Question } from "./question";
-import { KILOGRAMS_IN, LITRES_IN } from "./vocabulary/figures";
+import { KILOGRAMS_IN, LITRES_IN, type AmountUnit } from "./vocabulary/figures";
 import { LAUNDRY_BLEACH } from "./vocabulary/impliedFigures";
 
 interface Asked {
@@ -44,6 +45,18 @@ export const likeliestOf = (types: readonly ProductType[], { question, situation
   question.products.find((type) => types.includes(type)) ??
   types.find((type) => situation.products.some((own) => own.type === type)) ??
   types[0];
+
+export const ownProduct = (type: ProductType, { situation }: Asked) =>
+  situation.products.find((product) => product.type === type);
+
+/** Litres or kilograms in one of the unit; undefined when the unit doesn't measure this product. */
+export function sizeOf(unit: AmountUnit, type: ProductType, asked: Asked): number | undefined {
+  const own = amountUnits(type, asked.situation.units, ownProduct(type, asked)).find((known) => known.unit === unit);
+  if (own) return own.size;
+  if (isLiquid(type)) return LITRES_IN[unit === "oz" ? "flOz" : unit];
+  const [litres, density] = [LITRES_IN[unit], PRODUCTS[type].bulkDensity];
+  return KILOGRAMS_IN[unit] ?? (litres && density && litres * density);
+}
 
 /** Each strength in the question, with its product and, for laundry bleach, the strength that it doses as. */
 export function strengthsTyped(asked: Asked) {

@@ -1,86 +1,101 @@
-import type { PoolProfile } from "@/engine";
-import { hasAim, lastResortFor, leftOver, ruleFor } from "./intentChoice";
+import { FILTERS, LOWEST_RESCUE_FC, READING_KEYS, judgeReading, readingInWords, type PoolProfile } from "@/engine";
+import { AKIN, WORKS_OUT_AMOUNTS, type Intent } from "./intents";
 import type { Library } from "./knowledge/library";
-import type { Section } from "./knowledge/notes";
-import type { Match } from "./knowledge/search";
-import { fits, matches } from "./language/patterns";
-import { termsOf, type Term } from "./language/terms";
-import { isAskedIn, notesFrom, notesOnTyped, traitsOf } from "./noteChoice";
-import { mentions, type Question } from "./question";
-import { isOffTopic, isStory, scopeOf } from "./scope";
-import { isChemistry } from "./vocabulary/chemistry";
-import { WORKS_OUT_AMOUNTS, type Intent } from "./vocabulary/intentRule";
-import { COMPLAINT } from "./vocabulary/intents";
+import type { PoolTrait, Section } from "./knowledge/notes";
+import type { Route } from "./knowledge/ranking";
+import { matches } from "./language/patterns";
+import { termsOf } from "./language/terms";
+import { isNumber } from "./language/words";
+import { hasAim, mentions, type Question } from "./question";
+import { sum } from "./sums";
+import { WHAT_TO_ADD } from "./vocabulary/doses";
 
 /** What should answer a question: the owner's records, a note, both or neither. */
 export interface Understanding {
   intent: Intent | null;
   /** The note that fits, and any other that fits about as well. */
   notes: Section[];
+  /** The note is the answer, and the records only add to it. */
+  noteLeads: boolean;
   /** The notes that came closest, best first. */
   nearest: Section[];
 }
 
-/** The score at which a note is added to an answer from the owner's records, or takes its place. */
-const SCORE_TO_JOIN = 9;
-/** The score at which a note says more about a typed reading than the usual one on it. */
-const SCORE_TO_LEAD = 14;
-const ASKS_FOR_A_CAUSE = "why, how come, where .. go|going|gone, what happened|causes|caused";
+/** The chance that each thing needs before it is said. */
+const CHANCE_NEEDED = { answer: 0.35, warningAlone: 0.18, warning: 0.06, runnerUp: 0.12, runnerUpAmount: 0.3 };
 
-const isNearPools = (term: Term, question: Question) => scopeOf({ ...question, terms: [term] }) !== "unclear";
-
-/** Whether the terms that an intent leaves unanswered make it a question on something else: "forecast for gold". */
-function isAboutMore(question: Question, intent: Intent, unanswered: Term[], library: Library): boolean {
-  const isOnWater = hasAim(question) && question.terms.some(({ name }) => name === "ppm" || isChemistry(name));
-  // "The gauge is at 5, how do I get it to 15?" is no request for chlorine.
-  const isGuessed = !isOnWater && (question.figures.assumed ?? "ph") !== "ph" && WORKS_OUT_AMOUNTS.includes(intent);
-  if (isGuessed)
-    return unanswered.length > 2 || unanswered.some((term) => library.isTelling(term) || isNearPools(term, question));
-  if (isOnWater || scopeOf(question) === "plain" || isStory(question)) return false;
-  return unanswered.some((term) => library.isTelling(term) && !(intent === "weather" && isNearPools(term, question)));
+function traitsOf(question: Question, { kind, sanitizer, surface, equipment }: PoolProfile): PoolTrait[] {
+  if (kind === "pool" && mentions(question, "hottub", "soak", "br", "sodium_bromide")) return [];
+  const filter = FILTERS.find((name) => question.words.includes(name)) ?? equipment?.filter;
+  return [kind, sanitizer, surface, ...(filter && mentions(question, "filter") ? [filter] : [])];
 }
 
-/** The plan, the forecast or the recent tests, for a question that only hints at them and points nowhere else. */
-function intentHinted(question: Question, note: Match | undefined, library: Library): Intent | undefined {
-  const rule = lastResortFor(question);
-  if (!rule) return undefined;
-  const pointsElsewhere = (term: Term) =>
-    (note && isAskedIn(note, term)) || (library.isTelling(term) && !isNearPools(term, question));
-  const unanswered = leftOver(question, rule);
-  return unanswered.length > 1 || unanswered.some(pointsElsewhere) ? undefined : rule.intent;
+/** A target, or "how much" with a product's strength, is a request for a dose whatever the story around it. */
+function intentOfFigures(question: Question): Intent | undefined {
+  const { strengths, amounts } = question.figures;
+  if (amounts.some(({ isContainer }) => !isContainer)) return undefined;
+  return hasAim(question) || (strengths.length > 0 && matches(question.words, "{howmuch}")) ? "dose" : undefined;
 }
+
+/** The note on a reading that is typed alone: what to do when it is off, or else what it should be. */
+function notesOnTyped({ figures: { readings } }: Question, library: Library, pool: PoolProfile): Section[] {
+  const [reading, another] = READING_KEYS.filter((key) => key in readings);
+  // Whether chlorine is low depends on the stabilizer, so its own answer says it.
+  if (!reading || another || (reading === "fc" && (readings.fc ?? 0) <= LOWEST_RESCUE_FC)) return [];
+  const { level } = judgeReading(pool, reading, readings[reading] ?? 0);
+  const name = readingInWords(reading);
+  const words = library.spell(level === "ok" ? `what should ${name} be` : `${name} is too ${level}`);
+  return sectionsOf(library.rank(termsOf(words))).slice(0, 1);
+}
+
+const chanceOf = (routes: Route[]) => sum(routes.map(({ chance }) => chance));
+
+const sectionsOf = (routes: Route[]) => routes.flatMap(({ section }) => section ?? []);
+
+/** Requests that mean nearly the same split their chance, so the likeliest of them is given all of it. */
+function pooled(routes: Route[]): Route[] {
+  const isAkin = (one: Route, other: Route) =>
+    one === other || AKIN.some((intents) => [one, other].every(({ intent }) => intent && intents.includes(intent)));
+  return routes
+    .flatMap((route) => {
+      const kin = route.intent ? routes.filter((other) => isAkin(route, other)) : [route];
+      return kin[0] === route ? { ...route, chance: chanceOf(kin) } : [];
+    })
+    .sort((one, other) => other.chance - one.chance);
+}
+
+function isWorthAdding({ section, intent, chance }: Route): boolean {
+  if (intent) return chance >= CHANCE_NEEDED[WORKS_OUT_AMOUNTS.includes(intent) ? "runnerUpAmount" : "runnerUp"];
+  return chance >= CHANCE_NEEDED[section?.isWarning || section?.emergency ? "warning" : "runnerUp"];
+}
+
+/** A word or two of filler, such as "up to", asks for nothing unless it is a known wording. */
+const isTooSlight = ({ terms }: Question, [best]: Route[]) =>
+  terms.length <= 2 && terms.every(({ topical, text }) => !topical && !isNumber(text)) && !best?.isVerbatim;
+
+/** What a note on a typed reading is followed by, when the owner asks what to do about it. */
+const followingNote = ({ words, figures }: Question): Intent | null =>
+  Object.keys(figures.readings).length > 0 && matches(words, WHAT_TO_ADD) ? "typed" : null;
 
 export function understand(question: Question, library: Library, pool: PoolProfile): Understanding {
-  const { terms, figures } = question;
-  const found = library.find(
-    figures.assumed === "ph" ? [...termsOf(["ph"]), ...terms] : terms,
-    traitsOf(question, pool),
-  );
-  const [best] = found;
-  const nearest = found.map(({ section }) => section);
-  if (isOffTopic(question, best)) return { intent: null, notes: [], nearest };
+  const routes = library.rank(question.terms, { traits: traitsOf(question, pool), intent: intentOfFigures(question) });
+  const onTopic = pooled(routes.filter(({ section, intent }) => section ?? intent));
+  const nearest = sectionsOf(onTopic).filter(({ emergency }) => !emergency);
+  const chosen = onTopic.filter((route, at) => at === 0 || isWorthAdding(route)).slice(0, 2);
+  // A warning withheld costs more than one that wasn't needed.
+  const isWarning = chosen[0]?.section?.isWarning;
+  const offTopic = isWarning && question.readings.length > 0 ? 0 : 1 - chanceOf(onTopic);
+  if (
+    isTooSlight(question, routes) ||
+    chanceOf(chosen) < Math.max(CHANCE_NEEDED[isWarning ? "warningAlone" : "answer"], offTopic)
+  )
+    return { intent: null, notes: [], noteLeads: false, nearest };
 
-  const notes = notesFrom(found, question);
-  const rule = ruleFor(question);
-  const isPhrasing = best?.isVerbatim && Object.keys(figures.readings).length === 0;
-  const isTale = fits(question.words, COMPLAINT) || (rule?.intent === "typed" && figures.doubt && isStory(question));
-  if (isPhrasing || (isTale && notes.length > 0)) return { intent: null, notes, nearest };
-  if (!rule) {
-    const hinted = intentHinted(question, notes.length > 0 ? best : undefined, library);
-    return hinted ? { intent: hinted, notes: [], nearest } : { intent: null, notes, nearest };
-  }
-
-  const { intent } = rule;
-  const unanswered = leftOver(question, rule);
-  const noteSaysMore =
-    best && notes.length > 0 && best.score >= SCORE_TO_JOIN && unanswered.some((term) => isAskedIn(best, term));
-  const isOnMore = isAboutMore(question, intent, unanswered, library);
-  if (isOnMore && (!noteSaysMore || figures.assumed)) return { intent: null, notes, nearest };
-  if (noteSaysMore && !(intent === "dose" && figures.doubt)) return { intent, notes, nearest };
-  // A pool's records say nothing of a hot tub.
-  const isElsewhere = pool.kind === "pool" && mentions(question, "hottub") && figures.volumeL === undefined;
-  if (intent !== "typed") return { intent, notes: isElsewhere ? notes : [], nearest };
-  const noteLeads =
-    best && notes.length > 0 && (best.score >= SCORE_TO_LEAD || matches(question.words, ASKS_FOR_A_CAUSE));
-  return { intent, notes: noteLeads ? notes : notesOnTyped(question, library, pool), nearest };
+  const notes = sectionsOf(chosen);
+  const asked = chosen.find((route) => route.intent)?.intent ?? followingNote(question);
+  // The plan has targets of its own, and would pass over the owner's.
+  const intent = asked === "plan" && hasAim(question) ? "dose" : asked;
+  if (intent === "typed" && notes.length === 0)
+    return { intent, notes: notesOnTyped(question, library, pool), noteLeads: false, nearest };
+  return { intent, notes, noteLeads: chosen[0]?.section !== undefined, nearest };
 }

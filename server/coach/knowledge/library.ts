@@ -1,39 +1,45 @@
+import type { NumberReader } from "../language/senses";
 import { createSpeller } from "../language/spelling";
-import { wordsOf } from "../language/words";
+import type { Term } from "../language/terms";
+import { tokensOf, wordsOf } from "../language/words";
+import { createClassifier } from "../learning/classifier";
+import type { Learned } from "../learning/learned";
+import { routeClues } from "../learning/routeClues";
 import { EMERGENCY_CUES } from "../vocabulary/emergencies";
-import { ELSEWHERE, OTHER_FIELDS, POOL_CARE } from "../vocabulary/fields";
-import { AMOUNT_UNITS, FIGURE_CUES } from "../vocabulary/figures";
+import { AMOUNT_UNITS } from "../vocabulary/figures";
 import { WORD_GROUPS } from "../vocabulary/groups";
-import { HAZARD_CUES, MISHAP_CUES } from "../vocabulary/hazards";
-import { INTENT_RULES } from "../vocabulary/intents";
 import { SYNONYMS } from "../vocabulary/synonyms";
 import { FILLER, NAMES } from "../vocabulary/words";
 import type { Section } from "./notes";
-import { createNoteSearch, type NoteSearch } from "./search";
+import { createRanking } from "./ranking";
 
-export interface Library extends NoteSearch {
+export interface Library {
   sections: Section[];
-  /** A text's words, with typos mended toward the notes and the vocabulary. */
+  /** A text's words and pauses, with typos mended toward the notes, the examples and the vocabulary. */
   spell(text: string): string[];
+  /** The learned chance of each route, by its heading or name, from the words alone. */
+  classify(terms: Term[]): Map<string, number>;
+  rank: ReturnType<typeof createRanking>;
+  numberReader: NumberReader;
 }
 
-export function createLibrary(sections: Section[]): Library {
-  const cues = [
-    ...Object.values(EMERGENCY_CUES),
-    ...Object.values(HAZARD_CUES),
-    ...Object.values(MISHAP_CUES),
-    ...INTENT_RULES.map((rule) => rule.cues),
-  ].flat();
+export function createLibrary(sections: Section[], learned: Learned): Library {
   const vocabulary = [
-    ELSEWHERE,
     FILLER,
     NAMES,
-    OTHER_FIELDS,
-    POOL_CARE,
-    ...[SYNONYMS, WORD_GROUPS, AMOUNT_UNITS, FIGURE_CUES].flatMap((lists) => Object.values(lists)),
-    ...cues.flatMap(({ all, unless = "" }) => [...all, unless]),
+    ...[SYNONYMS, WORD_GROUPS, AMOUNT_UNITS].flatMap((lists) => Object.values(lists)),
+    ...Object.values(EMERGENCY_CUES).flatMap((cues) => cues.flatMap(({ all }) => all)),
   ].map((list) => list.replace(/{\w+}/g, ""));
   const notes = sections.flatMap(({ phrasings, keywords, answer }) => [...phrasings, ...keywords, answer]);
-  const mend = createSpeller(wordsOf([...vocabulary, ...notes].join("\n")));
-  return { ...createNoteSearch(sections), sections, spell: (text) => wordsOf(text).flatMap(mend) };
+  const ownWords = new Set(wordsOf([...vocabulary, ...notes].join("\n")));
+  const mend = createSpeller([...learned.uses, ...[...ownWords].map((word): [string, number] => [word, 1])]);
+  const routes = createClassifier(learned.routes);
+  const classify = (terms: Term[]) => routes(routeClues(terms));
+  return {
+    sections,
+    spell: (text) => tokensOf(text).flatMap(mend),
+    classify,
+    rank: createRanking(sections, learned.requests, classify),
+    numberReader: { readings: createClassifier(learned.readings), roles: createClassifier(learned.roles) },
+  };
 }

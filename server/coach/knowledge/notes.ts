@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { FILTERS, POOL_KINDS, READING_KEYS, SANITIZERS, SURFACES, type ReadingKey } from "@/engine";
-import { EMERGENCIES, firstAidText } from "@/records/firstAid";
+import { EMERGENCIES, firstAidText, type Emergency } from "@/records/firstAid";
 import { entriesOf } from "../language/words";
 
 const POOL_TRAITS = [...POOL_KINDS, ...SANITIZERS, ...SURFACES, ...FILTERS];
@@ -20,6 +20,10 @@ export interface Section {
   /** Words that point to this section wherever they turn up in a question. */
   keywords: string[];
   answer: string;
+  /** The emergency whose first aid is the answer. */
+  emergency?: Emergency;
+  /** It warns of a danger to people, so it is given even when it is less likely to be meant. */
+  isWarning: boolean;
   /** The owner's readings and facts that follow the answer. */
   readings: ReadingKey[];
   facts: OwnFact[];
@@ -41,7 +45,7 @@ const listed = <Value extends string>(text: string, label: string, allowed: read
   });
 
 export function parseNote(text: string): Section[] {
-  const [head = "", ...parts] = text.trim().split(/^## /m);
+  const [head = "", ...parts] = text.trim().replaceAll("\u00A0", " ").split(/^## /m);
   const topic = /^# (.+)/.exec(head)?.[1]?.trim();
   if (!topic || parts.length === 0) throw new Error(`A note needs a “# Title” and a “## Question”: ${head}`);
   const readings = listed(head, "Readings", READING_KEYS);
@@ -52,11 +56,13 @@ export function parseNote(text: string): Section[] {
     const [question = "", ...lines] = part.split("\n").map((line) => line.trim());
     const asked = lines.filter((line) => line.startsWith("- ")).map((line) => line.slice(2));
     const [emergency] = listed(part, "First aid", EMERGENCIES);
-    const prose = lines.filter((line) => line && !line.startsWith("- ") && !line.startsWith("Keywords:"));
+    const prose = lines.filter((line) => line && !/^(- |Keywords:|Warning:)/.test(line));
     const answer = emergency ? firstAidText(emergency) : prose.join(" ");
     const keywords = valuesOf(part, "Keywords");
     if (!answer) throw new Error(`“${question}” has no answer`);
-    return { topic, question, phrasings: [question, ...asked], keywords, answer, readings, facts, traits };
+    const isWarning = listed(part, "Warning", ["yes", "no"]).includes("yes");
+    const phrasings = [question, ...asked];
+    return { topic, question, phrasings, keywords, answer, emergency, isWarning, readings, facts, traits };
   });
 }
 

@@ -1,5 +1,5 @@
 import { NUMBER_WORDS } from "../vocabulary/figures";
-import { PERIODS, WEEKDAYS } from "../vocabulary/testIntents";
+import { PERIODS, WEEKDAYS } from "../vocabulary/history";
 import { matches } from "./patterns";
 
 export const LONGEST_DAYS = 365;

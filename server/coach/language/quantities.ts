@@ -1,8 +1,9 @@
 import { VOLUME_LIMITS_L } from "@/engine";
 import { FIGURE_CUES, LITRES_IN, type AmountUnit } from "../vocabulary/figures";
 import { isChemical } from "./chemicals";
-import { FigureError, leadsWith, parseNumber, startsWith, textsOf, unitAt, type Spot } from "./numbers";
+import { FigureError, countOf, leadsWith, parseNumber, startsWith, textsOf, unitAt, type Spot } from "./numbers";
 import { matches } from "./patterns";
+import type { Guess } from "./senses";
 
 /** `of` is the name of the chemical nearest to it. */
 export interface Amount {
@@ -27,27 +28,20 @@ export interface Quantities {
 const STRENGTH = { min: 1, max: 100, rangeMessage: "Strength must be 1–100%" };
 const HOLDS_WATER: AmountUnit[] = ["gal", "ukGal", "L", "cubicMetre"];
 const STRONGEST_USUAL_CHLORINE_PCT = 13;
-const WEAKEST_SOLD_PCT = 5;
+/** A number with a unit is a quantity unless it is all but surely a level. */
+const CHANCE_WITH_A_UNIT = 0.05;
 /** How many terms may stand between a number and the chemical after it. */
 const REACH = 4;
 
-/** "12.5%", or "the 12.5 stuff". */
-const isStrength = (spot: Spot) =>
-  startsWith(spot.after, "%, percent") ||
-  (leadsWith(spot, "of|the|much|with|have|bought|buy|using|use|{liquid_chlorine} $") &&
-    !startsWith(spot.after, "ppm, fc") &&
-    matches([spot.typed], FIGURE_CUES.labelStrength) &&
-    !leadsWith(spot, "{reading} of $")) ||
-  (leadsWith(spot, "much|the $") &&
-    startsWith(spot.after, FIGURE_CUES.soldByStrength) &&
-    Number.parseFloat(spot.typed) >= WEAKEST_SOLD_PCT);
+const unitOf = ({ term, after }: Spot) => (term.endsClause ? undefined : unitAt(after));
 
 const isOtherShare = (spot: Spot) =>
   leadsWith(spot, FIGURE_CUES.otherShare) || startsWith(spot.after.slice(1), FIGURE_CUES.shareOf);
 
-export function isQuantity(spot: Spot): boolean {
-  const unit = unitAt(spot.after);
-  return unit ? HOLDS_WATER.includes(unit) || !leadsWith(spot, FIGURE_CUES.aimed) : isStrength(spot);
+/** "2 lb", "12.5%" or "the 12.5 stuff". The unit of "hardness to 400 pounds?" is that of the answer. */
+export function isQuantity({ spot, role, roleChances }: Guess): boolean {
+  if (role === "strength" || startsWith(spot.after, "%, percent")) return true;
+  return unitOf(spot) !== undefined && (roleChances.get("other") ?? 0) >= CHANCE_WITH_A_UNIT;
 }
 
 /** The chemical just after a number, or else the last before it, or else any later one. */
@@ -66,7 +60,7 @@ function chemicalAt(spot: Spot): string | undefined {
 /** A number with a unit is the water's volume if it is that large, or is called so. */
 function volumeAt({ typed, after }: Spot, unit: AmountUnit): number | undefined {
   if (!HOLDS_WATER.includes(unit) || startsWith(after.slice(1), "of {product}")) return;
-  const volumeL = Number(typed) * (LITRES_IN[unit] ?? 0);
+  const volumeL = countOf([typed], unit) * (LITRES_IN[unit] ?? 0);
   if (volumeL < VOLUME_LIMITS_L.min && !startsWith(after.slice(1), "{water}")) return;
   if (volumeL >= VOLUME_LIMITS_L.min && volumeL <= VOLUME_LIMITS_L.max) return volumeL;
   throw new FigureError("Volume must be 100–500,000 L");
@@ -76,7 +70,7 @@ function amountAt(spot: Spot, unit: AmountUnit): Amount {
   const { typed, earlier, after } = spot;
   const isLongAgo = matches(textsOf([...earlier, ...after]), FIGURE_CUES.pastTime);
   return {
-    count: Number(typed),
+    count: countOf([typed], unit),
     unit,
     of: chemicalAt(spot),
     isContainer: leadsWith(spot, FIGURE_CUES.holds) || startsWith(after.slice(1), FIGURE_CUES.container),
@@ -86,8 +80,8 @@ function amountAt(spot: Spot, unit: AmountUnit): Amount {
 
 export function quantitiesOf(spots: Spot[]): Quantities {
   const found: Quantities = { amounts: [], strengths: [], unused: [] };
-  for (const spot of spots) {
-    const unit = unitAt(spot.after);
+  for (const spot of spots.filter((each) => !leadsWith(each, FIGURE_CUES.denied))) {
+    const unit = unitOf(spot);
     const volumeL = unit && volumeAt(spot, unit);
     // A label's "1 lb per 10,000 gal" is not the owner's water.
     const isRate = volumeL && found.amounts.length > 0 && leadsWith(spot, FIGURE_CUES.rate);

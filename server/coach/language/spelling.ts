@@ -10,9 +10,9 @@ const LONG_WORD = 7;
 const lettersOf = (word: string) => [...word].sort().join("");
 
 /** Mends typos toward the given words, the most used first. A real English word is never changed. */
-export function createSpeller(ownWords: string[]): (word: string) => string[] {
+export function createSpeller(ownUses: [string, number][]): (word: string) => string[] {
   const uses = new Map(COMMON_WORDS.map((word) => [word, 0]));
-  for (const word of ownWords) uses.set(word, (uses.get(word) ?? 0) + 1);
+  for (const [word, count] of ownUses) uses.set(word, (uses.get(word) ?? 0) + count);
   const spellings: SearchableMap<number> = SearchableMap.from(uses);
 
   function nearest(typed: string): string | undefined {

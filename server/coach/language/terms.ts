@@ -2,7 +2,7 @@ import { LRUCache } from "lru-cache";
 import { stemmer } from "stemmer";
 import { SYNONYMS } from "../vocabulary/synonyms";
 import { FILLER, NAMES, ODD_STEMS, THINGS_WITH_AGES, UNSTEMMED } from "../vocabulary/words";
-import { entriesOf, isNumber, wordsOf } from "./words";
+import { PAUSE, entriesOf, isNumber, wordsOf } from "./words";
 
 /** A word's stem, or the name of the synonyms that a phrase is among. */
 export interface Term {
@@ -11,6 +11,7 @@ export interface Term {
   text: string;
   /** False for numbers and filler. */
   topical: boolean;
+  endsClause: boolean;
 }
 
 const ownStems = new Map([...entriesOf(UNSTEMMED).map((word) => [word, word] as const), ...Object.entries(ODD_STEMS)]);
@@ -66,11 +67,21 @@ export function termsOf(words: string[]): Term[] {
       name: synonym ?? stem,
       text: words.slice(at, at + length).join(" "),
       topical: synonym ? !isDenied(synonym, words[at - 1]) : !(filler.has(stem) || isNumber(stem) || stem.length < 2),
+      endsClause: words[at + length] === PAUSE,
     });
     at += length;
   }
-  return terms;
+  return terms.filter(({ text }) => text !== PAUSE);
 }
 
 /** The names of a text's topical terms. */
 export const topicsOf = (text: string) => termsOf(wordsOf(text)).flatMap(({ name, topical }) => (topical ? name : []));
+
+const ARTICLES = ["a", "an", "the", "my", "our"];
+
+/** The same for two texts that differ only in inflections, synonyms and articles. */
+export const wordingOf = (terms: Term[]) =>
+  terms
+    .map(({ name }) => name)
+    .filter((name) => !ARTICLES.includes(name))
+    .join(" ");

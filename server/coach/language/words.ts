@@ -1,20 +1,29 @@
 import { RESPELLINGS, SIGNS } from "../vocabulary/words";
 
 const NUMBER = String.raw`\d{1,3}(?: \d00)+\b|\d+(?:[.,/]\d+)*|(?<![a-z\d.])\.\d+`;
-const WORD = new RegExp(`b4|eli5|${NUMBER}|[a-z]+|%`, "g");
+const WORD_OR_PAUSE = new RegExp(`(b4|eli5|${NUMBER}|[a-z]+|%)|[,;.?!()\\n—]| [-–] `, "g");
 const respellings = new Map(Object.entries(RESPELLINGS));
 
-/** Lower-case words and numbers, without accents, apostrophes or other marks. A number keeps its separators. */
-export function wordsOf(text: string): string[] {
+/** Stands for any mark that ends a clause. */
+export const PAUSE = ",";
+
+/** Lower-case words, numbers and pauses, without accents or apostrophes. A number keeps its separators. */
+export function tokensOf(text: string): string[] {
   const plain = text
     .replace(/[¼-¾⅓⅔]/g, " $&")
     .normalize("NFKD")
     .toLowerCase()
     .replace(/[\p{M}'’`]/gu, "")
     .replaceAll("⁄", "/")
-    .replace(/°|-?>|→|\+(?=\d)|\bper ppm\b/g, (sign) => ` ${SIGNS[sign] ?? ""} `);
-  return (plain.match(WORD) ?? []).map((word) => respellings.get(word) ?? word);
+    .replace(/[$£€](\d+(?:[.,]\d+)*)/g, "$1 dollars")
+    .replace(/(?<=\d)[-–](?=\d)/g, " or ")
+    .replace(/°|-?>|→|\+(?=\d)|\bper ppm\b|(?<![a-z])m3\b/g, (sign) => ` ${SIGNS[sign] ?? ""} `);
+  return [...plain.matchAll(WORD_OR_PAUSE)].map(([, word = PAUSE]) => respellings.get(word) ?? word);
 }
+
+export const withoutPauses = (tokens: string[]) => tokens.filter((token) => token !== PAUSE);
+
+export const wordsOf = (text: string) => withoutPauses(tokensOf(text));
 
 export const isNumber = (word: string) => /\d/.test(word);
 

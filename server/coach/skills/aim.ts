@@ -17,8 +17,9 @@ import {
 import { askBack, joined, sentences, type Inquiry, type Passage } from "../inquiry";
 import { FigureError } from "../language/numbers";
 import { matches } from "../language/patterns";
+import { mentions } from "../question";
 import { isDosable, likeliestOf, moversOf } from "../shelf";
-import { WANTS_LESS } from "../vocabulary/doseIntents";
+import { WANTS_LESS, WANTS_MORE } from "../vocabulary/doses";
 import { answerFromPlan } from "./plan";
 import { describeReading } from "./readings";
 import { describeSteps } from "./steps";
@@ -26,6 +27,7 @@ import { nameOf, productOf } from "./wording";
 
 export const DRAINED = ["cya", "ch", "salt"] as const;
 
+const TABLETS_ARE_SLOW = "Tablets dissolve too slowly to reach a level.";
 const FALLS_BY_ITSELF = "Add no more, leave the cover off, and let sun and air bring it down.";
 const LOWERED_BY: Partial<Record<ReadingKey, string>> = {
   fc: FALLS_BY_ITSELF,
@@ -79,16 +81,36 @@ export function moveReading(reading: ReadingKey, from: number, to: number, inqui
     return {
       text: sentences(LOWERED_BY[reading], reading === "ta" && to < from && acidInAll(from - to, inquiry), standing),
     };
+  const isOnTablets = reading === sanitizerReading(situation.pool) && mentions(question, "trichlor_tab", "bromine_tab");
   const inAll =
     !product && steps.length > 1 && `In all, that replaces ${Math.round(100 * (1 - to / from))}% of the water.`;
-  return { text: sentences(describeSteps(steps, inquiry).text, inAll, cautionAt(reading, to, inquiry)), steps };
+  return {
+    text: sentences(
+      isOnTablets && TABLETS_ARE_SLOW,
+      describeSteps(steps, inquiry).text,
+      inAll,
+      cautionAt(reading, to, inquiry),
+    ),
+    steps,
+  };
 }
 
 /** "How much for 5 ppm?" has two answers, so neither is given as a step. */
 function askToOrBy(reading: ReadingKey, from: number, target: number, shift: number, inquiry: Inquiry): Passage {
   const [to, by] = [target, shift].map((level) => formatReadingWithUnit(reading, level));
   const [reaching, adding] = [target, from + shift].map((end) => moveReading(reading, from, end, inquiry).text);
-  return { text: `Do you mean up to ${to}, or up by ${by}? Follow only one.\nUp to: ${reaching}\nUp by: ${adding}` };
+  return {
+    text: `Do you mean up to ${to}, or up by ${by}? Follow only one.\nUp to: ${reaching}\nUp by: ${adding}`,
+    suggestions: [`I meant raise it to ${to}`, `I meant raise it by ${by}`],
+  };
+}
+
+/** A question that names only what moves pH the other way is muddled or misread, so it gets no dose of either. */
+function wrongWayFor(rising: boolean, { question }: Inquiry): string | false {
+  const namesAcid = mentions(question, "acid", ...moversOf("ph", false));
+  const base = question.products.find((type) => moversOf("ph", true).includes(type));
+  if (rising) return namesAcid && !base && !matches(question.words, WANTS_MORE) && "Use no acid: it only lowers pH.";
+  return !!base && !namesAcid && `Use no ${productOf(base)}: it only raises pH.`;
 }
 
 /** "Get FC to 10", "raise TA by 20". */
@@ -97,10 +119,12 @@ export function answerAim(typed: ReadingKey, inquiry: Inquiry): Passage {
   const sanitizer = sanitizerReading(situation.pool);
   const reading = typed === "fc" ? sanitizer : typed;
   const shift = question.figures.shifts[typed];
-  const target = question.figures.targets[typed];
+  const present = freshValue(reading, inquiry);
+  // With no level to start from, "for 3 ppm" can only be worked out as a rise.
+  const target = shift && present === undefined ? undefined : question.figures.targets[typed];
   // The same amount raises any reading but pH by as much, wherever it starts.
   const startsAnywhere = target === undefined && (shift ?? 0) > 0 && reading !== "ph";
-  const from = freshValue(reading, inquiry) ?? (startsAnywhere ? 0 : undefined);
+  const from = present ?? (startsAnywhere ? 0 : undefined);
   if (from === undefined) {
     return askBack(
       `I need a fresh ${nameOf(reading)} reading for that. Enter a test, or put the reading in your question.`,
@@ -113,9 +137,8 @@ export function answerAim(typed: ReadingKey, inquiry: Inquiry): Passage {
   if (isEither) return askToOrBy(reading, from, target, shift, inquiry);
   if (reading !== "ph") return moveReading(reading, from, to, inquiry);
 
-  if (to > from && matches(question.words, "{howmuch} .. acid|muriatic")) {
-    return { text: `Use no acid: it only lowers pH. ${describeReading("ph", inquiry)}` };
-  }
+  const wrongWay = wrongWayFor(to > from, inquiry);
+  if (wrongWay) return { text: `${wrongWay} ${describeReading("ph", inquiry)}` };
   if (to < SWIMMABLE_PH.min || to > SWIMMABLE_PH.max) {
     return joined([
       { text: `A pH of ${formatReading("ph", to)} isn’t safe, so I won’t dose for it.` },

@@ -2,18 +2,18 @@ import { formatNumber, listInWords, readingInWords, sanitizerReading } from "@/e
 import { sentences, type Inquiry } from "../inquiry";
 import type { Spot } from "../language/numbers";
 import { strengthsTyped } from "../shelf";
-import type { Intent } from "../vocabulary/intentRule";
+import type { Intent } from "../intents";
 
 /** A number with the word that it counts: “8 guests”. */
 function quote({ typed, after: [next] }: Spot): string {
   if (next?.text === "%") return `“${typed}%”`;
-  return `“${sentences(typed, next?.topical && next.text)}”`;
+  return `“${sentences(typed, /s$|^ppm$/.test(next?.text ?? "") && next?.topical && next.text)}”`;
 }
 
 /** What was read into a question that didn't say it, and each of its numbers that the amounts take no account of. */
 export function describeAssumptions(intent: Intent, inquiry: Inquiry): string {
   const { assumed, absent, unused, amounts } = inquiry.question.figures;
-  const reading = assumed === "fc" ? sanitizerReading(inquiry.situation.pool) : assumed;
+  const guessed = assumed.map((reading) => (reading === "fc" ? sanitizerReading(inquiry.situation.pool) : reading));
   const strengths = strengthsTyped(inquiry);
   const hasIdleAmount = intent !== "whatIf" && amounts.some(({ isContainer }) => !isContainer);
   const leftOut = [
@@ -22,7 +22,7 @@ export function describeAssumptions(intent: Intent, inquiry: Inquiry): string {
     ...(hasIdleAmount ? ["the amount that you named"] : []),
   ];
   return sentences(
-    reading && `I took you to mean ${readingInWords(reading)}.`,
+    guessed.length > 0 && `I took you to mean ${listInWords(guessed.map(readingInWords))}.`,
     absent.length > 0 && `I took ${listInWords(absent.map(readingInWords))} to be at zero.`,
     ...strengths.map(
       ({ labelPct, pct }) =>

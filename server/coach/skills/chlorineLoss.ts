@@ -1,8 +1,9 @@
 import { formatReadingWithUnit, formatSpan, sanitizerReading, type ChlorineOutlook } from "@/engine";
+import { WEATHER_CREDIT } from "@/records/weatherCredit";
 import { sentences, type Inquiry, type Passage } from "../inquiry";
 import { ADDED_FOR } from "../language/chemicals";
-import { describeTrend } from "./history";
-import { describePastWeather } from "./weather";
+import { describeTrend } from "./trend";
+import { describePast } from "./weather";
 import { dayOf } from "./wording";
 
 /** The most that sun and swimmers usually take in a day. */
@@ -48,6 +49,9 @@ export async function answerChlorineLoss(inquiry: Inquiry): Promise<Passage> {
     readings.cc?.level === "high" && "Your combined chlorine is high, so it is also busy with waste in the water.",
     outlook && describeOutlook(outlook, situation.now),
   );
-  const weather = await describePastWeather(inquiry);
-  return { text: weather ? `${causes}\n\n${weather}` : causes, suggestions: ["How much should I add?"] };
+  const weather = await describePast(inquiry);
+  return {
+    text: weather ? `${causes}\n\n${weather} ${WEATHER_CREDIT}.` : causes,
+    suggestions: ["How much should I add?"],
+  };
 }

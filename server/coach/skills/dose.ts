@@ -1,4 +1,4 @@
-import { READING_KEYS, sanitizerReading } from "@/engine";
+import { READING_KEYS, makePlan, sanitizerReading } from "@/engine";
 import { joined, sentences, type Inquiry, type Passage } from "../inquiry";
 import { readingOf } from "../language/chemicals";
 import { readingsToDose } from "../question";
@@ -15,6 +15,14 @@ const LOG_IT_FIRST =
 const aimsOf = ({ question: { figures } }: Inquiry) =>
   [...new Set(["ph", ...READING_KEYS] as const)].filter((key) => key in figures.targets || key in figures.shifts);
 
+/** The plan's own step for a tub that has just been filled. */
+function answerBank(inquiry: Inquiry): Passage {
+  const { situation } = inquiry;
+  const filled = { ...situation, tests: [], additions: [], drains: [{ at: situation.now, share: 1 }] };
+  const steps = makePlan(filled).steps.filter(({ dose }) => dose?.product === "sodium_bromide");
+  return joined([{ text: "Sodium bromide goes in once, after each fresh fill." }, describeSteps(steps, inquiry)], " ");
+}
+
 export function answerDose(inquiry: Inquiry): Passage {
   const { question, situation } = inquiry;
   const asked = readingsToDose(question);
@@ -22,6 +30,8 @@ export function answerDose(inquiry: Inquiry): Passage {
     ({ isPoured, of = "fc" }) => isPoured && readingOf(of).some((reading) => asked.includes(reading)),
   );
   if (isPartlyDone) return { text: `${LOG_IT_FIRST}\n${answerWhatIf(inquiry).text}` };
+  if (question.products.includes("sodium_bromide") && situation.pool.sanitizer === "bromine")
+    return answerBank(inquiry);
 
   const aims = aimsOf(inquiry).map((reading) => answerAim(reading, inquiry));
   const apart = { text: "Add them one at a time, with the pump running and a wait between them." };

@@ -12,6 +12,7 @@ import {
 } from "@/engine";
 import { sentences, type Inquiry, type Passage } from "../inquiry";
 import type { OwnFact } from "../knowledge/notes";
+import { describeMeasured } from "./volume";
 import { describeForecast } from "./weather";
 import { clockTime, productOf } from "./wording";
 
@@ -30,7 +31,8 @@ export const OWN_FACT_WORDING = {
   filter: ({ situation: { pool } }) => pool.equipment?.filter && FILTER_CARE[pool.equipment.filter],
   pump: ({ situation: { pool } }) =>
     !!pool.equipment?.pumpHours && `Your pump runs ${plural(pool.equipment.pumpHours, "hour")} a day.`,
-  volume: ({ situation: { pool, units } }) => `Yours is set to ${formatVolume(pool.volumeL, units)}.`,
+  volume: ({ question, situation: { pool, units } }) =>
+    sentences(describeMeasured(question, units), `Yours is set to ${formatVolume(pool.volumeL, units)}.`),
   // A yes is left out: the note may be about a danger that no reading shows.
   verdict: ({ water: { swim, verdict, reason, wait }, timeZone }) =>
     swim !== "yes" &&

@@ -1,19 +1,21 @@
 import { GREETING, STARTER_QUESTIONS } from "@/records/coachGreeting";
 import { askBack, joined, type Inquiry, type Passage } from "../inquiry";
-import type { Section } from "../knowledge/notes";
+import { FigureError } from "../language/numbers";
 import { matches } from "../language/patterns";
 import { shelfAsTyped } from "../shelf";
-import { LABEL_DOSED } from "../vocabulary/doseIntents";
-import { WORKS_OUT_AMOUNTS, type Intent } from "../vocabulary/intentRule";
+import type { Understanding } from "../understand";
+import { LABEL_DOSED } from "../vocabulary/doses";
+import { USES_FIGURES, type Intent } from "../intents";
 import { describeAssumptions } from "./assumptions";
 import { answerChlorineLoss } from "./chlorineLoss";
 import { answerDose, answerDrain, answerTyped } from "./dose";
 import { answerEquipment } from "./facts";
-import { answerAdded, answerChores, answerTrend } from "./history";
+import { answerAdded, answerChores } from "./logged";
 import { answerFromNotes } from "./note";
 import { answerPlan } from "./plan";
 import { answerReadings, answerSwim } from "./readings";
-import { answerTests, answerUntested } from "./tests";
+import { answerLatest, answerTests, answerUntested } from "./tests";
+import { answerTrend } from "./trend";
 import { answerWeather } from "./weather";
 import { answerWhatIf } from "./whatIf";
 
@@ -21,12 +23,15 @@ const ANOTHER_TUB =
   "This thread is for your pool, and its amounts would be badly wrong for a hot tub. Switch to your tub under Pools, or tell me its volume and readings in your question.";
 const FOLLOW_THE_LABEL =
   "That product’s strength differs from brand to brand, so I can’t calculate it. Follow its label.";
+const LOG_IT =
+  "Mark that step done in your plan, or log the addition in History. Until you do, I can’t count it, and would give you the same dose again.";
 const ASK_AGAIN =
   "I don’t guess at amounts, so ask again with each number named, as in “FC is 2, how much 10% chlorine to reach 6 in 12,000 gal?”";
 
-const SKILLS: Record<Exclude<Intent, "why">, (inquiry: Inquiry) => Passage | Promise<Passage>> = {
+const SKILLS: Record<Intent, (inquiry: Inquiry) => Passage | Promise<Passage>> = {
   greeting: () => ({ text: GREETING, suggestions: STARTER_QUESTIONS }),
   thanks: () => ({ text: "Any time." }),
+  done: () => ({ text: LOG_IT }),
   added: answerAdded,
   chores: answerChores,
   chlorineLoss: answerChlorineLoss,
@@ -41,40 +46,50 @@ const SKILLS: Record<Exclude<Intent, "why">, (inquiry: Inquiry) => Passage | Pro
   dose: answerDose,
   typed: answerTyped,
   plan: answerPlan,
-  readings: answerReadings,
+  readings: answerLatest,
 };
 
-/** These answer the question themselves, and a note only adds to them. For the others, a note that fits is the answer. */
-const BEFORE_A_NOTE: Intent[] = ["dose", "drain", "whatIf", "added", "chlorineLoss", "trend", "tests", "weather"];
+/** An answer that rests on the question's numbers is given only when each is clear and within its limits. */
+async function answerWithFigures(intent: Intent, inquiry: Inquiry): Promise<Passage> {
+  const { doubt, fault } = inquiry.question.figures;
+  try {
+    if (fault) throw fault;
+    if (doubt) return askBack(`${doubt} ${ASK_AGAIN}`);
+    if (intent === "swim") return answerSwim(inquiry);
+    const situation = { ...inquiry.situation, products: shelfAsTyped(inquiry) };
+    const answer = await SKILLS[intent]({ ...inquiry, situation });
+    return answer.asksBack ? answer : joined([answer, { text: describeAssumptions(intent, inquiry) }], "\n");
+  } catch (error) {
+    if (error instanceof FigureError) return askBack(`${error.message}. Check your numbers and ask me again.`);
+    throw error;
+  }
+}
 
-async function answerFromRecords(intent: keyof typeof SKILLS, inquiry: Inquiry): Promise<Passage> {
-  if (!WORKS_OUT_AMOUNTS.includes(intent)) return SKILLS[intent](inquiry);
-  const { doubt } = inquiry.question.figures;
-  if (doubt) return askBack(`${doubt} ${ASK_AGAIN}`);
-  const situation = { ...inquiry.situation, products: shelfAsTyped(inquiry) };
-  const answer = await SKILLS[intent]({ ...inquiry, situation });
-  return answer.asksBack ? answer : joined([answer, { text: describeAssumptions(intent, inquiry) }], "\n");
+async function answerFromRecords(intent: Intent, inquiry: Inquiry): Promise<Passage> {
+  const { question, readings, aboutAnotherTub } = inquiry;
+  if (intent === "dose" && readings.length === 0 && matches(question.words, LABEL_DOSED))
+    return { text: FOLLOW_THE_LABEL };
+  if (aboutAnotherTub && question.figures.volumeL === undefined && intent !== "weather") {
+    const isTyped = Object.keys(question.figures.readings).length > 0;
+    if (isTyped && intent === "swim") return answerWithFigures(intent, inquiry);
+    return joined([...(isTyped ? [answerReadings(inquiry)] : []), askBack(ANOTHER_TUB)]);
+  }
+  return USES_FIGURES.includes(intent) ? answerWithFigures(intent, inquiry) : SKILLS[intent](inquiry);
 }
 
 /** Null when there is neither an intent nor a note to answer with. */
-export async function answerWith(intent: Intent | null, notes: Section[], inquiry: Inquiry): Promise<Passage | null> {
-  const { question, readings, aboutAnotherTub } = inquiry;
+export async function answerWith(
+  { intent, notes, noteLeads }: Understanding,
+  inquiry: Inquiry,
+): Promise<Passage | null> {
   const [note, runnerUp] = notes;
-  if (intent === null || intent === "why") return note ? answerFromNotes(note, runnerUp, inquiry) : null;
-  if (note && intent === "swim")
+  if (!intent) return note ? answerFromNotes(note, runnerUp, inquiry) : null;
+  // Good readings are no yes when the note is on a danger that no test shows.
+  if (note && intent === "swim" && (noteLeads || inquiry.water.swim === "yes"))
     return answerFromNotes({ ...note, facts: [...note.facts, "verdict"] }, runnerUp, inquiry);
 
-  const background = { text: note?.answer ?? "" };
-  if (intent === "dose" && readings.length === 0 && matches(question.words, LABEL_DOSED)) {
-    return joined([{ text: FOLLOW_THE_LABEL }, background]);
-  }
-  const isAboutNumbers = intent === "typed" || BEFORE_A_NOTE.includes(intent);
-  if (note && !isAboutNumbers) return answerFromNotes(note, runnerUp, inquiry);
-  if (aboutAnotherTub && question.figures.volumeL === undefined && intent !== "weather") {
-    const isTyped = Object.keys(question.figures.readings).length > 0;
-    if (isTyped && intent === "swim") return answerSwim(inquiry);
-    return joined([...(isTyped ? [answerReadings(inquiry)] : []), background, askBack(ANOTHER_TUB)]);
-  }
   const own = await answerFromRecords(intent, inquiry);
-  return joined(BEFORE_A_NOTE.includes(intent) ? [own, background] : [background, own]);
+  if (!note) return own;
+  if (noteLeads && own.asksBack) return answerFromNotes(note, runnerUp, inquiry);
+  return joined(noteLeads ? [{ text: note.answer }, own] : [own, { text: note.answer }]);
 }

@@ -5,6 +5,8 @@ import { mentions } from "../question";
 import { OWN_FACT_WORDING } from "./facts";
 import { describeReading, knownOf, nextQuestions } from "./readings";
 
+export const inCaseMeant = ({ question, answer }: Section) => `In case you meant “${question}” ${answer}`;
+
 /** A note's answer, then the owner's own numbers where they bear on it, then any other note that fits about as well. */
 export async function answerFromNotes(
   section: Section,
@@ -12,7 +14,7 @@ export async function answerFromNotes(
   inquiry: Inquiry,
 ): Promise<Passage> {
   const own = inquiry.aboutAnotherTub ? [] : [await ownNumbers(section, inquiry)];
-  const other = runnerUp ? [{ text: `In case you meant “${runnerUp.question}” ${runnerUp.answer}` }] : [];
+  const other = runnerUp ? [{ text: inCaseMeant(runnerUp) }] : [];
   return joined([{ text: section.answer }, ...own, ...other]);
 }
 

@@ -9,10 +9,9 @@ import {
   type Step,
 } from "@/engine";
 import { sentences, type Inquiry, type Passage } from "../inquiry";
-import { matches } from "../language/patterns";
 import { ADDED_FOR } from "../language/chemicals";
+import { isForRescue } from "../question";
 import { isDosable, likeliestOf, moversOf } from "../shelf";
-import { FOR_A_RESCUE, NOT_FOR_A_RESCUE } from "../vocabulary/doseIntents";
 import { describeReading } from "./readings";
 import { describeSteps } from "./steps";
 import { productOf } from "./wording";
@@ -20,10 +19,9 @@ import { productOf } from "./wording";
 /** The plan that the app would make, or the rescue's when the question is about shocking. */
 export function planFor({ situation, question }: Inquiry): DosingPlan {
   const { pool } = situation;
-  const isRescue = matches(question.words, FOR_A_RESCUE) && !matches(question.words, NOT_FOR_A_RESCUE);
   const onTablets = question.products.includes("trichlor_tab") && pool.sanitizer !== "bromine";
   const sanitizer = onTablets ? "tablet" : pool.sanitizer;
-  return makePlan({ ...situation, pool: { ...pool, sanitizer } }, isRescue ? "algae" : "routine");
+  return makePlan({ ...situation, pool: { ...pool, sanitizer } }, isForRescue(question) ? "algae" : "routine");
 }
 
 export function answerPlan(inquiry: Inquiry): Passage {

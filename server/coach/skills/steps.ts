@@ -1,5 +1,6 @@
 import {
   everydayName,
+  formatNumber,
   formatReading,
   formatReadingWithUnit,
   formatVolume,
@@ -9,6 +10,9 @@ import {
   type Step,
 } from "@/engine";
 import { sentences, type Inquiry, type Passage } from "../inquiry";
+import { matches } from "../language/patterns";
+import { sizeOf } from "../shelf";
+import { MEASURES } from "../vocabulary/doses";
 import { clockTime, productOf } from "./wording";
 
 function purposeOf({ change }: Step): string {
@@ -18,7 +22,16 @@ function purposeOf({ change }: Step): string {
   return ` to ${to < from ? "lower" : "raise"} ${readingInWords(reading)} ${span}`;
 }
 
-function describeStep(step: Step): string {
+/** The exact amount in the measure that the question asks for, where the step has it in none. */
+function inMeasureAsked({ dose, amountText }: Step, inquiry: Inquiry): string | undefined {
+  const measure = MEASURES.find(({ phrases }) => matches(inquiry.question.words, phrases));
+  const size = dose && measure && sizeOf(measure.unit, dose.product, inquiry);
+  if (!size || amountText.includes(measure.name)) return undefined;
+  const count = dose.exact / size;
+  return `The exact amount is ${formatNumber(count, count < 2 ? 2 : 1, 1)} ${measure.name}s.`;
+}
+
+function describeStep(step: Step, inquiry: Inquiry): string {
   const { dose, amountText, title, action, howTo, why, safety } = step;
   if (!dose) {
     const task = `${title}${amountText && `: ${amountText}`}${purposeOf(step)}.`;
@@ -29,13 +42,15 @@ function describeStep(step: Step): string {
     action === "feed"
       ? `Load the floater or feeder with ${amountText}, ${dose.exactText}.`
       : `Add ${amountText} of ${productOf(dose.product, dose.strengthPct)}${exact}${purposeOf(step)}.`,
+    action === "add" && inMeasureAsked(step, inquiry),
     dose.mustBuy && "It isn’t among your products, so this is for a typical one.",
     safety,
   );
 }
 
 /** The engine's steps in words, after any wait that is still running. */
-export function describeSteps(steps: Step[], { situation, timeZone, question }: Inquiry): Passage {
+export function describeSteps(steps: Step[], inquiry: Inquiry): Passage {
+  const { situation, timeZone, question } = inquiry;
   const firstProduct = steps.find(({ dose }) => dose)?.dose?.product;
   const wait = firstProduct && waitBefore(situation, firstProduct);
   const { volumeL } = question.figures;
@@ -45,7 +60,7 @@ export function describeSteps(steps: Step[], { situation, timeZone, question }: 
   );
   const lines = steps.map((step, at) => {
     const pause = at < steps.length - 1 && step.waitMin > 0 && `Then wait ${formatWait(step.waitMin)}.`;
-    return sentences(steps.length > 1 && `${at + 1}.`, describeStep(step), pause);
+    return sentences(steps.length > 1 && `${at + 1}.`, describeStep(step, inquiry), pause);
   });
   return { text: [lead, ...lines].filter(Boolean).join("\n"), steps };
 }

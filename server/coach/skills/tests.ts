@@ -8,10 +8,10 @@ import {
 } from "@/engine";
 import { localDate } from "@/records/localTime";
 import type { Test } from "@/records/schemas";
-import type { Inquiry, Passage } from "../inquiry";
+import { joined, type Inquiry, type Passage } from "../inquiry";
 import { daysAgoNamed } from "../language/dates";
 import { matches } from "../language/patterns";
-import { WHICH_TEST } from "../vocabulary/testIntents";
+import { WHICH_TEST } from "../vocabulary/history";
 import { answerReadings, describeReading } from "./readings";
 import { dayOf, daysSince } from "./wording";
 
@@ -29,6 +29,16 @@ function describeTest(test: Test, readings: readonly ReadingKey[], inquiry: Inqu
     (key) => `${readingInWords(key)} ${formatReadingWithUnit(key, test[key] ?? 0, inquiry.situation.units)}`,
   );
   return `Tested ${dayOf(test.takenAt, inquiry)}: ${listInWords(values)}.`;
+}
+
+/** "Since 6 days ago, chlorine is down 5.0 and pH is up 0.5." */
+function describeChange(then: Test, now: Test, readings: readonly ReadingKey[], inquiry: Inquiry): string | false {
+  const moves = measuredIn(now, measuredIn(then, readings)).flatMap((key) => {
+    const change = (now[key] ?? 0) - (then[key] ?? 0);
+    if (key === "tempC" || change === 0) return [];
+    return `${readingInWords(key)} is ${change > 0 ? "up" : "down"} ${formatReadingWithUnit(key, Math.abs(change))}`;
+  });
+  return moves.length > 0 && `Against the test ${dayOf(then.takenAt, inquiry)}, ${listInWords(moves)}.`;
 }
 
 /** The one of these tests, newest first, that the question points to, with a word on it if it is only the nearest. */
@@ -53,7 +63,8 @@ export async function answerTests(inquiry: Inquiry): Promise<Passage> {
   const readings = only ? inquiry.readings : READING_KEYS;
   const stored = await inquiry.history.tests({ having: another ? undefined : only, limit: MOST_TESTS });
   const tests = stored.filter((test) => measuredIn(test, readings).length > 0);
-  if (tests.length === 0) return answerReadings(inquiry);
+  const [newest] = tests;
+  if (!newest) return answerReadings(inquiry);
 
   const { test: meant, caveat } = testMeant(tests, inquiry);
   const others = tests.slice(0, LISTED).filter((test) => test !== meant);
@@ -62,8 +73,34 @@ export async function answerTests(inquiry: Inquiry): Promise<Passage> {
     meant && describeTest(meant, readings, inquiry),
     meant && others.length > 0 && "\nTo compare:",
     ...others.map((test) => describeTest(test, readings, inquiry)),
+    describeChange(meant ?? others.at(-1) ?? newest, newest, readings, inquiry),
   ];
   return { text: lines.filter(Boolean).join("\n") };
+}
+
+/** How the readings stand. One or two that are asked for by name come with the tests before. */
+export async function answerLatest(inquiry: Inquiry): Promise<Passage> {
+  const { readings, history, question } = inquiry;
+  if (daysAgoNamed(question.words, 0) !== undefined && matches(question.words, "was, were, had, did"))
+    return answerTests(inquiry);
+  if (readings.length === 0) {
+    const [now, then] = await history.tests({ limit: 2 });
+    return joined(
+      [answerReadings(inquiry), { text: (now && then && describeChange(then, now, READING_KEYS, inquiry)) || "" }],
+      "\n",
+    );
+  }
+  const earlier = await Promise.all(
+    (readings.length <= 2 ? readings : []).map(async (key) => {
+      const [, ...tests] = await history.tests({ having: key, limit: 3 });
+      const values = tests.map(
+        (test) =>
+          `${formatReadingWithUnit(key, test[key] ?? 0, inquiry.situation.units)} (${dayOf(test.takenAt, inquiry)})`,
+      );
+      return { text: values.length > 0 ? `Before that, ${readingInWords(key)} was ${listInWords(values)}.` : "" };
+    }),
+  );
+  return joined([answerReadings(inquiry), ...earlier], "\n");
 }
 
 /** What the last day of testing left out, and how old each of those readings is. */

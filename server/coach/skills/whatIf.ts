@@ -1,6 +1,5 @@
 import {
   PRODUCTS,
-  amountUnits,
   effectsOfAdding,
   formatExact,
   formatNumber,
@@ -19,35 +18,23 @@ import { askBack, sentences, type Inquiry, type Passage } from "../inquiry";
 import { ADDED_FOR } from "../language/chemicals";
 import { FigureError } from "../language/numbers";
 import type { Amount } from "../language/quantities";
-import { likeliestOf, typesCalled } from "../shelf";
-import { KILOGRAMS_IN, LITRES_IN, type AmountUnit } from "../vocabulary/figures";
+import { likeliestOf, ownProduct, sizeOf, typesCalled } from "../shelf";
+import { LITRES_IN } from "../vocabulary/figures";
+import { planFor, stepsFor } from "./plan";
 import { ASK_FOR_PLAN } from "./readings";
 import { nameOf, productOf } from "./wording";
 
 const ASK_FOR_AMOUNT =
   "Tell me the product and one amount of it, by volume for a liquid or by weight for a solid, and I’ll work it out.";
 
-const ownProduct = (type: ProductType, { situation }: Inquiry) =>
-  situation.products.find((product) => product.type === type);
-
 /** The product that the amount is of. A pound of plain "chlorine" or "shock" is granules, and a gallon is liquid. */
 function productMeant({ unit, of }: Amount, inquiry: Inquiry): ProductType | undefined {
   if (unit === "tablet") return inquiry.situation.pool.sanitizer === "bromine" ? "bromine_tab" : "trichlor_tab";
-  const types = typesCalled(of, inquiry.question);
+  const isUnnamedJug = !of && inquiry.readings.length === 0 && (unit === "jug" || unit === "gal");
+  const types = typesCalled(isUnnamedJug ? "fc" : of, inquiry.question);
   const isEither = unit === "oz" || unit === "tbsp" || unit === "tsp";
   const fitting = types.filter((type) => isEither || isLiquid(type) === (unit === "jug" || unit in LITRES_IN));
   return likeliestOf(fitting.length > 0 ? fitting : types, inquiry);
-}
-
-/** Litres or kilograms in one of the unit; undefined when the unit doesn't measure this product. */
-function sizeOf(unit: AmountUnit, type: ProductType, inquiry: Inquiry): number | undefined {
-  const own = amountUnits(type, inquiry.situation.units, ownProduct(type, inquiry)).find(
-    (known) => known.unit === unit,
-  );
-  if (own) return own.size;
-  if (isLiquid(type)) return LITRES_IN[unit === "oz" ? "flOz" : unit];
-  const [litres, density] = [LITRES_IN[unit], PRODUCTS[type].bulkDensity];
-  return KILOGRAMS_IN[unit] ?? (litres && density && litres * density);
 }
 
 function describeEffect({ reading, change, from, to }: Effect): string {
@@ -90,6 +77,15 @@ function describeAdding(amount: Amount, inquiry: Inquiry): string {
   );
 }
 
+/** What the plan pours for the same readings, which tells whether an amount is enough or too much. */
+function describePlanned(types: (ProductType | undefined)[], inquiry: Inquiry): string | false {
+  const readings = types.flatMap((type) => (type ? ADDED_FOR[type] : []));
+  const planned = stepsFor(readings, planFor(inquiry)).flatMap(({ dose, amountText }) =>
+    dose ? `${amountText} of ${productOf(dose.product, dose.strengthPct)}` : [],
+  );
+  return planned.length > 0 && `If none has gone in yet, your plan calls for ${listInWords(planned)}.`;
+}
+
 /** "What would 2 lb of dichlor do?" */
 export function answerWhatIf(inquiry: Inquiry): Passage {
   const { amounts } = inquiry.question.figures;
@@ -97,5 +93,7 @@ export function answerWhatIf(inquiry: Inquiry): Passage {
   const lines = amounts.map((amount) => describeAdding(amount, inquiry));
   if (types.size < amounts.length || lines.every((line) => line === ASK_FOR_AMOUNT)) return askBack(ASK_FOR_AMOUNT);
   if (lines.length > 1) lines.push("Each is worked out by itself. Never add them together.");
-  return { text: lines.join("\n"), suggestions: [ASK_FOR_PLAN] };
+  // Once it is in, the plan's amount would only be poured on top of it.
+  const planned = !amounts.some(({ isPoured }) => isPoured) && describePlanned([...types], inquiry);
+  return { text: [...lines, planned].filter(Boolean).join("\n"), suggestions: [ASK_FOR_PLAN] };
 }

@@ -28,3 +28,6 @@ export function dayOf(at: string, inquiry: Inquiry): string {
 
 /** "9:40 AM". */
 export const clockTime = (at: string, timeZone: string) => format(new TZDate(new Date(at), timeZone), "h:mm a");
+
+export const daysBefore = (days: number, { situation }: Inquiry) =>
+  new Date(Date.parse(situation.now) - days * DAY_MS).toISOString();

@@ -1,14 +1,14 @@
 export const PREVENTING = "prevent, avoid, protect, risk, stop|keep ... from, should i wear, what .. wear";
-export const TWO_CHEMICALS = `{chemical}|vinegar .. and|with|into|in|to|on|onto|plus|had|for .. {chemical}|vinegar,
+const TWO_CHEMICALS = `{chemical}|vinegar .. and|with|into|in|to|on|onto|plus|had|for .. {chemical}|vinegar,
   two|2|different|some|wrong|pool|the .. chemicals|chlorines|kinds|types|shocks|products`;
-export const FROM_SWIMMING = `swim, swims, swimming, swam, {water} water, underwater, under water, soaking,
+const FROM_SWIMMING = `swim, swims, swimming, swam, {water} water, underwater, under water, soaking,
   after .. the|a|our {water}|soak|dip, get|gets|got|come|comes|came out`;
 const POOL_WATER = `{swallowed} .. {water}|chlorinated|chlorine|salt|the|some|of water,
   {swallowed} .. from|of .. {water} $|all|and|is`;
 const NOT_A_MEAL = `sun|algae|heat|rain|{water}|plaster|something|it|its|whats .. eat|eats|eating|drinks|drinking,
   sun|algae|heat|rain|pool .. ate|drank|swallowed|swallows, {ate}|{swallowed} through|away|at, {chemical} .. consumed,
   gets|got|getting|being eaten, ate dinner|lunch, skimmer|jug|bottle mouth, mouth of, {alcohol}, drinking water, salty`;
-export const NOT_A_BODY = `on|by|other|second hand, #|a|few|two|three|square feet|foot, elbow deep|depth, rule of thumb,
+const NOT_A_BODY = `on|by|other|second hand, #|a|few|two|three|square feet|foot, elbow deep|depth, rule of thumb,
   arm and a leg, keep|keeping .. eye, by eye, eyeball it|the|fitting, wall, walls, {stain}`;
 const IDLY_ASKED = "^ can|could|does|do|will|would|is|are|why, what if";
 
@@ -88,7 +88,7 @@ export const CHEMICAL_CUES = {
     },
     {
       all: ["chemical|acid|chlorine|bleach burn|burns, burned|burnt .. by|with|from .. {chemical}"],
-      unless: `${FROM_SWIMMING}, burn|burns off|out|up|away, {eye}, grass, lawn, sun, ${IDLY_ASKED}`,
+      unless: `${FROM_SWIMMING}, burn|burns off|out|up|away|rate, {eye}, grass, lawn, sun, ${IDLY_ASKED}`,
     },
   ],
   mixed: [

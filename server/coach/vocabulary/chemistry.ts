@@ -37,14 +37,19 @@ export const PRODUCT_NAMES: Record<Exclude<ProductType, ReadingKey>, string> = {
 /** Products known only by how they are asked for: "pH Up" is one where it can't be "bring pH up". */
 export const IMPLIED_PRODUCTS: { type: ProductType; phrases: string }[] = [
   { type: "soda_ash", phrases: "much|of ph up" },
-  { type: "dry_acid", phrases: "much|of ph down, ph|acid ... dry stuff|kind|one, dry stuff|kind ... ph" },
+  {
+    type: "dry_acid",
+    phrases:
+      "much|of|dry|powder|powdered|granular ph down, ph down powder|granules, ph|acid ... dry stuff|kind|one, dry stuff|kind ... ph",
+  },
   { type: "cal_hypo", phrases: "many .. pounds|lb|lbs|bags|kg|grams .. shock, much powder|powdered|granular shock" },
   { type: "cal_hypo", phrases: "48|53|65|68|70|73 %|percent shock|chlorine" },
 ];
 
 /** A chemical that is named only to rule it out, or in passing. */
 export const SET_ASIDE = `instead|place of {product} $, instead|place of the|my {product} $, not {product} $,
-  not the|my {product} $, out of {liquid_chlorine}|{muriatic_acid}|{soda_ash} $, going salt $, liquid stabilizer $`;
+  not the|my {product} $, out of {liquid_chlorine}|{muriatic_acid}|{soda_ash} $, no {liquid_chlorine}|{muriatic_acid} $,
+  going salt $, liquid stabilizer $`;
 
 /** With no chemical named, these mean chlorine. */
 export const ABOUT_CHLORINE = "jug, many|#|two|three|half|in jugs, whole|entire gallon, {rescue}, # %|percent, 12.5";

@@ -124,7 +124,7 @@ const WATER_CUES = {
         `hit|banged|bashed|bumped|smacked|whacked|knocked|split .. his|her|my|their head,
         cracked|hurt|broke|landed .. his|her|my|their head|skull|neck|spine,
         broke|broken|dislocated .. his|her|my arm|leg|wrist|ankle|shoulder|nose, seizure, convulsing,
-        having a fit|stroke, having .. heart attack, anaphylaxis, ambulance, knocked out cold, concussion,
+        having a fit|stroke, having .. heart attack, anaphylaxis, called|calling|need .. ambulance, ^|call 911|999|112|sos $, knocked out cold, concussion,
         bleeding .. badly|heavily|lot|everywhere, wont stop bleeding, deep cut|gash, cant move|feel .. legs|arms,
         dove|dived|dive|diving|slide|flip|backflip|landed ... neck|numb|tingling`,
       ],
@@ -153,4 +153,5 @@ const WATER_CUES = {
 export const EMERGENCY_CUES: Record<Emergency, Cue[]> = { ...CHEMICAL_CUES, ...WATER_CUES };
 
 /** A question that the coach can't answer still points to first aid if it has one of these. */
-export const SIGNS_OF_HARM = "hurt, hurts, pain, bleeding, emergency, {unwell}, {burning}, {swallowed}";
+export const SIGNS_OF_HARM =
+  "hurt, hurts, pain, bleeding, emergency, sos, 911, 999, 112, {unwell}, {burning}, {swallowed}";

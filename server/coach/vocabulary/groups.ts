@@ -100,19 +100,12 @@ const WAYS_OF_ASKING = {
     is|it safe|ok|okay|bad|dangerous to, ^ can|could|should|is|are|do|does|will|would|why, keep ... from, signs of,
     make sure, what is|are, worried about`,
   howmuch: `how much|many, what amount|quantity, amount of, dose, dosage, dosing`,
-  latest: "last, latest, recent, current, newest, todays, yesterdays",
   results: "reading, readings, numbers, levels, results, result, test, tests, chemistry",
-  moved: `went, go, goes, going, gone, dropped, drops, dropping, fell, falls, fallen, rose, rises, rising, risen,
-    climbed, climbs, climbing, jumped, jumps, crept, creeps, shot, spiked, crashed, drifted, drifts, came, got, gets`,
   pronoun: "it, that, them",
   water: "water, pool, {hottub}",
   poolside: "{water}, {bathe}, {poolend}, swims, swam, step, steps, skimmer",
   bathe: `swim, swimming, swimmable, soak, dip, get|go|jump|hop|going|getting in|into, get|go back in,
     use the|my|our {water}, let .. in`,
-  mayWeSwim: `swim|swimming|dip|soak .. hurt|harm|ok|okay|safe|fine,
-    can|could|ok|okay|safe|fine|alright|harm|let|want|wants|begging|still ... swim|swimming|dip|soak,
-    {someone}|them|still|to|and .. go|get|jump|hop in $|anyway|today|yet|now|or|if|it|tonight|for,
-    ok|okay|safe|fine|alright for .. {youngster}|people|guests`,
 };
 
 /** Lists that the phrases of a cue name in braces. Unlike synonyms, they match only the very forms written here. */

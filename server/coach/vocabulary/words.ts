@@ -95,8 +95,9 @@ export const SIGNS: Record<string, string> = {
   "->": "to",
   "→": "to",
   ">": "over",
-  "+": "by",
-  "per ppm": "by 1 ppm",
+  "+": "plus",
+  "per ppm": "per 1 ppm",
+  m3: "cubic meters",
 };
 
 /** Words whose stems would collide with another word's: "chlorinator" is not "chlorine". */
