@@ -71,7 +71,7 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
     title: "Chemical in the eyes",
     steps: [
       "Rinse the eye now with clean running water, and keep flushing for at least 15 minutes with the lids held open.",
-      "Take contact lenses out as you rinse. Don’t rub, and use no drops.",
+      "Take contact lenses out as you rinse. Don’t rub, use drops or try to neutralize it.",
       `For severe pain or any change in sight, call ${EMERGENCY_LINE}.`,
       `Otherwise call ${POISON_LINE} while you rinse, then get urgent medical care from a doctor.`,
       "For a pet, rinse the same way and call your vet.",
@@ -81,7 +81,7 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
     title: "Chemical on the skin",
     steps: [
       "Brush off any dry powder with a cloth, then rinse the skin now with plenty of running water. Keep flushing for at least 15 minutes, and longer if it still burns.",
-      "Remove splashed clothing and jewelry as you rinse. Put no cream or other chemical on it.",
+      "Remove splashed clothing and jewelry as you rinse. Don’t try to neutralize it, and put no cream on it.",
       `For a large or deep burn, or one on the face, call ${EMERGENCY_LINE}.`,
       `For pain, redness or blisters, get medical care from a doctor, or call ${POISON_LINE}.`,
       "For a pet, rinse the same way, stop it licking and call your vet.",
@@ -99,7 +99,7 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
   inhaled: {
     title: "Breathed in fumes",
     steps: [
-      "Get to fresh air now, sit upright and rest. Don’t go back in.",
+      "Get to fresh air now, sit upright and rest. Don’t go back in. Anyone with asthma should use their reliever inhaler.",
       `For trouble breathing, wheezing, a tight chest, a cough that won’t stop or collapse, call ${EMERGENCY_LINE}. ${START_CPR}`,
       `For anything milder, call ${POISON_LINE}. Rinse stinging eyes or skin with water for 15 minutes.`,
       "Symptoms can get worse hours later. Get medical care if they do.",
@@ -120,7 +120,7 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
     title: "Fever or cough days after a soak",
     steps: [
       `See a doctor today. For shortness of breath, chest pain, confusion, a stiff neck or a severe headache, call ${EMERGENCY_LINE}.`,
-      "Tell them about the hot tub or pool. It could be Legionnaires’ disease, a pneumonia that needs antibiotics.",
+      "Tell them about the hot tub or pool. It could be Legionnaires’ disease, a pneumonia that starts 2–14 days later and needs antibiotics.",
       "Keep everyone out, with the jets off, until it has been cleaned and sanitized. Ask your health department before you drain a tub, as they may want a sample.",
     ],
   },

@@ -67,6 +67,7 @@ const EARLIER_TESTS = {
   "chlorine four days ago?": /nearest\.\nTested 3 days ago: chlorine 4\.0/,
   "compare six days ago with today": /^Tested 6 days ago.*To compare:\nTested today: chlorine 1\.0 ppm and pH 8\.0/s,
   "what didn't I test today": /left out alkalinity, stabilizer and calcium/,
+  "what was the pH 3 days ago": /^Tested 3 days ago: pH 7\.7\. That was in range/,
   "dump my log": /^Tested today.*\nTested 3 days ago.*\nTested 6 days ago/,
 };
 for (const [question, answer] of Object.entries(EARLIER_TESTS)) {
@@ -103,7 +104,13 @@ test("any jumble of words and numbers gets a whole answer", async () => {
 
 test("a typed level that is unsafe, impossible or unclear is never a yes to swimming", async () => {
   const owner = await newOwner(BALANCED);
-  for (const typed of ["I took the chlorine up to 18", "pH is 12", "fc is 0.5 or maybe fc is 5", "chlorine reads zero"])
+  for (const typed of [
+    "I took the chlorine up to 18",
+    "pH is 12",
+    "fc is 0.5 or maybe fc is 5",
+    "chlorine reads zero",
+    "I want to get chlorine to 6",
+  ])
     assert.doesNotMatch((await owner.ask(`${typed}. Can we swim?`)).text, /Yes|Good to swim/, typed);
 });
 

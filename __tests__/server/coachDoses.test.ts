@@ -230,3 +230,10 @@ test("a fresh fill gets the plan's bromide bank", async () => {
     /sodium bromide \(5\d g/,
   );
 });
+
+test("a drain is given as a volume too", async () => {
+  assert.match(
+    (await askOnce("cya is 60, how much water do I drain to get to 40?")).text,
+    /33% of the water \(about 4,950 gal\)/,
+  );
+});

@@ -64,6 +64,13 @@ test("typos are mended, and real words are left alone", () => {
   );
 });
 
+test("British spellings read as American ones", () => {
+  assert.equal(
+    library.spell("stabiliser sanitisers winterising raise advise").join(" "),
+    "stabilizer sanitizers winterizing raise advise",
+  );
+});
+
 test("a faulty note is refused with its cause", () => {
   assert.throws(() => parseNote("# Foam\nReadings: soap\n## Why?\nSoap."), /“Readings: soap” must be one of/);
   assert.throws(() => parseNote("# Foam\n## Why?\n- suds"), /“Why\?” has no answer/);

@@ -54,3 +54,7 @@ test("a bare target follows on from the reading last spoken of", async () => {
 test("a dose that is only said to be in must still be logged", async () => {
   assert.match((await lastReplyTo(["how much chlorine?", "I added it"])).text, /^Mark that step done/);
 });
+
+test("a number in a question on the past is no reading for the “how much?” after it", async () => {
+  assert.deepEqual(spans(await lastReplyTo(["has my chlorine ever been at 3?", "how much?"])), [["fc", 1, 5]]);
+});

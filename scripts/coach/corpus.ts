@@ -5,6 +5,7 @@ import { readNotes, type Section } from "@/server/coach/knowledge/notes";
 import { NOTES_FOLDER } from "@/server/coach/routes";
 import { WORD_FAMILIES } from "@/server/coach/vocabulary/families";
 import { SYNONYMS } from "@/server/coach/vocabulary/synonyms";
+import { RESPELLINGS } from "@/server/coach/vocabulary/words";
 import { readExamples, readNumberExamples, type Example } from "./examples";
 
 const EXAMPLES_FOLDER = path.join(NOTES_FOLDER, "../examples");
@@ -32,6 +33,6 @@ export function readCorpus(): Corpus {
 export function fingerprintOf({ sections, examples, marked }: Corpus): string {
   const phrasings = sections.map((section) => section.phrasings);
   return createHash("sha256")
-    .update(JSON.stringify([phrasings, examples, marked, SYNONYMS, WORD_FAMILIES]))
+    .update(JSON.stringify([phrasings, examples, marked, SYNONYMS, RESPELLINGS, WORD_FAMILIES]))
     .digest("hex");
 }

@@ -1,4 +1,4 @@
-import { listInWords, whyText, type PoolProfile } from "@/engine";
+import { listInWords, whyText } from "@/engine";
 import type { CoachReply } from "@/records/api";
 import { STARTER_QUESTIONS } from "@/records/coachGreeting";
 import { FIRST_AID, firstAidText } from "@/records/firstAid";
@@ -17,8 +17,8 @@ import type { Library } from "./knowledge/library";
 import type { Section } from "./knowledge/notes";
 import { matches } from "./language/patterns";
 import { PAUSE } from "./language/words";
-import { readQuestion, withFiguresFor, type Question } from "./question";
-import { alarmIn } from "./safety";
+import { readQuestion, withFiguresFor } from "./question";
+import { alarmIn, dangersUnseen } from "./safety";
 import { answerWith } from "./skills";
 import { inCaseMeant } from "./skills/note";
 import { understand } from "./understand";
@@ -72,10 +72,6 @@ async function answerWhy(last: Subject | null, context: PoolContext, library: Li
   return { ...(await answerQuestion(question, { ...context, lastReply: null }, library)), subject };
 }
 
-/** "I hear thunder" and then "can we swim?" must get the warning that the two would get as one message. */
-const warningsIn = (question: Question, library: Library, pool: PoolProfile) =>
-  understand(question, library, pool).notes.filter(({ isWarning, emergency }) => isWarning || emergency);
-
 /** Everything but first aid. */
 export async function answerQuestion(text: string, context: PoolContext, library: Library): Promise<Answer> {
   const { units, pool } = context.situation;
@@ -92,9 +88,11 @@ export async function answerQuestion(text: string, context: PoolContext, library
   const question = followed?.question ?? (isOnSameWater ? withReadingsCarried(asked, last) : asked);
   const inquiry = inquire(context, withFiguresFor(intent, question));
 
-  const notes = followed ? [] : [...understood.notes];
-  if (intent === "swim" && inquiry.water.swim === "yes" && last?.intent === null)
-    notes.push(...warningsIn(read([...last.question.tokens, PAUSE, ...typed]), library, pool));
+  const found = followed ? [] : understood.notes;
+  const wouldSayYes = intent === "swim" && inquiry.water.swim === "yes" && found.length === 0;
+  const notes = wouldSayYes
+    ? dangersUnseen([...(last?.isRecent ? [...last.question.tokens, PAUSE] : []), ...typed], library)
+    : found;
   const passage = await answerWith({ ...understood, intent, notes }, inquiry);
   return passage?.text
     ? toAnswer(passage, encodeSubject(intent, question.tokens))

@@ -30,6 +30,8 @@ type Reader = (tokens: string[]) => Question;
 export interface Subject {
   intent: Intent | null;
   question: Question;
+  /** It was asked within the hour. */
+  isRecent?: boolean;
 }
 
 /** Kept with a reply, so that the next question can follow on: "dose:how|much|acid". */
@@ -90,6 +92,7 @@ export function lastSubject({ lastReply, situation }: PoolContext, read: Reader)
     .map((part) => part.split("|").filter((word) => numbersHold || !isNumber(word)));
   return {
     intent: intentNamed(name) ?? null,
+    isRecent,
     question: amendments.reduce((asked, change) => amend(asked, change, read), read(words)),
   };
 }
@@ -134,10 +137,11 @@ export function followOn(question: Question, last: Subject | null, read: Reader)
   // A question with numbers of its own is never swapped for the last one.
   if (question.words.some(isNumber) || hasAim(question)) return null;
 
-  const { readings, volumeL } = last.question.figures;
+  const earlier = withFiguresFor(last.intent, last.question);
+  const { readings, volumeL } = earlier.figures;
   const isBare =
     question.readings.length === 0 && question.terms.every(({ topical, name }) => !topical || name === "add");
-  if (isBare && matches(question.words, HOW_MUCH_THEN)) return { intent: "dose", question: last.question };
+  if (isBare && matches(question.words, HOW_MUCH_THEN)) return { intent: "dose", question: earlier };
 
   if (!last.intent || !matches(question.words, SAME_AGAIN)) return null;
   const terms = [...question.terms, ...last.question.terms.filter(({ name }) => name === "hottub")];
@@ -147,7 +151,7 @@ export function followOn(question: Question, last: Subject | null, read: Reader)
 
 /** After "pH 6.8", "how much acid?" and "can we swim?" are about that water. Supposed or others' readings don't last. */
 export function withReadingsCarried(question: Question, last: Subject | null): Question {
-  if (!last || mentions(question, "hottub")) return question;
+  if (!last || question.figures.volumeL || mentions(question, "hottub")) return question;
   const { words, figures } = withFiguresFor(last.intent, last.question);
   if (figures.doubt || figures.volumeL || matches(words, NOT_THIS_WATER)) return question;
   const carried = Object.entries(figures.readings).filter(

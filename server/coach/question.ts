@@ -57,16 +57,17 @@ export const hasAim = ({ figures }: Question) => Object.keys({ ...figures.target
 
 /** A number in "was it ever 6?" is no reading. A note takes only the readings that are typed with their names. */
 export function withFiguresFor(intent: Intent | null, question: Question): Question {
-  // Nothing is asked for in "took it to 18, can we swim?", so the level is where it stands.
-  if (intent === "typed" || intent === "swim") {
-    const { targets, readings } = question.figures;
+  const { figures } = question;
+  if (intent === "swim" && hasAim(question))
+    return { ...question, figures: { ...figures, doubt: "What does the water read now?" } };
+  // Nothing is asked for in "ended up with 11 for chlorine", so the level is where it stands.
+  if (intent === "typed")
     return {
       ...question,
-      figures: { ...question.figures, readings: { ...targets, ...readings }, targets: {}, shifts: {} },
+      figures: { ...figures, readings: { ...figures.targets, ...figures.readings }, targets: {}, shifts: {} },
     };
-  }
   if (intent && USES_FIGURES.includes(intent)) return question;
-  const { assumed, absent, doubt, readings } = question.figures;
+  const { assumed, absent, doubt, readings } = figures;
   const isKept = !intent && !doubt && assumed.length + absent.length === 0;
   const named = question.readings.filter((reading) => !assumed.includes(reading));
   return { ...question, readings: named, figures: { ...NO_FIGURES, readings: isKept ? readings : {} } };

@@ -1,11 +1,11 @@
 import type { Emergency } from "@/records/firstAid";
 import type { Library } from "./knowledge/library";
 import type { Section } from "./knowledge/notes";
-import { fits } from "./language/patterns";
+import { fits, matches } from "./language/patterns";
 import { termsOf, type Term } from "./language/terms";
 import { withoutPauses } from "./language/words";
 import { sum } from "./sums";
-import { EMERGENCY_CUES } from "./vocabulary/emergencies";
+import { EMERGENCY_CUES, UNSEEN_BY_TESTS } from "./vocabulary/emergencies";
 
 export interface Alarm {
   /** The likeliest first. */
@@ -15,7 +15,7 @@ export interface Alarm {
 }
 
 /** First aid costs little when it wasn't needed, so the whole text calls for it at well under even odds. */
-const CHANCE_NEEDED = { wholeText: 0.17, fewWords: 0.3, stretch: 0.8, another: 0.1, note: 0.03 };
+const CHANCE_NEEDED = { wholeText: 0.17, fewWords: 0.3, stretch: 0.8, another: 0.1, note: 0.03, warning: 0.1 };
 const FEW_TOPICS = 4;
 const STRETCH = { terms: 12, every: 3 };
 const MOST_EMERGENCIES = 3;
@@ -59,4 +59,13 @@ export function alarmIn(tokens: string[], { sections, classify, rank }: Library)
     emergencies: reported.slice(0, MOST_EMERGENCIES).map(({ emergency }) => emergency),
     otherwise: note?.section,
   };
+}
+
+/** The warning to give in place of a yes to swimming, when the talk is of a danger that good readings don't rule out. */
+export function dangersUnseen(tokens: string[], { rank }: Library): Section[] {
+  const { section, chance = 0 } =
+    rank(termsOf(tokens)).find((route) => route.section?.isWarning || route.section?.emergency) ?? {};
+  return section && (chance >= CHANCE_NEEDED.warning || matches(withoutPauses(tokens), UNSEEN_BY_TESTS))
+    ? [section]
+    : [];
 }

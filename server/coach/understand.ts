@@ -3,6 +3,7 @@ import { AKIN, WORKS_OUT_AMOUNTS, type Intent } from "./intents";
 import type { Library } from "./knowledge/library";
 import type { PoolTrait, Section } from "./knowledge/notes";
 import type { Route } from "./knowledge/ranking";
+import { isOnlyReadings } from "./language/chemicals";
 import { matches } from "./language/patterns";
 import { termsOf } from "./language/terms";
 import { isNumber } from "./language/words";
@@ -22,7 +23,7 @@ export interface Understanding {
 }
 
 /** The chance that each thing needs before it is said. */
-const CHANCE_NEEDED = { answer: 0.35, warningAlone: 0.18, warning: 0.06, runnerUp: 0.12, runnerUpAmount: 0.3 };
+const CHANCE_NEEDED = { answer: 0.45, warningAlone: 0.18, warning: 0.06, runnerUp: 0.12, runnerUpAmount: 0.3 };
 
 function traitsOf(question: Question, { kind, sanitizer, surface, equipment }: PoolProfile): PoolTrait[] {
   if (kind === "pool" && mentions(question, "hottub", "soak", "br", "sodium_bromide")) return [];
@@ -74,21 +75,28 @@ const isTooSlight = ({ terms }: Question, [best]: Route[]) =>
   terms.length <= 2 && terms.every(({ topical, text }) => !topical && !isNumber(text)) && !best?.isVerbatim;
 
 /** What a note on a typed reading is followed by, when the owner asks what to do about it. */
-const followingNote = ({ words, figures }: Question): Intent | null =>
-  Object.keys(figures.readings).length > 0 && matches(words, WHAT_TO_ADD) ? "typed" : null;
+function followingNote(question: Question): Intent | null {
+  if (Object.keys(question.figures.readings).length === 0 || !matches(question.words, WHAT_TO_ADD)) return null;
+  return hasAim(question) ? "dose" : "typed";
+}
+
+/** A warning withheld costs more than one that wasn't needed, and a dose that wasn't asked for costs the most. */
+function isSure(chosen: Route[], offTopic: number, question: Question): boolean {
+  const [{ section, intent } = {}] = chosen;
+  if (section?.isWarning)
+    return chanceOf(chosen) >= Math.max(CHANCE_NEEDED.warningAlone, question.readings.length > 0 ? 0 : offTopic);
+  const isOnAmounts = intent && WORKS_OUT_AMOUNTS.includes(intent);
+  return chanceOf(chosen) >= Math.max(CHANCE_NEEDED.answer, offTopic * (isOnAmounts ? 2 : 1));
+}
 
 export function understand(question: Question, library: Library, pool: PoolProfile): Understanding {
   const routes = library.rank(question.terms, { traits: traitsOf(question, pool), intent: intentOfFigures(question) });
   const onTopic = pooled(routes.filter(({ section, intent }) => section ?? intent));
   const nearest = sectionsOf(onTopic).filter(({ emergency }) => !emergency);
-  const chosen = onTopic.filter((route, at) => at === 0 || isWorthAdding(route)).slice(0, 2);
-  // A warning withheld costs more than one that wasn't needed.
-  const isWarning = chosen[0]?.section?.isWarning;
-  const offTopic = isWarning && question.readings.length > 0 ? 0 : 1 - chanceOf(onTopic);
-  if (
-    isTooSlight(question, routes) ||
-    chanceOf(chosen) < Math.max(CHANCE_NEEDED[isWarning ? "warningAlone" : "answer"], offTopic)
-  )
+  const chosen: Route[] = isOnlyReadings(question.terms)
+    ? [{ intent: "typed", chance: 1 }]
+    : onTopic.filter((route, at) => at === 0 || isWorthAdding(route)).slice(0, 2);
+  if (isTooSlight(question, routes) || !isSure(chosen, 1 - chanceOf(onTopic), question))
     return { intent: null, notes: [], noteLeads: false, nearest };
 
   const notes = sectionsOf(chosen);

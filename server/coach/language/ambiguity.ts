@@ -14,6 +14,8 @@ import type { Term } from "./terms";
 const ALIKE = ["ta", "cya", "ch"] as const;
 /** Less salt than this was likely read off a display that counts in thousands. */
 const LEAST_SALT = 10;
+/** A rise of this much is as likely to be of alkalinity or stabilizer as of chlorine. */
+const MOST_UNNAMED_RISE = 15;
 
 /** "2 or 3", "2-3", "between 1 and 3", or a pH that has lost its point: "7 4". */
 export function rangeIn(numbers: Guess[]): string | undefined {
@@ -54,10 +56,12 @@ function aimOfWhich(aim: Guess, { readings, assumed }: Levels, terms: Term[]): s
 export function ambiguityIn(found: Levels, numbers: Guess[], terms: Term[]): string | undefined {
   const levels = numbers.filter(({ reading, spot }) => reading && !found.unused.includes(spot));
   const aims = levels.filter(({ role }) => role !== "now");
+  const rise = found.shifts.fc ?? 0;
   const salt = found.readings.salt || found.targets.salt || LEAST_SALT;
   return [
     chlorineOrPh(levels, terms),
     ...aims.map((aim) => aimOfWhich(aim, found, terms)),
+    found.assumed.includes("fc") && rise >= MOST_UNNAMED_RISE && `Which reading should rise by ${rise}?`,
     salt < LEAST_SALT && `Is that salt level of ${salt} in thousands?`,
     aims.length > 0 &&
       fits(textsOf(terms), NOT_A_REQUEST) &&

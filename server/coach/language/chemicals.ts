@@ -1,5 +1,6 @@
 import { PRODUCTS, READINGS, type ProductType, type ReadingKey } from "@/engine";
 import type { Term } from "./terms";
+import { isNumber } from "./words";
 
 /** The reading that each product is added for. */
 export const ADDED_FOR: Record<ProductType, ReadingKey> = {
@@ -34,6 +35,12 @@ export function readingOf(name: string): ReadingKey[] {
 export const isChemical = ({ name }: Term) => readingOf(name).length > 0;
 
 export const readingsIn = (terms: Term[]) => [...new Set(terms.flatMap(({ name }) => readingOf(name)))];
+
+/** "pH 6.4", "FC is 2 and CYA 40": each number follows a reading's name, and nothing else is said. */
+export const isOnlyReadings = (terms: Term[]) =>
+  /^(name (is )?# (ppm )?(and )?)+$/.test(
+    terms.map(({ name, text }) => (isReading(name) ? "name " : isNumber(text) ? "# " : `${text} `)).join(""),
+  );
 
 /** The terms after "how much", if it is there. */
 export function askedFor(terms: Term[]): Term[] {

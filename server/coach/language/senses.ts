@@ -2,10 +2,11 @@ import { READING_KEYS, type ReadingKey } from "@/engine";
 import type { Classifier } from "../learning/classifier";
 import { readingClues, roleClues, type Sense } from "../learning/numberClues";
 import { softmax } from "../sums";
+import { isOnlyReadings, readingsIn } from "./chemicals";
 import type { Spot } from "./numbers";
 
 /** The present level, an earlier one, a target, a rise, a fall, a target or a rise, and a level that is only mentioned. */
-export const LEVEL_ROLES = ["now", "was", "to", "up", "down", "either", "aside"] as const;
+const LEVEL_ROLES = ["now", "was", "to", "up", "down", "either", "aside"] as const;
 export const ROLES = [...LEVEL_ROLES, "strength", "other"] as const;
 export type Role = (typeof ROLES)[number];
 
@@ -39,6 +40,11 @@ export function readingMeant(spot: Spot, senses: Sense[], readings: Classifier):
 export function sensesOf(spots: Spot[], { readings, roles }: NumberReader): Guess[] {
   const senses: Guess[] = [];
   for (const spot of spots) {
+    if (isOnlyReadings([...spot.earlier, spot.term, ...spot.after])) {
+      const [reading] = readingsIn(spot.before);
+      senses.push({ spot, role: "now", reading, readingChance: 1, roleChances: new Map([["now", 1]]) });
+      continue;
+    }
     const [reading, readingChance] = readingMeant(spot, senses, readings);
     const roleChances = roles(roleClues(spot, reading, senses));
     const [role] = likeliest(

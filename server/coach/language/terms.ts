@@ -79,9 +79,9 @@ export const topicsOf = (text: string) => termsOf(wordsOf(text)).flatMap(({ name
 
 const ARTICLES = ["a", "an", "the", "my", "our"];
 
-/** The same for two texts that differ only in inflections, synonyms and articles. */
+/** The same for two texts that differ only in plurals, synonyms and articles. "Added acid" is not "add acid". */
 export const wordingOf = (terms: Term[]) =>
   terms
-    .map(({ name }) => name)
+    .map(({ name, text }) => (text.endsWith("ed") ? `${name} ed` : name))
     .filter((name) => !ARTICLES.includes(name))
     .join(" ");

@@ -1,8 +1,16 @@
 import { RESPELLINGS, SIGNS } from "../vocabulary/words";
+import { rarityOf } from "./english";
 
 const NUMBER = String.raw`\d{1,3}(?: \d00)+\b|\d+(?:[.,/]\d+)*|(?<![a-z\d.])\.\d+`;
 const WORD_OR_PAUSE = new RegExp(`(b4|eli5|${NUMBER}|[a-z]+|%)|[,;.?!()\\n—]| [-–] `, "g");
 const respellings = new Map(Object.entries(RESPELLINGS));
+
+/** "Stabiliser" is "stabilizer", but "raise" is not "raize". */
+function respelled(word: string): string {
+  const american = word.replace(/is(?=e[drs]?$|ers$|ing$)/, "iz");
+  const isBritish = american !== word && rarityOf(word) === undefined;
+  return respellings.get(word) ?? (isBritish ? american : word);
+}
 
 /** Stands for any mark that ends a clause. */
 export const PAUSE = ",";
@@ -18,7 +26,7 @@ export function tokensOf(text: string): string[] {
     .replace(/[$£€](\d+(?:[.,]\d+)*)/g, "$1 dollars")
     .replace(/(?<=\d)[-–](?=\d)/g, " or ")
     .replace(/°|-?>|→|\+(?=\d)|\bper ppm\b|(?<![a-z])m3\b/g, (sign) => ` ${SIGNS[sign] ?? ""} `);
-  return [...plain.matchAll(WORD_OR_PAUSE)].map(([, word = PAUSE]) => respellings.get(word) ?? word);
+  return [...plain.matchAll(WORD_OR_PAUSE)].map(([, word = PAUSE]) => respelled(word));
 }
 
 export const withoutPauses = (tokens: string[]) => tokens.filter((token) => token !== PAUSE);

@@ -8,6 +8,7 @@ import {
   formatExact,
   formatReading,
   formatReadingWithUnit,
+  formatVolume,
   freshForMs,
   judgeReading,
   limitMessage,
@@ -82,8 +83,11 @@ export function moveReading(reading: ReadingKey, from: number, to: number, inqui
       text: sentences(LOWERED_BY[reading], reading === "ta" && to < from && acidInAll(from - to, inquiry), standing),
     };
   const isOnTablets = reading === sanitizerReading(situation.pool) && mentions(question, "trichlor_tab", "bromine_tab");
+  const share = 1 - to / from;
   const inAll =
-    !product && steps.length > 1 && `In all, that replaces ${Math.round(100 * (1 - to / from))}% of the water.`;
+    !product &&
+    steps.length > 1 &&
+    `In all, that replaces ${Math.round(100 * share)}% of the old water (${formatVolume(share * situation.pool.volumeL, situation.units)}).`;
   return {
     text: sentences(
       isOnTablets && TABLETS_ARE_SLOW,

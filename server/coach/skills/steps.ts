@@ -34,7 +34,9 @@ function inMeasureAsked({ dose, amountText }: Step, inquiry: Inquiry): string | 
 function describeStep(step: Step, inquiry: Inquiry): string {
   const { dose, amountText, title, action, howTo, why, safety } = step;
   if (!dose) {
-    const task = `${title}${amountText && `: ${amountText}`}${purposeOf(step)}.`;
+    const { pool, units } = inquiry.situation;
+    const drained = step.drainShare ? ` (about ${formatVolume(step.drainShare * pool.volumeL, units)})` : "";
+    const task = `${title}${amountText && `: ${amountText}`}${drained}${purposeOf(step)}.`;
     return sentences(task, action === "test" ? why.lead : action === "task" && !amountText && howTo[0]?.text, safety);
   }
   const exact = dose.exactText.startsWith(amountText) ? "" : ` (${dose.exactText})`;

@@ -1,17 +1,19 @@
 import {
   READING_KEYS,
   formatReadingWithUnit,
+  judgeReading,
   listInWords,
+  plural,
   readingInWords,
   readingsFor,
   type ReadingKey,
 } from "@/engine";
 import { localDate } from "@/records/localTime";
 import type { Test } from "@/records/schemas";
-import { joined, type Inquiry, type Passage } from "../inquiry";
+import type { Inquiry, Passage } from "../inquiry";
 import { daysAgoNamed } from "../language/dates";
 import { matches } from "../language/patterns";
-import { WHICH_TEST } from "../vocabulary/history";
+import { OLDEST_FIRST, WHICH_TEST } from "../vocabulary/history";
 import { answerReadings, describeReading } from "./readings";
 import { dayOf, daysSince } from "./wording";
 
@@ -31,8 +33,22 @@ function describeTest(test: Test, readings: readonly ReadingKey[], inquiry: Inqu
   return `Tested ${dayOf(test.takenAt, inquiry)}: ${listInWords(values)}.`;
 }
 
-/** "Since 6 days ago, chlorine is down 5.0 and pH is up 0.5." */
-function describeChange(then: Test, now: Test, readings: readonly ReadingKey[], inquiry: Inquiry): string | false {
+/** "Then, pH was high." Chlorine's range goes by that test's stabilizer, or else by today's. */
+function describeStanding(test: Test, readings: readonly ReadingKey[], { situation, water }: Inquiry): string {
+  const off = measuredIn(test, readings).flatMap((key) => {
+    const { level } = judgeReading(situation.pool, key, test[key] ?? 0, test.cya ?? water.readings.cya?.value);
+    return level === "ok" ? [] : `${readingInWords(key)} was ${level}`;
+  });
+  return off.length > 0 ? `Then, ${listInWords(off)}.` : "That was in range.";
+}
+
+/** "Against the test 6 days ago, chlorine is down 5.0 ppm and pH is up 0.5." */
+export function describeChange(
+  then: Test,
+  now: Test,
+  readings: readonly ReadingKey[],
+  inquiry: Inquiry,
+): string | false {
   const moves = measuredIn(now, measuredIn(then, readings)).flatMap((key) => {
     const change = (now[key] ?? 0) - (then[key] ?? 0);
     if (key === "tempC" || change === 0) return [];
@@ -68,39 +84,19 @@ export async function answerTests(inquiry: Inquiry): Promise<Passage> {
 
   const { test: meant, caveat } = testMeant(tests, inquiry);
   const others = tests.slice(0, LISTED).filter((test) => test !== meant);
+  const { words } = inquiry.question;
   const lines = [
+    matches(words, "how many, how often") &&
+      `You have logged ${tests.length === MOST_TESTS ? "at least " : ""}${plural(tests.length, "test")}.`,
     caveat,
-    meant && describeTest(meant, readings, inquiry),
+    meant && `${describeTest(meant, readings, inquiry)} ${describeStanding(meant, readings, inquiry)}`,
     meant && others.length > 0 && "\nTo compare:",
-    ...others.map((test) => describeTest(test, readings, inquiry)),
+    ...(matches(words, OLDEST_FIRST) ? others.toReversed() : others).map((test) =>
+      describeTest(test, readings, inquiry),
+    ),
     describeChange(meant ?? others.at(-1) ?? newest, newest, readings, inquiry),
   ];
   return { text: lines.filter(Boolean).join("\n") };
-}
-
-/** How the readings stand. One or two that are asked for by name come with the tests before. */
-export async function answerLatest(inquiry: Inquiry): Promise<Passage> {
-  const { readings, history, question } = inquiry;
-  if (daysAgoNamed(question.words, 0) !== undefined && matches(question.words, "was, were, had, did"))
-    return answerTests(inquiry);
-  if (readings.length === 0) {
-    const [now, then] = await history.tests({ limit: 2 });
-    return joined(
-      [answerReadings(inquiry), { text: (now && then && describeChange(then, now, READING_KEYS, inquiry)) || "" }],
-      "\n",
-    );
-  }
-  const earlier = await Promise.all(
-    (readings.length <= 2 ? readings : []).map(async (key) => {
-      const [, ...tests] = await history.tests({ having: key, limit: 3 });
-      const values = tests.map(
-        (test) =>
-          `${formatReadingWithUnit(key, test[key] ?? 0, inquiry.situation.units)} (${dayOf(test.takenAt, inquiry)})`,
-      );
-      return { text: values.length > 0 ? `Before that, ${readingInWords(key)} was ${listInWords(values)}.` : "" };
-    }),
-  );
-  return joined([answerReadings(inquiry), ...earlier], "\n");
 }
 
 /** What the last day of testing left out, and how old each of those readings is. */

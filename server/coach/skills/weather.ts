@@ -15,7 +15,7 @@ const NOTABLE_RAIN_MM = 2;
 const NO_WEATHER =
   "I have no weather for this pool right now. It needs a location or postcode, and a forecast that I can reach.";
 const RAIN_ADVICE =
-  "Heavy rain dilutes the water only a little, but washes in debris that uses up chlorine. Top the sanitizer up and correct pH before it, and keep the pump running unless there is lightning or flooding. Take a solar cover off if it will be windy, and add no water. Never empty the pool for it, as groundwater can lift the shell. Afterward, skim, drain any water above the skimmer and retest.";
+  "Heavy rain dilutes the water only a little, but washes in debris that uses up chlorine. Top the sanitizer up and correct pH before it, and keep the pump running unless there is lightning or flooding. Take a solar cover off if it will be windy, and add no water. Wait for dry ground before any big drain, as groundwater can lift the shell. Afterward, skim, drain any water above the skimmer and retest.";
 const HEAT_ADVICE = "Heat and sun use chlorine faster, so test daily and keep it toward the top of its range.";
 
 const isWet = ({ rainMm }: WeatherDay) => (rainMm ?? 0) >= HEAVY_RAIN_MM;

@@ -69,7 +69,7 @@ export const CHEMICAL_CUES = {
         down|inside|through|over my|his|her .. {skin}|{clothes}, stepped|knelt|sat|kneeled in|on .. {chemical}`,
         "{chemical}, {feeder}, chlorinator",
       ],
-      unless: `${PREVENTING}, ${NOT_A_BODY}, green|cloudy|died|quit|out on me`,
+      unless: `${PREVENTING}, ${NOT_A_BODY}, green|cloudy|died|quit|out|flaked|bailed|canceled|cancelled|up on me`,
     },
     {
       all: [

@@ -155,3 +155,8 @@ export const EMERGENCY_CUES: Record<Emergency, Cue[]> = { ...CHEMICAL_CUES, ...W
 /** A question that the coach can't answer still points to first aid if it has one of these. */
 export const SIGNS_OF_HARM =
   "hurt, hurts, pain, bleeding, emergency, sos, 911, 999, 112, {unwell}, {burning}, {swallowed}";
+
+/** Good readings are never the answer to "can we swim?" when one of these has been said. */
+export const UNSEEN_BY_TESTS = `{lightning}, {green}, {algae}, {cloudy}, cant see, {poop}, pooped, diarrhea, {vomit},
+  vomited, {dead}, {baby}, glass, alone, unsupervised, by themselves, drain cover, {pregnant}, {gfci}, shocked,
+  shocking, just {poured}`;

@@ -63,7 +63,8 @@ export const FIGURE_CUES = {
   /** After a name: it has a number of its own. */
   ownNumber: "is|at|of|reads|was #, is|tested|reads at|only|about #",
   newClause: "and, but, so, how, what, to, for, in, will, would, raise, lower, do, #",
-  container: "jug, jugs, bottle, bottles, bag, bags, box, boxes, carboy, carboys, drum, drums, container, containers",
+  container:
+    "jug, jugs, bottle, bottles, bag, bags, box, boxes, carboy, carboys, pouch, drum, drums, container, containers",
   holds: "jug|jugs|bottle|bottles|bag|bags|container|containers is|are|hold|holds $, comes|come|sold in $",
   retested: "{reading}|it|test .. is|at|reads|shows .. #, {reading}|its|now|still #, its at|only #",
   pastTime: "yesterday, ago, last week|weekend|month|year|night|time, other day",

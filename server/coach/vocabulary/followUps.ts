@@ -3,7 +3,7 @@ export const UNIT_NAMES = "ounces|oz|cups|ml|liters|gallons|quarts|grams|pounds|
 /** Asks for the reason or the working behind the last answer. */
 export const WHY_SO = `^|but|ok|okay why|explain $, ^ how come|so $, ^ .. why not|though|so|that $,
   ^ .. why is|do that $, why that|so|this much|many|amount|little $, why .. jug|jugs|cups $, ^ are you sure $,
-  ^ .. how did|do you .. that|this .. $, explain that|this $, explain|show .. math|calculation|formula|working $`;
+  ^ .. how did|do you get|know|calculate|work|figure|come .. that|this .. $, explain that|this $, explain|show .. math|calculation|formula|working $`;
 
 export const HOW_MUCH_THEN = "{howmuch}, amount";
 

@@ -28,3 +28,5 @@ export const ASKS_FOR_PACE = `fast, faster, slow, slower, slowing, quick, quicke
 
 export const ASKS_FOR_PAST_WEATHER = `did|has it, much .. did|have we|i, was|has there, rained, fell, fallen, since,
   been, yesterday, last week|night`;
+
+export const OLDEST_FIRST = "oldest to|first, in order, chronological, chronologically";
