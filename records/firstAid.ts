@@ -92,7 +92,7 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
     steps: [
       "Get everyone away and into fresh air now, upwind, even if nothing is happening yet. The gas is toxic, and the mix can catch fire or explode.",
       `From a safe distance, call ${EMERGENCY_LINE}.`,
-      "Leave it where it is. Don’t open, cover or move it, or use an extinguisher. Add nothing to it, not even water.",
+      "Stay away, and don’t go back in. Don’t open, cover or move it, or use an extinguisher. Add nothing to it, not even water.",
       `Anyone coughing or short of breath needs emergency care. For other exposure, call ${POISON_LINE}.`,
     ],
   },
@@ -109,7 +109,7 @@ export const FIRST_AID: Record<Emergency, FirstAid> = {
   overheated: {
     title: "Faint or overheated",
     steps: [
-      "Get out of the water now, with help, and lie down somewhere cool.",
+      "Get out of the water now, with help, and lie down somewhere cool. Don’t go back in or drink alcohol, which makes fainting likelier.",
       `For fainting, confusion, a seizure, chest pain or vomiting, call ${EMERGENCY_LINE}: it may be heatstroke or the heart. ${START_CPR}`,
       "Cool the skin fast with cold water or wet towels, and stay with them.",
       "Give sips of water only if they are fully awake and not confused.",

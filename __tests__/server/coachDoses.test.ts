@@ -66,6 +66,10 @@ for (const [question, litres] of Object.entries(CHLORINE_LITRES)) {
 const NO_DOSE = {
   "what would 2 lb of dichlor do?": /chlorine \(FC\) by 8\.9 ppm.*stabilizer \(CYA\) by 8\.1 ppm/,
   "what will one and a half jugs of chlorine do": /by 10 ppm/,
+  "what will two 8 oz tabs do": /454 g.*by 7\.2 ppm/,
+  "calcium 800, tap water is 200, want 500. how much do I drain": /50% of the water/,
+  "calcium 800, tap water is 400, want 300. how much do I drain": /^No drain can reach that/,
+  "if I lose 2 ppm a day how many litres will I go through in a week": /1\.14 L.*7\.95 L/,
   "what will 1½ gal of bleach do": /by 10 ppm/,
   "would a gallon of acid be too much?": /leave pH too low/,
   "what would three 40 lb bags of salt do": /120 lb.*by 959 ppm/,
@@ -101,6 +105,7 @@ test("a typed strength or jug size goes to its own product", async () => {
     ["liquid_chlorine", 1.64],
   ]);
   assert.deepEqual(poured(await askOnce("out of bleach, have cal hypo 68%. How much?")), [["cal_hypo", 0.3]]);
+  assert.deepEqual(poured(await askOnce("how much pure calcium chloride to reach 350")), [["calcium_chloride", 3.15]]);
   assert.match((await askOnce("my jugs are 2 gallons, how much chlorine?")).text, /¼ jug/);
 });
 

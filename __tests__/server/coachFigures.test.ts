@@ -43,6 +43,8 @@ const CLEAR = {
   },
   "calcium is one fifty, how much to reach two fifty": { readings: { ch: 150 }, targets: { ch: 250 } },
   "salt from 2,500 to 3,400, bags": { readings: { salt: 2500 }, targets: { salt: 3400 } },
+  "just the two amounts for today please, acid and chlorine": {},
+  "I only want to nudge ph down to 7.8, how much acid": { targets: { ph: 7.8 } },
   "take ta up 20": { shifts: { ta: 20 } },
   "I want my hardness 50 higher": { shifts: { ch: 50 } },
   "cya +10?": { shifts: { cya: 10 } },

@@ -4,12 +4,12 @@ import type { Library } from "./knowledge/library";
 import type { PoolTrait, Section } from "./knowledge/notes";
 import type { Route } from "./knowledge/ranking";
 import { isOnlyReadings } from "./language/chemicals";
-import { matches } from "./language/patterns";
+import { fits, matches } from "./language/patterns";
 import { termsOf } from "./language/terms";
 import { isNumber } from "./language/words";
 import { hasAim, mentions, type Question } from "./question";
 import { sum } from "./sums";
-import { WHAT_TO_ADD } from "./vocabulary/doses";
+import { DAILY_UPKEEP, WHAT_TO_ADD } from "./vocabulary/doses";
 
 /** What should answer a question: the owner's records, a note, both or neither. */
 export interface Understanding {
@@ -35,7 +35,9 @@ function traitsOf(question: Question, { kind, sanitizer, surface, equipment }: P
 function intentOfFigures(question: Question): Intent | undefined {
   const { strengths, amounts } = question.figures;
   if (amounts.some(({ isContainer }) => !isContainer)) return undefined;
-  return hasAim(question) || (strengths.length > 0 && matches(question.words, "{howmuch}")) ? "dose" : undefined;
+  return hasAim(question) || (strengths.length > amounts.length && matches(question.words, "{howmuch}"))
+    ? "dose"
+    : undefined;
 }
 
 /** The note on a reading that is typed alone: what to do when it is off, or else what it should be. */
@@ -93,8 +95,9 @@ export function understand(question: Question, library: Library, pool: PoolProfi
   const routes = library.rank(question.terms, { traits: traitsOf(question, pool), intent: intentOfFigures(question) });
   const onTopic = pooled(routes.filter(({ section, intent }) => section ?? intent));
   const nearest = sectionsOf(onTopic).filter(({ emergency }) => !emergency);
-  const chosen: Route[] = isOnlyReadings(question.terms)
-    ? [{ intent: "typed", chance: 1 }]
+  const ruled = isOnlyReadings(question.terms) ? "typed" : fits(question.words, DAILY_UPKEEP) && "chlorineLoss";
+  const chosen: Route[] = ruled
+    ? [{ intent: ruled, chance: 1 }]
     : onTopic.filter((route, at) => at === 0 || isWorthAdding(route)).slice(0, 2);
   if (isTooSlight(question, routes) || !isSure(chosen, 1 - chanceOf(onTopic), question))
     return { intent: null, notes: [], noteLeads: false, nearest };

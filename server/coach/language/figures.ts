@@ -42,12 +42,14 @@ function readFigures(terms: Term[], named: ReadingKey[], units: Units, reader: N
   const plain = numbers.filter((number) => !isQuantity(number));
   const levels = levelsOf(plain, named, units);
   const unused = [...quantities.unused, ...levels.unused];
+  const pure = terms.find(({ name }, at) => name === "calcium_chloride" && words[at - 1] === "pure");
   const absent = named.filter(
     (reading) => !(reading in levels.readings) && NONE_IN_THE_WATER[reading]?.some((cue) => fits(words, cue)),
   );
   return {
     ...levels,
     ...quantities,
+    strengths: pure && quantities.strengths.length === 0 ? [{ pct: 100, of: pure.name }] : quantities.strengths,
     readings: { ...levels.readings, ...Object.fromEntries(absent.map((reading) => [reading, 0])) },
     doubt:
       VAGUE_FIGURES.find((cue) => fits(words, cue))?.doubt ??

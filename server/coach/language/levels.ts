@@ -9,7 +9,7 @@ import {
 } from "@/engine";
 import { sum } from "../sums";
 import { FIGURE_CUES } from "../vocabulary/figures";
-import { TOTAL_CHLORINE } from "../vocabulary/impliedFigures";
+import { TAP_WATER, TOTAL_CHLORINE } from "../vocabulary/impliedFigures";
 import { ANY_SIZE, leadsWith, parseNumber, startsWith, type Spot } from "./numbers";
 import { matches } from "./patterns";
 import type { Guess, Role } from "./senses";
@@ -23,6 +23,8 @@ export interface Levels {
   shifts: Readings;
   /** The readings that levels were taken to be of, though the question doesn't name them. */
   assumed: ReadingKey[];
+  /** The level in the water that a drain is refilled with. */
+  tapWater?: number;
   doubt?: string;
   unused: Spot[];
 }
@@ -43,7 +45,6 @@ function roleOf(number: Guess): Role | undefined {
   const isOftenNoNumber = matches([spot.term.name], FIGURE_CUES.oftenNoNumber);
   // A number of ppm is surely a level, so it is left out only as an earlier one or an aside.
   const idle = NO_PART_OF_THE_SUM.filter((each) => each !== "other" || !startsWith(spot.after, "ppm"));
-  if (leadsWith(spot, FIGURE_CUES.neverLevel)) return "other";
   if (role === "other" && MAY_BE_A_VOLUME.test(spot.typed)) return undefined;
   if (chanceOf(idle, number) >= (isOftenNoNumber ? 1 - SURE : SURE)) return "other";
   if (readingChance < SURE || (spot.typed.includes("/") && spot.typed !== "1/2")) return undefined;
@@ -71,7 +72,9 @@ function levelAt({ typed, after }: Spot, reading: ReadingKey, units: Units): num
 export function levelsOf(numbers: Guess[], named: ReadingKey[], units: Units): Levels {
   const levels: Levels = { readings: {}, targets: {}, shifts: {}, assumed: [], unused: [] };
   const total = numbers.find(({ spot }) => leadsWith(spot, TOTAL_CHLORINE));
-  for (const number of numbers.filter((each) => each !== total)) {
+  const tap = numbers.find(({ spot }) => leadsWith(spot, TAP_WATER));
+  if (tap) levels.tapWater = parseNumber(tap.spot.typed, { ...ANY_SIZE, min: 0, coarse: true });
+  for (const number of numbers.filter((each) => each !== total && each !== tap)) {
     const { spot, reading } = number;
     const role = roleOf(number);
     if (role === "other" || (reading === "tempC" && role !== "now")) {

@@ -83,7 +83,8 @@ function withPlainCounts(terms: Term[]): Term[] {
     const count = unit ? takeCount(unit) : 0;
     if (unit && count > 0) {
       const isTimes = plain.at(-1)?.text === "x" && plain.pop();
-      const containers = isTimes || startsWith(terms.slice(at + 1), FIGURE_CUES.container) ? takeCount(unit) : 0;
+      const containers =
+        isTimes || startsWith(terms.slice(at + 1), `${FIGURE_CUES.container}, {trichlor_tab}`) ? takeCount(unit) : 0;
       plain.push({ name: "#", text: String(count * (containers || 1)), topical: false, endsClause: false });
     }
     plain.push(term);

@@ -2,8 +2,10 @@ import { READING_KEYS, type ReadingKey } from "@/engine";
 import type { Classifier } from "../learning/classifier";
 import { readingClues, roleClues, type Sense } from "../learning/numberClues";
 import { softmax } from "../sums";
+import { FIGURE_CUES } from "../vocabulary/figures";
 import { isOnlyReadings, readingsIn } from "./chemicals";
-import type { Spot } from "./numbers";
+import { leadsWith, startsWith, textsOf, unitAt, type Spot } from "./numbers";
+import { matches } from "./patterns";
 
 /** The present level, an earlier one, a target, a rise, a fall, a target or a rise, and a level that is only mentioned. */
 const LEVEL_ROLES = ["now", "was", "to", "up", "down", "either", "aside"] as const;
@@ -36,17 +38,25 @@ export function readingMeant(spot: Spot, senses: Sense[], readings: Classifier):
   return likeliest(READING_KEYS, softmax(scores));
 }
 
+/** The role that the wording leaves no doubt of. */
+function roleByRule(spot: Spot): Role | undefined {
+  const clause = spot.before.slice(spot.before.findLastIndex(({ endsClause }) => endsClause) + 1);
+  const countsThings =
+    !spot.term.endsClause && !leadsWith(spot, "{reading} $") && startsWith(spot.after, FIGURE_CUES.counted);
+  if (countsThings || leadsWith(spot, FIGURE_CUES.neverLevel)) return "other";
+  const isWanted = matches(textsOf(clause), FIGURE_CUES.wanted) && !unitAt(spot.after);
+  return isWanted ? "to" : undefined;
+}
+
 /** Reads the numbers from left to right, each in the light of those before it. */
 export function sensesOf(spots: Spot[], { readings, roles }: NumberReader): Guess[] {
   const senses: Guess[] = [];
   for (const spot of spots) {
-    if (isOnlyReadings([...spot.earlier, spot.term, ...spot.after])) {
-      const [reading] = readingsIn(spot.before);
-      senses.push({ spot, role: "now", reading, readingChance: 1, roleChances: new Map([["now", 1]]) });
-      continue;
-    }
-    const [reading, readingChance] = readingMeant(spot, senses, readings);
-    const roleChances = roles(roleClues(spot, reading, senses));
+    const isPlain = isOnlyReadings([...spot.earlier, spot.term, ...spot.after]);
+    const [named] = isPlain ? readingsIn(spot.before) : [];
+    const [reading, readingChance] = named ? [named, 1] : readingMeant(spot, senses, readings);
+    const ruled = isPlain ? "now" : roleByRule(spot);
+    const roleChances = ruled ? new Map([[ruled, 1]]) : roles(roleClues(spot, reading, senses));
     const [role] = likeliest(
       ROLES,
       ROLES.map((each) => roleChances.get(each) ?? 0),

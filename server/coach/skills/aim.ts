@@ -14,12 +14,14 @@ import {
   limitMessage,
   sanitizerReading,
   type ReadingKey,
+  type Step,
 } from "@/engine";
 import { askBack, joined, sentences, type Inquiry, type Passage } from "../inquiry";
 import { FigureError } from "../language/numbers";
 import { matches } from "../language/patterns";
 import { mentions } from "../question";
 import { isDosable, likeliestOf, moversOf } from "../shelf";
+import { sum } from "../sums";
 import { WANTS_LESS, WANTS_MORE } from "../vocabulary/doses";
 import { answerFromPlan } from "./plan";
 import { describeReading } from "./readings";
@@ -63,6 +65,14 @@ function acidInAll(fall: number, inquiry: Inquiry): string | undefined {
   return `Over all the rounds it takes about ${total} of ${productOf(type, strengthPct)}. Never add that at once.`;
 }
 
+/** What several rounds come to. `share` is that of the old water which a drain replaces. */
+function describeTotal(steps: Step[], share: number, { situation: { pool, units } }: Inquiry): string {
+  const doses = steps.flatMap(({ dose }) => dose ?? []);
+  return doses[0]
+    ? `In all, that is ${formatExact(doses[0].product, sum(doses.map(({ exact }) => exact)), units)}.`
+    : `In all, that replaces ${Math.round(100 * share)}% of the old water (${formatVolume(share * pool.volumeL, units)}).`;
+}
+
 export function moveReading(reading: ReadingKey, from: number, to: number, inquiry: Inquiry): Passage {
   const { situation, question, water } = inquiry;
   const drained = DRAINED.find((key) => key === reading);
@@ -71,23 +81,23 @@ export function moveReading(reading: ReadingKey, from: number, to: number, inqui
   const isEnough = drained && water.readings[reading]?.level !== "high" && !matches(question.words, WANTS_LESS);
   if (to === from || (to < from && isEnough)) return { text: `Add none: it is there already. ${standing}` };
 
+  const { tapWater = 0 } = question.figures;
+  if (drained && to < from && tapWater > 0 && to <= tapWater)
+    return { text: `No drain can reach that, since the refill brings ${formatReadingWithUnit(reading, tapWater)}.` };
+
   const product = likeliestOf(moversOf(reading, to > from), inquiry);
   const steps =
     product && isDosable(reading)
       ? doseToLevel(situation, { reading, from, to, product })
       : drained
-        ? drainToLevel(situation, { reading: drained, from, to })
+        ? drainToLevel(situation, { reading: drained, from, to, tapWater })
         : [];
   if (steps.length === 0)
     return {
       text: sentences(LOWERED_BY[reading], reading === "ta" && to < from && acidInAll(from - to, inquiry), standing),
     };
   const isOnTablets = reading === sanitizerReading(situation.pool) && mentions(question, "trichlor_tab", "bromine_tab");
-  const share = 1 - to / from;
-  const inAll =
-    !product &&
-    steps.length > 1 &&
-    `In all, that replaces ${Math.round(100 * share)}% of the old water (${formatVolume(share * situation.pool.volumeL, situation.units)}).`;
+  const inAll = steps.length > 1 && describeTotal(steps, (from - to) / (from - tapWater), inquiry);
   return {
     text: sentences(
       isOnTablets && TABLETS_ARE_SLOW,

@@ -12,13 +12,14 @@ function quote({ typed, after: [next] }: Spot): string {
 
 /** What was read into a question that didn't say it, and each of its numbers that the amounts take no account of. */
 export function describeAssumptions(intent: Intent, inquiry: Inquiry): string {
-  const { assumed, absent, unused, amounts } = inquiry.question.figures;
+  const { assumed, absent, unused, amounts, tapWater } = inquiry.question.figures;
   const guessed = assumed.map((reading) => (reading === "fc" ? sanitizerReading(inquiry.situation.pool) : reading));
   const strengths = strengthsTyped(inquiry);
   const hasIdleAmount = intent !== "whatIf" && amounts.some(({ isContainer }) => !isContainer);
   const leftOut = [
     ...unused.map(quote),
     ...strengths.flatMap(({ type, pct }) => (type ? [] : `“${pct}%”`)),
+    ...(tapWater && intent !== "drain" ? ["the tap water"] : []),
     ...(hasIdleAmount ? ["the amount that you named"] : []),
   ];
   return sentences(

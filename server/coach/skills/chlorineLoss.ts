@@ -1,10 +1,21 @@
-import { formatReadingWithUnit, formatSpan, sanitizerReading, type ChlorineOutlook } from "@/engine";
+import {
+  READINGS,
+  doseToLevel,
+  formatExact,
+  formatReadingWithUnit,
+  formatSpan,
+  sanitizerReading,
+  type ChlorineOutlook,
+} from "@/engine";
 import { WEATHER_CREDIT } from "@/records/weatherCredit";
 import { sentences, type Inquiry, type Passage } from "../inquiry";
 import { ADDED_FOR } from "../language/chemicals";
+import { fits, positionOf } from "../language/patterns";
+import { sum } from "../sums";
+import { A_DAILY_LOSS, DAILY_UPKEEP } from "../vocabulary/doses";
 import { describeTrend } from "./trend";
 import { describePast } from "./weather";
-import { dayOf } from "./wording";
+import { dayOf, productOf } from "./wording";
 
 /** The most that sun and swimmers usually take in a day. */
 const NORMAL_DAILY_LOSS = 4;
@@ -27,8 +38,24 @@ function describeOutlook({ minimum, underMinimumAt, estimateNow, lossPerDay }: C
   return `It is already under your minimum of ${ppm(minimum)}${isNearlyGone ? " and will be near zero by tomorrow" : ""}, so top it up now.`;
 }
 
+/** The product that makes up for a daily loss that the question states. */
+function describeUpkeep({ question: { words }, situation }: Inquiry): string | undefined {
+  const loss = fits(words, DAILY_UPKEEP) && Number(words[positionOf(words, A_DAILY_LOSS)]?.replace(",", "."));
+  if (!loss || loss > READINGS.fc.max) return undefined;
+  const doses = doseToLevel(situation, { reading: "fc", from: 0, to: loss }).flatMap(({ dose }) => dose ?? []);
+  if (!doses[0]) return undefined;
+  const { product, strengthPct } = doses[0];
+  const [daily, weekly] = [1, 7].map((days) =>
+    formatExact(product, days * sum(doses.map(({ exact }) => exact)), situation.units),
+  );
+  return `Replacing ${ppm(loss)} a day takes ${daily} of ${productOf(product, strengthPct)} each day, or ${weekly} over a week. Add it day by day, going by your tests.`;
+}
+
 /** "Why did my chlorine drop?", "When will it run out?" */
 export async function answerChlorineLoss(inquiry: Inquiry): Promise<Passage> {
+  const upkeep = describeUpkeep(inquiry);
+  if (upkeep) return { text: upkeep };
+
   const { situation, water } = inquiry;
   const { outlook, readings } = water;
   const sanitizer = sanitizerReading(situation.pool);

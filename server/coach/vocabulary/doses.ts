@@ -1,5 +1,7 @@
 import type { Units } from "@/engine";
+import type { Cue } from "../language/patterns";
 import type { AmountUnit } from "./figures";
+import { UNIT_NAMES } from "./followUps";
 
 export const WHAT_TO_ADD = "what .. add|pour|put|brings|raises|lowers";
 
@@ -30,3 +32,11 @@ export const MEASURES: { unit: AmountUnit; name: string; phrases: string }[] = [
   { unit: "tsp", name: "teaspoon", phrases: "teaspoons, tsp" },
   { unit: "gal", name: "gallon", phrases: "in|many gallons" },
 ];
+
+export const A_DAILY_LOSS = "# ppm .. a|per|each|every day, # ppm daily";
+
+/** "I lose 2 ppm a day. How much bleach is that in a week?" */
+export const DAILY_UPKEEP: Cue = {
+  all: [A_DAILY_LOSS, `{howmuch} .. {fc}|{liquid_chlorine}|jugs|${UNIT_NAMES}, daily pour|dose`],
+  unless: "normal, {cell}, {trichlor_tab}, {cal_hypo}, {dichlor}, {hottub}, {br}, %, # .. gal|gallon|gallons|liters",
+};

@@ -54,6 +54,9 @@ export const FIGURE_CUES = {
   justOne: "a, an, each, whole, full, entire",
   oftenNoNumber: "^ one|half|nothing|none $",
   neverLevel: "{youngster} is|are|turns|aged $, step|round|{rescue}|on|^ day $, step $",
+  counted: `amounts, doses, things, steps, chemicals, products, tests, numbers, times, minutes, hours, days, weeks, months,
+    years, people, kids, guests, dogs, dollars, psi, rpm`,
+  wanted: "want|wanna|need|like .. {raise}|{lower}|nudge|bring|get|take|drop|bump|knock|push .. {reading} .. to $",
   tabletSize: "1|3 inch|in $",
   denied: "not|isnt $, not|than the|my $, instead|place of $, instead|place of my|the .. $, rather than $",
   /** A percentage that is no strength. */

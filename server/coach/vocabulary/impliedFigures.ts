@@ -25,9 +25,10 @@ export const NONE_IN_THE_WATER: Partial<Record<ReadingKey, Cue[]>> = {
   cya: [noneOf("{cya}"), FRESH_FILL],
 };
 
+export const TAP_WATER = "tap|hose .. is|has|at|reads|tests $, fill|refill|source water .. is|has|reads|tests $";
+
 /** A kit that reads total chlorine gives combined chlorine as the gap above free. */
-export const TOTAL_CHLORINE =
-  "total|tc $, total|tc is|of|at|reads $, total chlorine $, total chlorine is|of|at|reads $";
+export const TOTAL_CHLORINE = "total|tc $, total|tc is|at|reads $, total chlorine $, total chlorine is|of|at|reads $";
 
 /** Its label gives the strength by weight. Pool chlorine is not sold at these strengths. */
 export const LAUNDRY_BLEACH = "bleach, clorox, laundry, household, 6|7.5 %|percent, 5.25, 8.25";
