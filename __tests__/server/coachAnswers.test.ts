@@ -133,3 +133,8 @@ test("works out a volume from typed sizes, and none from sizes that make no pool
   assert.equal(await volumeOf("8 x 4 m, 1,5 m deep, in litres"), "48,000 L");
   assert.equal(await volumeOf("4 ft deep and 24 ft round"), undefined);
 });
+
+test("the chlorine levels that follow a note go by a typed stabilizer", async () => {
+  const { text } = await (await newOwner()).ask("if my stabilizer were 60 what chlorine level would kill algae");
+  assert.match(text, /target 6\.9.*shock level is 24/);
+});

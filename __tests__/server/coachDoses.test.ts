@@ -141,6 +141,7 @@ test("numbers in a complaint, or on something else, order nothing", async () => 
     "pump runs at 2400, I want it at 3000",
     "I want 3 ideas for dinner",
     "I shocked to 16",
+    "managed to get ta to 100",
     "I lowered ph to 7.2",
     "ph down 0.3 since monday",
     "turned the feeder up to 5",

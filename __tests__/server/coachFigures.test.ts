@@ -45,6 +45,7 @@ const CLEAR = {
   "salt from 2,500 to 3,400, bags": { readings: { salt: 2500 }, targets: { salt: 3400 } },
   "just the two amounts for today please, acid and chlorine": {},
   "I only want to nudge ph down to 7.8, how much acid": { targets: { ph: 7.8 } },
+  "just nudge the ph to 7.7, how much acid": { targets: { ph: 7.7 } },
   "take ta up 20": { shifts: { ta: 20 } },
   "I want my hardness 50 higher": { shifts: { ch: 50 } },
   "cya +10?": { shifts: { cya: 10 } },

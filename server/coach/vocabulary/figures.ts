@@ -47,7 +47,9 @@ export const NUMBER_WORDS: Record<string, number> = {
 export const PADDING = `a, an, the, my, our, this, it, level, levels, pool, water, ppm, point, points, about, around, like,
   roughly, maybe, say, just, only, barely, back`;
 
-/** The words around an amount, a volume or a percentage that say what it is. */
+const MOVE_TO = "raise|lower|nudge|bring|get|take|drop|bump|knock|push .. {reading} .. to $";
+
+/** The words around a number that say what it is beyond doubt. */
 export const FIGURE_CUES = {
   oneNumber: "^ # $|#|k|thousand|more|whole|full|extra, ^ # and a half",
   multiplier: "k, hundred, thousand, quarters, thirds",
@@ -56,7 +58,7 @@ export const FIGURE_CUES = {
   neverLevel: "{youngster} is|are|turns|aged $, step|round|{rescue}|on|^ day $, step $",
   counted: `amounts, doses, things, steps, chemicals, products, tests, numbers, times, minutes, hours, days, weeks, months,
     years, people, kids, guests, dogs, dollars, psi, rpm`,
-  wanted: "want|wanna|need|like .. {raise}|{lower}|nudge|bring|get|take|drop|bump|knock|push .. {reading} .. to $",
+  wanted: `^|just|please|wanna ${MOVE_TO}, want|need|like to ${MOVE_TO}`,
   tabletSize: "1|3 inch|in $",
   denied: "not|isnt $, not|than the|my $, instead|place of $, instead|place of my|the .. $, rather than $",
   /** A percentage that is no strength. */
