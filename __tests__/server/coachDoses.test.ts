@@ -70,6 +70,7 @@ const NO_DOSE = {
   "calcium 800, tap water is 200, want 500. how much do I drain": /50% of the water/,
   "calcium 800, tap water is 400, want 300. how much do I drain": /^No drain can reach that/,
   "if I lose 2 ppm a day how many litres will I go through in a week": /1\.14 L.*7\.95 L/,
+  "what will 1 1/8 gal of bleach do": /by 7\.5 ppm/,
   "what will 1½ gal of bleach do": /by 10 ppm/,
   "would a gallon of acid be too much?": /leave pH too low/,
   "what would three 40 lb bags of salt do": /120 lb.*by 959 ppm/,

@@ -21,6 +21,8 @@ export interface Spot {
 export const ANY_SIZE = { min: 0.001, max: 10_000_000, rangeMessage: "An amount must be 0.001–10,000,000" };
 /** In these, "15,000" and "15.000" are both thousands. */
 const COUNTED_IN_THOUSANDS: AmountUnit[] = ["gal", "ukGal", "L", "mL", "g"];
+/** The name of a term whose count has been worked out. */
+const WORKED_OUT = "#";
 
 export const textsOf = (terms: Term[]) => terms.map(({ text }) => text);
 
@@ -46,13 +48,17 @@ export function parseNumber(typed: string, rules: NumberRules): number {
 
 const countRules = (unit: AmountUnit) => ({ ...ANY_SIZE, coarse: COUNTED_IN_THOUSANDS.includes(unit) });
 
-export function countOf(parts: string[], unit: AmountUnit): number {
+function countOf(parts: string[], unit: AmountUnit): number {
   const count = parts.reduce((sum, part) => {
     const value = NUMBER_WORDS[part] ?? parseNumber(part, countRules(unit));
     return matches([part], FIGURE_CUES.multiplier) ? sum * value : sum + value;
   }, 0);
   return count === 0 && matches(parts, FIGURE_CUES.justOne) ? 1 : count;
 }
+
+/** One that is already worked out must not be read as typed: the 1.125 of "1 1/8 gal" would be thousands. */
+export const countAt = ({ term, typed }: Spot, unit: AmountUnit) =>
+  term.name === WORKED_OUT ? Number(typed) : countOf([typed], unit);
 
 /** The last terms, as far back as they make one number. In "FC is 2 and a jug...", the 2 is no part of it. */
 function countAtEndOf(terms: Term[]): string[] {
@@ -85,7 +91,7 @@ function withPlainCounts(terms: Term[]): Term[] {
       const isTimes = plain.at(-1)?.text === "x" && plain.pop();
       const containers =
         isTimes || startsWith(terms.slice(at + 1), `${FIGURE_CUES.container}, {trichlor_tab}`) ? takeCount(unit) : 0;
-      plain.push({ name: "#", text: String(count * (containers || 1)), topical: false, endsClause: false });
+      plain.push({ name: WORKED_OUT, text: String(count * (containers || 1)), topical: false, endsClause: false });
     }
     plain.push(term);
   }

@@ -1,7 +1,7 @@
 import { VOLUME_LIMITS_L } from "@/engine";
 import { FIGURE_CUES, LITRES_IN, type AmountUnit } from "../vocabulary/figures";
 import { isChemical } from "./chemicals";
-import { FigureError, countOf, leadsWith, parseNumber, startsWith, textsOf, unitAt, type Spot } from "./numbers";
+import { FigureError, countAt, leadsWith, parseNumber, startsWith, textsOf, unitAt, type Spot } from "./numbers";
 import { matches } from "./patterns";
 import type { Guess } from "./senses";
 
@@ -58,19 +58,20 @@ function chemicalAt(spot: Spot): string | undefined {
 }
 
 /** A number with a unit is the water's volume if it is that large, or is called so. */
-function volumeAt({ typed, after }: Spot, unit: AmountUnit): number | undefined {
+function volumeAt(spot: Spot, unit: AmountUnit): number | undefined {
+  const { after } = spot;
   if (!HOLDS_WATER.includes(unit) || startsWith(after.slice(1), "of {product}")) return;
-  const volumeL = countOf([typed], unit) * (LITRES_IN[unit] ?? 0);
+  const volumeL = countAt(spot, unit) * (LITRES_IN[unit] ?? 0);
   if (volumeL < VOLUME_LIMITS_L.min && !startsWith(after.slice(1), "{water}")) return;
   if (volumeL >= VOLUME_LIMITS_L.min && volumeL <= VOLUME_LIMITS_L.max) return volumeL;
   throw new FigureError("Volume must be 100–500,000 L");
 }
 
 function amountAt(spot: Spot, unit: AmountUnit): Amount {
-  const { typed, earlier, after } = spot;
+  const { earlier, after } = spot;
   const isLongAgo = matches(textsOf([...earlier, ...after]), FIGURE_CUES.pastTime);
   return {
-    count: countOf([typed], unit),
+    count: countAt(spot, unit),
     unit,
     of: chemicalAt(spot),
     isContainer: leadsWith(spot, FIGURE_CUES.holds) || startsWith(after.slice(1), FIGURE_CUES.container),
