@@ -4,11 +4,10 @@ import * as fc from "fast-check";
 import { OWN_QUESTIONS, scoreQuestions } from "@/bench/coach";
 import { createScriptedWeather } from "@/dev/server/weather";
 import { noWeather } from "@/server/weather/weather";
-import { NOW, daysAgo, ownersOnOneServer } from "../support/coach";
+import { BALANCED, daysAgo, ownersOnOneServer } from "../support/coach";
 import { anEntry } from "../support/wireRecords";
 
 const newOwner = ownersOnOneServer({ weather: { ...createScriptedWeather(), ...noWeather } });
-const BALANCED = { tests: [{ takenAt: NOW, fc: 5, ph: 7.5, ta: 80, ch: 300, cya: 40 }] };
 
 test("answers every question in its own set, and declines those that are off topic", async () => {
   const results = await scoreQuestions(OWN_QUESTIONS);

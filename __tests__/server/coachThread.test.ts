@@ -1,9 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { NOW, ownersOnOneServer } from "../support/coach";
+import { BALANCED, ownersOnOneServer } from "../support/coach";
 
 const newOwner = ownersOnOneServer();
-const BALANCED = { tests: [{ takenAt: NOW, fc: 5, ph: 7.5, ta: 80, ch: 300, cya: 40 }] };
 
 async function lastReplyTo(messages, changes = {}) {
   const owner = await newOwner(changes);

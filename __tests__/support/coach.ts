@@ -18,6 +18,8 @@ const TESTS = [
   { takenAt: minutesAfter(NOW, -20), fc: 1, ph: 8 },
 ];
 
+export const BALANCED = { tests: [{ takenAt: NOW, fc: 5, ph: 7.5, ta: 80, ch: 300, cya: 40 }] };
+
 interface Changes {
   login?: Parameters<TestServer["signIn"]>[0];
   pool?: object;

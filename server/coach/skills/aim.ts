@@ -21,11 +21,10 @@ import { FigureError } from "../language/numbers";
 import { matches } from "../language/patterns";
 import { mentions } from "../question";
 import { isDosable, likeliestOf, moversOf } from "../shelf";
-import { sum } from "../sums";
 import { WANTS_LESS, WANTS_MORE } from "../vocabulary/doses";
 import { answerFromPlan } from "./plan";
 import { describeReading } from "./readings";
-import { describeSteps } from "./steps";
+import { describeSteps, totalOf } from "./steps";
 import { nameOf, productOf } from "./wording";
 
 export const DRAINED = ["cya", "ch", "salt"] as const;
@@ -67,9 +66,9 @@ function acidInAll(fall: number, inquiry: Inquiry): string | undefined {
 
 /** What several rounds come to. `share` is that of the old water which a drain replaces. */
 function describeTotal(steps: Step[], share: number, { situation: { pool, units } }: Inquiry): string {
-  const doses = steps.flatMap(({ dose }) => dose ?? []);
-  return doses[0]
-    ? `In all, that is ${formatExact(doses[0].product, sum(doses.map(({ exact }) => exact)), units)}.`
+  const total = totalOf(steps);
+  return total
+    ? `In all, that is ${formatExact(total.product, total.exact, units)}.`
     : `In all, that replaces ${Math.round(100 * share)}% of the old water (${formatVolume(share * pool.volumeL, units)}).`;
 }
 

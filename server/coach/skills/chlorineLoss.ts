@@ -11,8 +11,8 @@ import { WEATHER_CREDIT } from "@/records/weatherCredit";
 import { sentences, type Inquiry, type Passage } from "../inquiry";
 import { ADDED_FOR } from "../language/chemicals";
 import { fits, positionOf } from "../language/patterns";
-import { sum } from "../sums";
 import { A_DAILY_LOSS, DAILY_UPKEEP } from "../vocabulary/doses";
+import { totalOf } from "./steps";
 import { describeTrend } from "./trend";
 import { describePast } from "./weather";
 import { dayOf, productOf } from "./wording";
@@ -42,12 +42,10 @@ function describeOutlook({ minimum, underMinimumAt, estimateNow, lossPerDay }: C
 function describeUpkeep({ question: { words }, situation }: Inquiry): string | undefined {
   const loss = fits(words, DAILY_UPKEEP) && Number(words[positionOf(words, A_DAILY_LOSS)]?.replace(",", "."));
   if (!loss || loss > READINGS.fc.max) return undefined;
-  const doses = doseToLevel(situation, { reading: "fc", from: 0, to: loss }).flatMap(({ dose }) => dose ?? []);
-  if (!doses[0]) return undefined;
-  const { product, strengthPct } = doses[0];
-  const [daily, weekly] = [1, 7].map((days) =>
-    formatExact(product, days * sum(doses.map(({ exact }) => exact)), situation.units),
-  );
+  const total = totalOf(doseToLevel(situation, { reading: "fc", from: 0, to: loss }));
+  if (!total) return undefined;
+  const { product, strengthPct, exact } = total;
+  const [daily, weekly] = [1, 7].map((days) => formatExact(product, days * exact, situation.units));
   return `Replacing ${ppm(loss)} a day takes ${daily} of ${productOf(product, strengthPct)} each day, or ${weekly} over a week. Add it day by day, going by your tests.`;
 }
 

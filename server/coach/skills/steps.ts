@@ -12,6 +12,7 @@ import {
 import { sentences, type Inquiry, type Passage } from "../inquiry";
 import { matches } from "../language/patterns";
 import { sizeOf } from "../shelf";
+import { sum } from "../sums";
 import { MEASURES } from "../vocabulary/doses";
 import { clockTime, productOf } from "./wording";
 
@@ -65,4 +66,13 @@ export function describeSteps(steps: Step[], inquiry: Inquiry): Passage {
     return sentences(steps.length > 1 && `${at + 1}.`, describeStep(step, inquiry), pause);
   });
   return { text: [lead, ...lines].filter(Boolean).join("\n"), steps };
+}
+
+/** All that the steps pour of their one product, over any rounds. */
+export function totalOf(steps: Step[]) {
+  const doses = steps.flatMap(({ dose }) => dose ?? []);
+  const [first] = doses;
+  return (
+    first && { product: first.product, strengthPct: first.strengthPct, exact: sum(doses.map(({ exact }) => exact)) }
+  );
 }
